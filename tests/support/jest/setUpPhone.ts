@@ -1,0 +1,15 @@
+import "@rnmapbox/maps/setup-jest";
+import "react-native-gesture-handler/jestSetup";
+import { configure } from "@testing-library/react-native";
+import { setUpTests } from "react-native-reanimated";
+
+jest.mock("@react-native-async-storage/async-storage", () =>
+  require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+
+setUpTests();
+configure({ asyncUtilTimeout: 30_000 });
