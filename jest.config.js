@@ -1,3 +1,5 @@
+const { availableParallelism } = require("node:os");
+
 // Keeps Node's fetch under the Expo presets. Expo's own fetch needs a native module.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = "1";
 // Stops Google's client libraries from probing for a Compute Engine metadata server.
@@ -20,7 +22,7 @@ const REACT_NATIVE_PACKAGE_PREFIXES = [
 ];
 
 const commonOptions = {
-  modulePathIgnorePatterns: ["<rootDir>/functions/lib", "<rootDir>/dist"],
+  modulePathIgnorePatterns: ["<rootDir>/functions/lib", "<rootDir>/build", "<rootDir>/dist"],
   // A global lookup is slow inside Jest's sandbox, and the geometry code calls Math in its loops.
   sandboxInjectedGlobals: ["Math"],
 };
@@ -59,6 +61,8 @@ function createPhoneProject(platform) {
 
 module.exports = {
   testTimeout: 120_000,
+  // The emulators, Metro and Chromium need cores too.
+  maxWorkers: Math.min(4, Math.max(2, availableParallelism() - 1)),
   projects: [
     createNodeProject("unit", ["<rootDir>/{app,catalog,dev,domain,functions}/**/*.test.ts"]),
     createPhoneProject("ios"),
