@@ -1,0 +1,29 @@
+import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+
+export type HomeTabParams = {
+  Explore: undefined;
+  Trips: undefined;
+  Profile: undefined;
+};
+
+export type RootStackParams = {
+  SignIn: undefined;
+  Home: NavigatorScreenParams<HomeTabParams> | undefined;
+  ItineraryEditor: { tripId: string };
+  RouteDetail: { routeId: string };
+  StopSearch: { tripId?: string } | undefined;
+  TripCheck: { tripId: string };
+  Vehicle: undefined;
+  Follow: { tripId: string };
+  Downloads: undefined;
+  Journal: { tripId: string };
+  JournalEntry: { tripId: string; entryId?: string; km?: number };
+  Safety: undefined;
+  SharedTrip: { token: string };
+};
+
+export type RootScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<
+  RootStackParams,
+  Name
+>;

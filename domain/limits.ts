@@ -1,0 +1,16 @@
+/** Every size and rate limit, shared by the app and the functions. docs/limits.md lists them. */
+
+export const MAX_STOP_COUNT = 500;
+export const MAX_TITLE_LENGTH = 120;
+export const MAX_LABEL_LENGTH = 160;
+export const MAX_NOTE_LENGTH = 2_000;
+export const MAX_NIGHTS_PER_STOP = 365;
+export const MAX_VIA_POINT_COUNT = 50;
+export const MAX_LEGS_PER_REQUEST = 50;
+/** Firestore stores at most 1 MiB in a document; the rest is reserved for sync metadata. */
+export const MAX_ITINERARY_BYTES = 950_000;
+
+export const MAX_FUNCTION_INSTANCE_COUNT = 10;
+export const MAX_REQUEST_BYTES = 1_000_000;
+/** Counted per account, function and instance. */
+export const MAX_CALLS_PER_MINUTE = 600;

@@ -1,0 +1,31 @@
+rules_version = '2';
+
+// A path with no matching rule is denied, so server-only collections do not appear here.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    function isUser(userId) {
+      return request.auth != null && request.auth.uid == userId;
+    }
+
+    // Validates the wrapper of an owner-written synced document (domain/schemas/sync.ts).
+    // The caller validates `record` when `isDeleted` is false.
+    function isValidSyncedWrite(userId) {
+      let document = request.resource.data;
+      return isUser(userId)
+        && document.keys().hasOnly(
+          ['schemaVersion', 'ownerId', 'revision', 'recentEdits', 'isDeleted', 'record', 'syncedAt'])
+        && document.schemaVersion == 1
+        && document.ownerId == userId
+        && document.revision == (resource == null ? 0 : resource.data.revision) + 1
+        && document.recentEdits is list && document.recentEdits.size() <= 10
+        && document.isDeleted is bool
+        && (document.isDeleted ? document.record == null : document.record is map)
+        && document.syncedAt == request.time;
+    }
+
+    // Written only through saveItinerary and deleteItinerary.
+    match /itineraries/{itineraryId} {
+      allow read: if isUser(resource.data.ownerId);
+    }
+  }
+}

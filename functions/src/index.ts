@@ -1,0 +1,1 @@
+export { deleteItinerary, saveItinerary } from "./itineraries/itineraryFunctions";
