@@ -5,5 +5,5 @@ module.exports = {
   scheme: "saltbush",
   platforms: ["ios", "android"],
   userInterfaceStyle: "automatic",
-  extra: { mapboxAccessToken: process.env.MAPBOX_ACCESS_TOKEN },
+  extra: { MAPBOX_ACCESS_TOKEN: process.env.MAPBOX_ACCESS_TOKEN },
 };
