@@ -1,0 +1,47 @@
+import { View } from "react-native";
+
+import type { ButtonAction } from "./Button";
+import { ListRow } from "./ListRow";
+import { Sheet } from "./Sheet";
+
+export interface SheetAction extends ButtonAction {
+  subtitle?: string;
+  destructive?: boolean;
+}
+
+interface ActionSheetProps {
+  visible: boolean;
+  onClose: () => void;
+  title: string;
+  subtitle?: string;
+  actions: SheetAction[];
+}
+
+export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps) {
+  function runAction(action: SheetAction) {
+    sheetProps.onClose();
+    // iOS cannot present a dialog, picker or share sheet until this modal is dismissed.
+    requestAnimationFrame(() => action.onPress());
+  }
+
+  return (
+    <Sheet {...sheetProps}>
+      <View>
+        {actions.map((action, index) => (
+          <ListRow
+            key={index}
+            title={action.label}
+            subtitle={action.subtitle}
+            icon={action.icon}
+            tone={action.destructive ? "danger" : "primary"}
+            titleTone={action.destructive ? "danger" : "default"}
+            accessibilityLabel={action.label}
+            trailing={null}
+            divider={false}
+            onPress={() => runAction(action)}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}

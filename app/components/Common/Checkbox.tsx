@@ -1,0 +1,58 @@
+import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+
+import { PRESSED_OPACITY, SPACING, TOUCH_TARGET } from "../../constants/layout";
+import { useTheme } from "../../contexts/ThemeContext";
+import { AppText } from "./AppText";
+import { Icon } from "./Icon";
+
+interface CheckboxProps {
+  label: string;
+  checked: boolean;
+  onChange: (checked: boolean) => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Checkbox({ label, checked, onChange, style }: CheckboxProps) {
+  const { colors } = useTheme();
+  return (
+    <Pressable
+      accessibilityRole="checkbox"
+      accessibilityLabel={label}
+      aria-checked={checked}
+      onPress={() => onChange(!checked)}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed, style]}
+    >
+      <View
+        style={[
+          styles.box,
+          checked
+            ? { backgroundColor: colors.primary, borderColor: colors.primary }
+            : { borderColor: colors.control },
+        ]}
+      >
+        {checked && <Icon name="check-bold" size={16} color={colors.onPrimary} />}
+      </View>
+      <AppText style={styles.label}>{label}</AppText>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.md,
+    minHeight: TOUCH_TARGET.standard,
+    paddingVertical: SPACING.sm,
+  },
+  pressed: { opacity: PRESSED_OPACITY },
+  box: {
+    width: 26,
+    height: 26,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: 8,
+    borderWidth: 2,
+  },
+  label: { flex: 1 },
+});

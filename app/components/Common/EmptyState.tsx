@@ -1,0 +1,75 @@
+import type { ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { RADIUS, SCREEN_MARGIN, SPACING } from "../../constants/layout";
+import { AppText } from "./AppText";
+import { Button, type ButtonAction } from "./Button";
+import { Landscape, type LandscapeKind } from "./Landscape";
+
+const MAX_PICTURE_DIAMETER = 200;
+const COMPACT_PICTURE_DIAMETER = 96;
+
+interface EmptyStateProps {
+  title: string;
+  message?: string;
+  landscape?: LandscapeKind;
+  action?: ButtonAction;
+  secondaryAction?: ButtonAction;
+  /** Uses a small picture, for a sheet or one section of a screen. */
+  compact?: boolean;
+  children?: ReactNode;
+}
+
+export function EmptyState({
+  title,
+  message,
+  landscape = "ranges",
+  action,
+  secondaryAction,
+  compact = false,
+  children,
+}: EmptyStateProps) {
+  const { height } = useWindowDimensions();
+  const diameter = compact
+    ? COMPACT_PICTURE_DIAMETER
+    : Math.min(MAX_PICTURE_DIAMETER, height * 0.23);
+  return (
+    <View style={[styles.container, !compact && styles.centred]}>
+      <View style={[styles.picture, { width: diameter, height: diameter }]}>
+        <Landscape kind={landscape} />
+      </View>
+      <AppText accessibilityRole="header" variant={compact ? "heading" : "title"} align="center">
+        {title}
+      </AppText>
+      {message ? (
+        <AppText variant={compact ? "label" : "body"} tone="muted" align="center">
+          {message}
+        </AppText>
+      ) : null}
+      {action && (
+        <Button {...action} variant={compact ? "tinted" : "primary"} style={styles.action} />
+      )}
+      {secondaryAction && <Button {...secondaryAction} variant="plain" />}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    alignSelf: "center",
+    width: "100%",
+    maxWidth: 360,
+    gap: SPACING.sm,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: SPACING.lg,
+  },
+  centred: { flexGrow: 1, justifyContent: "center" },
+  picture: {
+    alignSelf: "center",
+    marginBottom: SPACING.md,
+    borderRadius: RADIUS.pill,
+    overflow: "hidden",
+  },
+  action: { marginTop: SPACING.md },
+});

@@ -1,0 +1,54 @@
+import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
+
+import { RADIUS, SHADOWS, TOUCH_TARGET } from "../../constants/layout";
+import { useTheme } from "../../contexts/ThemeContext";
+import { getButtonColors, type ButtonVariant } from "./buttonColors";
+import { Icon, type IconName } from "./Icon";
+import { PressableScale } from "./PressableScale";
+
+interface IconButtonProps {
+  icon: IconName;
+  /** Read by screen readers. */
+  label: string;
+  onPress: () => void;
+  variant?: ButtonVariant;
+  size?: "medium" | "large";
+  /** Overrides the variant's icon colour. */
+  color?: string;
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+  testID?: string;
+}
+
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  variant = "surface",
+  size = "medium",
+  color,
+  style,
+  ...pressableProps
+}: IconButtonProps) {
+  const { foreground, background } = getButtonColors(useTheme().colors, variant);
+  const diameter = size === "large" ? TOUCH_TARGET.driving : TOUCH_TARGET.standard;
+  return (
+    <PressableScale
+      accessibilityLabel={label}
+      onPress={() => onPress()}
+      style={[
+        styles.button,
+        { width: diameter, height: diameter, backgroundColor: background },
+        variant === "floating" && SHADOWS.floating,
+        style,
+      ]}
+      {...pressableProps}
+    >
+      <Icon name={icon} size={diameter / 2} color={color ?? foreground} />
+    </PressableScale>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignItems: "center", justifyContent: "center", borderRadius: RADIUS.pill },
+});

@@ -1,0 +1,45 @@
+import { useEffect } from "react";
+import type { DimensionValue, StyleProp, ViewStyle } from "react-native";
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from "react-native-reanimated";
+
+import { RADIUS } from "../../constants/layout";
+import { useTheme } from "../../contexts/ThemeContext";
+
+const PULSE_DURATION_MS = 800;
+
+interface SkeletonProps {
+  width?: DimensionValue;
+  height?: number;
+  radius?: number;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Skeleton({
+  width = "100%",
+  height = 16,
+  radius = RADIUS.control,
+  style,
+}: SkeletonProps) {
+  const { colors } = useTheme();
+  const opacity = useSharedValue(1);
+  useEffect(() => {
+    opacity.set(withRepeat(withTiming(0.5, { duration: PULSE_DURATION_MS }), -1, true));
+  }, [opacity]);
+  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+
+  return (
+    <Animated.View
+      aria-hidden
+      style={[
+        { width, height, borderRadius: radius, backgroundColor: colors.border },
+        style,
+        pulseStyle,
+      ]}
+    />
+  );
+}
