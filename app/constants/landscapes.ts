@@ -1,3 +1,4 @@
+import type { LandscapeKind as RouteLandscapeKind } from "../../domain/schemas/curatedRoute";
 import { LANDSCAPE_SHAPES } from "./landscapeShapes";
 
 export interface LandscapeLayer {
@@ -19,8 +20,7 @@ export interface LandscapeScene {
   layers: LandscapeLayer[];
 }
 
-export type LandscapeKind =
-  "dunes" | "ranges" | "gorge" | "savannah" | "plain" | "coast" | "forest" | "night";
+export type LandscapeKind = RouteLandscapeKind | "night";
 
 type Placement = [x: number, y: number, scale: number];
 

@@ -2,7 +2,7 @@ import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import type { Coordinate } from "../../../domain/geo/coordinate";
+import type { LegPath } from "../../../domain/schemas/leg";
 import { OVERLAY_COLORS } from "../../constants/colors";
 import { RADIUS, SPACING } from "../../constants/layout";
 import { useTheme } from "../../contexts/ThemeContext";
@@ -30,7 +30,7 @@ interface PictureCardProps {
   /** A pill at the top left. */
   badge?: PicturePill;
   /** The route's line, drawn at the top right. */
-  line?: readonly Coordinate[];
+  line?: readonly LegPath[] | null;
   /** A button at the top right, outside the card's press target. */
   accessory?: ReactNode;
   selected?: boolean;
@@ -72,7 +72,7 @@ export function PictureCard({
         <Landscape kind={landscape} />
         <View style={[styles.top, accessory ? styles.topBesideAccessory : null]}>
           <View style={styles.badge}>{badge && renderPill(badge)}</View>
-          {line && <RouteShape line={line} width={88} height={68} />}
+          {line && <RouteShape paths={line} width={88} height={68} />}
         </View>
         <LinearGradient colors={SCRIM_COLORS} locations={SCRIM_LOCATIONS} style={styles.caption}>
           <AppText variant="title" tone="onDark" numberOfLines={2}>
