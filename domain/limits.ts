@@ -7,8 +7,10 @@ export const MAX_NOTE_LENGTH = 2_000;
 export const MAX_NIGHTS_PER_STOP = 365;
 export const MAX_VIA_POINT_COUNT = 50;
 export const MAX_LEGS_PER_REQUEST = 50;
-/** Firestore stores at most 1 MiB in a document; the rest is reserved for sync metadata. */
-export const MAX_ITINERARY_BYTES = 950_000;
+/** As JSON. A larger itinerary syncs without geometry, to stay within the 1 MiB of a document. */
+export const MAX_ITINERARY_BYTES = 700_000;
+
+export const MAX_GPX_BYTES = 20 * 1024 * 1024;
 
 export const MAX_FUNCTION_INSTANCE_COUNT = 10;
 export const MAX_REQUEST_BYTES = 1_000_000;
