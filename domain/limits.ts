@@ -7,6 +7,7 @@ export const MAX_NOTE_LENGTH = 2_000;
 export const MAX_NIGHTS_PER_STOP = 365;
 export const MAX_VIA_POINT_COUNT = 50;
 export const MAX_LEGS_PER_REQUEST = 50;
+export const MAX_FORECAST_POINT_COUNT = 10;
 /** As JSON. A larger itinerary syncs without geometry, to stay within the 1 MiB of a document. */
 export const MAX_ITINERARY_BYTES = 700_000;
 
@@ -16,3 +17,12 @@ export const MAX_FUNCTION_INSTANCE_COUNT = 10;
 export const MAX_REQUEST_BYTES = 1_000_000;
 /** Counted per account, function and instance. */
 export const MAX_CALLS_PER_MINUTE = 600;
+
+export const MAX_EMAIL_LENGTH = 254;
+export const MAX_DISPLAY_NAME_LENGTH = 60;
+export const SIGN_IN_CODE_LIFETIME_MINUTES = 15;
+export const MAX_ATTEMPTS_PER_SIGN_IN_CODE = 5;
+export const SIGN_IN_RATE_WINDOW_MINUTES = 15;
+export const MAX_SIGN_IN_CODES_PER_EMAIL = 8;
+/** Per IP address and function. Mobile carriers and Starlink put many travellers behind one. */
+export const MAX_SIGN_IN_CALLS_PER_CLIENT = 300;

@@ -1,0 +1,85 @@
+import { createStore } from "zustand/vanilla";
+import {
+  applyRoutedLegs,
+  getLegKey,
+  isAwaitingRoute,
+  listPendingLegRequests,
+} from "../../../domain/itinerary/legs";
+import { MAX_LEGS_PER_REQUEST } from "../../../domain/limits";
+import type { VehicleClass } from "../../../domain/schemas/common";
+import type { Itinerary } from "../../../domain/schemas/itinerary";
+import { computeLegsContract, type LegRequest, type RoutedLeg } from "../../../domain/schemas/leg";
+import type { Backend } from "../../services/Backend";
+import { createNetworkTask, type NetworkTaskDependencies } from "../common/createNetworkTask";
+import type { ItineraryController } from "./createItineraryController";
+
+export type LegRouter = (
+  requests: LegRequest[],
+  vehicleClass: VehicleClass,
+) => Promise<RoutedLeg[]>;
+
+export interface LegDependencies extends NetworkTaskDependencies {
+  backend: Backend;
+  itineraries: ItineraryController;
+}
+
+function hasPendingLegs(trip: Itinerary): boolean {
+  return trip.stops.some((stop) => isAwaitingRoute(stop.leg));
+}
+
+/** Replaces estimated legs with road routes whenever the server can be reached. */
+export function createLegController(dependencies: LegDependencies) {
+  const { backend, itineraries } = dependencies;
+  const store = createStore(() => ({ hasServerFailed: false }));
+  const task = createNetworkTask(dependencies, routeAllTrips);
+
+  const routeOnServer: LegRouter = async (legs, vehicleClass) =>
+    (await backend.call(computeLegsContract, { vehicleClass, legs })).legs;
+
+  /** Routes the legs that are pending in `trip`, storing each batch as it arrives. */
+  async function routeTrip(trip: Itinerary, routeLegs: LegRouter) {
+    const requests = listPendingLegRequests(trip);
+    for (let offset = 0; offset < requests.length; offset += MAX_LEGS_PER_REQUEST) {
+      const batch = requests.slice(offset, offset + MAX_LEGS_PER_REQUEST);
+      const routedLegs = await routeLegs(batch, trip.vehicleClass);
+      const answers = new Map(
+        batch.map((request, index) => [getLegKey(request), routedLegs[index]]),
+      );
+      await itineraries.applyDerivedEdit(trip.id, (currentTrip) =>
+        applyRoutedLegs(currentTrip, trip.vehicleClass, answers),
+      );
+    }
+  }
+
+  function listPendingTrips() {
+    return Object.values(itineraries.store.getState().records).filter(hasPendingLegs);
+  }
+
+  async function routeAllTrips() {
+    const results = await Promise.allSettled(
+      listPendingTrips().map((trip) => routeTrip(trip, routeOnServer)),
+    );
+    const failure = results.find((result) => result.status === "rejected");
+    store.setState({ hasServerFailed: failure !== undefined });
+    if (failure) throw failure.reason;
+  }
+
+  return {
+    store,
+    routeTrip,
+    retry: task.runNow,
+    start() {
+      const stopTask = task.start();
+      const unsubscribe = itineraries.store.subscribe((state, previous) => {
+        const changedTrips = Object.values(state.records).filter(
+          (trip) => trip !== previous.records[trip.id],
+        );
+        if (changedTrips.some(hasPendingLegs)) task.schedule();
+      });
+      return () => {
+        unsubscribe();
+        stopTask();
+      };
+    },
+  };
+}

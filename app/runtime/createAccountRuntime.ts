@@ -1,0 +1,44 @@
+import { createItineraryController } from "../controllers/itinerary/createItineraryController";
+import { createLegController } from "../controllers/itinerary/createLegController";
+import { createTripDirectory } from "../controllers/itinerary/createTripDirectory";
+import { createItineraryRemoteCollection } from "../services/createItineraryRemoteCollection";
+import { createAccountSync } from "./createAccountSync";
+import type { AppRuntime } from "./createAppRuntime";
+import { combineLifecycles } from "./lifecycle";
+
+/** The controllers of one account, or of the guest when `accountId` is null. */
+export function createAccountRuntime(runtime: AppRuntime, accountId: string | null) {
+  const { services, backend } = runtime;
+  const sync = createAccountSync(runtime, accountId);
+  const { storage, syncQueue } = sync.dependencies;
+
+  const itineraries = createItineraryController({
+    ...sync.dependencies,
+    fileStore: services.fileStore,
+    remote: createItineraryRemoteCollection(services.firebase, backend, accountId),
+  });
+  const legs = createLegController({ ...sync.dependencies, backend, itineraries });
+  const trips = createTripDirectory([itineraries.store]);
+
+  return {
+    accountId,
+    storage,
+    syncQueue,
+    itineraries,
+    legs,
+    trips,
+    /** Sends pending writes, then fetches what changed elsewhere. Never rejects. */
+    async refresh() {
+      await syncQueue.flush();
+      await itineraries.pull();
+    },
+    /** Removes this account's records and files from the phone. */
+    async eraseLocalData() {
+      await itineraries.eraseFiles();
+      await storage.clear();
+    },
+    ...combineLifecycles([sync, itineraries, legs]),
+  };
+}
+
+export type AccountRuntime = ReturnType<typeof createAccountRuntime>;
