@@ -1,16 +1,22 @@
 import type { ComponentType } from "react";
 
 import type { DateTimePickerProps } from "./DateTimePicker";
+import type { DrivingAlerts } from "./DrivingAlerts";
 import type { FileStore } from "./FileStore";
 import type { FirebaseConnection } from "./FirebaseConnection";
 import type { KeyValueStore } from "./KeyValueStore";
+import type { LocationService } from "./LocationService";
 import type { Sharing } from "./Sharing";
+import type { WeatherProvider } from "./WeatherProvider";
 
 /** What differs between the production entry and the development entries. */
 export interface AppServices extends Sharing {
   firebase: FirebaseConnection;
   keyValueStore: KeyValueStore;
   fileStore: FileStore;
+  location: LocationService;
+  drivingAlerts: DrivingAlerts;
+  weather: WeatherProvider;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   /** Calls `listener` with the current state and each change; returns the unsubscribe function. */
   subscribeToNetwork(listener: (isOnline: boolean) => void): () => void;

@@ -2,6 +2,7 @@ import type { LatLng } from "../schemas/common";
 import type { LegPath, SpanKind } from "../schemas/leg";
 import type { Bounds } from "./bounds";
 import { getLegLine, type LegLine } from "./legLine";
+import { computeBearing } from "./sphere";
 
 export interface TripSpan {
   kind: SpanKind;
@@ -72,4 +73,14 @@ export function getPointAtKm(line: TripLine, km: number): LatLng {
     lat: lats[index] + (lats[nextIndex] - lats[index]) * fraction,
     lng: lngs[index] + (lngs[nextIndex] - lngs[index]) * fraction,
   };
+}
+
+const BEARING_SAMPLE_KM = 0.1;
+
+/** The direction of travel at `km`, in degrees clockwise from north. */
+export function getBearingAtKm(line: TripLine, km: number): number {
+  return computeBearing(
+    getPointAtKm(line, km - BEARING_SAMPLE_KM),
+    getPointAtKm(line, km + BEARING_SAMPLE_KM),
+  );
 }

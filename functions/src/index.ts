@@ -1,1 +1,10 @@
 export { deleteItinerary, saveItinerary } from "./itineraries/itineraryFunctions";
+export { getForecast } from "./weather/getForecast";
+export { deleteAccount, recordActiveDay } from "./accounts/accountFunctions";
+export { links } from "./links/linksFunction";
+export {
+  finishProviderSignIn,
+  requestSignInCode,
+  startProviderSignIn,
+  verifySignInCode,
+} from "./signIn/signInFunctions";

@@ -1,0 +1,76 @@
+import { createStore } from "zustand/vanilla";
+import type { FixListener, LocationService } from "../../app/services/LocationService";
+import { getBearingAtKm, getPointAtKm, type TripLine } from "../../domain/geo/tripLine";
+import { createFakeLocation } from "../fakes/createFakeLocation";
+
+const FIX_INTERVAL_MS = 1_000;
+
+interface SimulatedDriveState {
+  /** Null while the position of the device is in use. */
+  line: TripLine | null;
+  km: number;
+  /** Distance between consecutive fixes. 0 is parked. */
+  kmPerFix: number;
+}
+
+/** Drives along a line. While it runs, `location` delivers its fixes instead of the device's. */
+export function createSimulatedDrive<Device extends LocationService>(deviceLocation: Device) {
+  const store = createStore<SimulatedDriveState>(() => ({ line: null, km: 0, kmPerFix: 1 }));
+  const simulatedLocation = createFakeLocation();
+  let timer: ReturnType<typeof setInterval> | undefined;
+
+  function moveToKm(targetKm: number) {
+    const { line } = store.getState();
+    if (!line) return;
+    const km = Math.min(line.lengthKm, Math.max(0, targetKm));
+    store.setState({ km });
+    simulatedLocation.emitFix({ ...getPointAtKm(line, km), heading: getBearingAtKm(line, km) });
+  }
+
+  function filterFixes(listener: FixListener, isSimulated: boolean): FixListener {
+    return (fix) => {
+      if ((store.getState().line !== null) === isSimulated) listener(fix);
+    };
+  }
+
+  const location: Device = {
+    ...deviceLocation,
+    async watchPosition(listener) {
+      const stopFunctions = await Promise.all([
+        deviceLocation.watchPosition(filterFixes(listener, false)),
+        simulatedLocation.watchPosition(filterFixes(listener, true)),
+      ]);
+      return () => stopFunctions.forEach((stopWatch) => stopWatch());
+    },
+    async startTracking(listener) {
+      await deviceLocation.startTracking(filterFixes(listener, false));
+      await simulatedLocation.startTracking(listener);
+    },
+    async stopTracking() {
+      await deviceLocation.stopTracking();
+      await simulatedLocation.stopTracking();
+    },
+  };
+
+  return {
+    store,
+    location,
+    moveToKm,
+    setKmPerFix: (kmPerFix: number) => store.setState({ kmPerFix }),
+    startDrive(line: TripLine, startKm: number) {
+      clearInterval(timer);
+      store.setState({ line });
+      moveToKm(startKm);
+      timer = setInterval(() => {
+        const { km, kmPerFix } = store.getState();
+        moveToKm(km + kmPerFix);
+      }, FIX_INTERVAL_MS);
+    },
+    stopDrive() {
+      clearInterval(timer);
+      store.setState({ line: null });
+    },
+  };
+}
+
+export type SimulatedDrive = ReturnType<typeof createSimulatedDrive<LocationService>>;
