@@ -12,6 +12,7 @@ service cloud.firestore {
     function isValidSyncedWrite(userId) {
       let document = request.resource.data;
       return isUser(userId)
+        && !exists(/databases/$(database)/documents/deletedAccounts/$(userId))
         && document.keys().hasOnly(
           ['schemaVersion', 'ownerId', 'revision', 'recentEdits', 'isDeleted', 'record', 'syncedAt'])
         && document.schemaVersion == 1
@@ -21,6 +22,15 @@ service cloud.firestore {
         && document.isDeleted is bool
         && (document.isDeleted ? document.record == null : document.record is map)
         && document.syncedAt == request.time;
+    }
+
+    // The functions create the document and write every other field.
+    match /users/{userId} {
+      allow get: if isUser(userId);
+      allow update: if isUser(userId)
+        && request.resource.data.diff(resource.data).affectedKeys().hasOnly(['displayName'])
+        && request.resource.data.displayName is string
+        && request.resource.data.displayName.size() <= 60;
     }
 
     // Written only through saveItinerary and deleteItinerary.

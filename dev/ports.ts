@@ -16,6 +16,7 @@ export function getPorts(offset: number) {
     logging: 4500 + offset,
     smtp: 2525 + offset,
     inbox: 8025 + offset,
+    identity: 8026 + offset,
     phone: 8081 + offset,
     preview: 8082 + offset,
   };

@@ -1,5 +1,6 @@
 import { mkdirSync, rmSync, watch } from "node:fs";
 import path from "node:path";
+import { startIdentityProvider } from "../identity/startIdentityProvider";
 import { startInbox } from "../inbox/startInbox";
 import { LOOPBACK_HOST, type Ports } from "../ports";
 import {
@@ -40,6 +41,9 @@ export class Stack {
     if (options.watchesFunctions) await this.watchFunctionsDirectory(publicHost);
 
     this.resources.push(await startInbox({ smtpPort: PORTS.smtp, httpPort: PORTS.inbox }));
+    this.resources.push(
+      await startIdentityProvider({ bindHost, publicHost, port: PORTS.identity }),
+    );
     await Promise.all([
       this.addServer(startEmulators(bindHost), EMULATORS_READY_TEXT),
       options.hasPreview && this.addServer(startPreviewMetro(), METRO_READY_TEXT),

@@ -1,3 +1,4 @@
+import { generateKeyPairSync } from "node:crypto";
 import { copyFileSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import firebaseConfig from "../../firebase.json";
@@ -11,6 +12,11 @@ const TARGET_DIRECTORY = path.join(RUN_DIRECTORY, "functions");
 export const FUNCTIONS_BUNDLE_PATH = path.join(TARGET_DIRECTORY, "lib/index.js");
 export const EMULATORS_READY_TEXT = "All emulators ready";
 
+function generateSigningKey(): string {
+  const { privateKey } = generateKeyPairSync("ec", { namedCurve: "P-256" });
+  return privateKey.export({ type: "pkcs8", format: "pem" }).toString();
+}
+
 /** Copies the functions' manifest and `*.local` settings, with this stack's addresses. */
 export function copyFunctionsSettings(publicHost: string): void {
   const defaultPorts = getPorts(0);
@@ -21,6 +27,8 @@ export function copyFunctionsSettings(publicHost: string): void {
   );
   for (const fileName of readdirSync(SOURCE_DIRECTORY).filter((name) => name.endsWith(".local"))) {
     const settings = readFileSync(path.join(SOURCE_DIRECTORY, fileName), "utf8")
+      .replace("<generated key>", generateSigningKey)
+      .replaceAll(`${LOOPBACK_HOST}:${defaultPorts.identity}`, `${publicHost}:${PORTS.identity}`)
       .replaceAll(`${LOOPBACK_HOST}:${defaultPorts.smtp}`, `${LOOPBACK_HOST}:${PORTS.smtp}`)
       .replaceAll(`${LOOPBACK_HOST}:${defaultPorts.functions}`, `${publicHost}:${PORTS.functions}`);
     writeFileSync(path.join(TARGET_DIRECTORY, fileName), settings);

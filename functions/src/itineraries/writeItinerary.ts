@@ -7,6 +7,7 @@ import {
 import { ITINERARY_LIMIT_REASON, type Itinerary } from "../../../domain/schemas/itinerary";
 import { syncMetadataSchema, type Edit, type WriteResult } from "../../../domain/schemas/sync";
 import { decideWrite } from "../../../domain/sync/decideWrite";
+import { assertAccountNotDeleted } from "../accounts/deletedAccounts";
 import type { CallContext } from "../common/defineCallable";
 import { readIsPremium } from "../common/readIsPremium";
 
@@ -54,6 +55,7 @@ export async function writeItinerary(
   const reference = firestore.doc(`itineraries/${itineraryId}`);
   return firestore.runTransaction(async (transaction) => {
     const document = await transaction.get(reference);
+    if (!document.exists) await assertAccountNotDeleted(transaction, context);
     const stored = document.exists ? syncMetadataSchema.parse(document.data()) : null;
     if (stored && stored.ownerId !== userId) {
       throw new HttpsError("permission-denied", `Itinerary ${itineraryId} has another owner.`);
