@@ -48,6 +48,7 @@ function createPhoneProject(platform) {
       "<rootDir>/tests/acceptance/**/*.test.{ts,tsx}",
       "<rootDir>/{app,dev}/**/*.test.tsx",
     ],
+    testEnvironment: "<rootDir>/tests/support/jest/PhoneEnvironment.ts",
     resolver: "<rootDir>/tests/support/jest/resolver.js",
     transform: { "\\.mjs$": transform["\\.[jt]sx?$"] },
     transformIgnorePatterns: [

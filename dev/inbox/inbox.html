@@ -147,7 +147,7 @@
       }
 
       async function refreshMessages() {
-        const messages = await (await fetch("/api/messages")).json();
+        const messages = await (await fetch(`/api/messages${location.search}`)).json();
         if (messages[0]?.id === newestId) return;
         newestId = messages[0]?.id;
         list.replaceChildren(...messages.map(createListItem));

@@ -6,9 +6,17 @@ import { setUpTests } from "react-native-reanimated";
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
+jest.mock("@react-native-community/netinfo", () =>
+  require("@react-native-community/netinfo/jest/netinfo-mock"),
+);
 jest.mock(
   "react-native-safe-area-context",
   () => require("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("firebase-admin/app", () => global.requireOutsideSandbox("firebase-admin/app"));
+jest.mock("firebase-admin/auth", () => global.requireOutsideSandbox("firebase-admin/auth"));
+jest.mock("firebase-admin/firestore", () =>
+  global.requireOutsideSandbox("firebase-admin/firestore"),
 );
 
 setUpTests();

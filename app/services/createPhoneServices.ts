@@ -1,0 +1,17 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import type { AppServices } from "./AppServices";
+import { createDocumentFileStore } from "./createDocumentFileStore";
+import { createNativeSharing } from "./createNativeSharing";
+import { NativeDateTimePicker } from "./NativeDateTimePicker";
+import { subscribeToNetwork } from "./subscribeToNetwork";
+
+/** The services that are the same in every build for a phone, production or development. */
+export function createPhoneServices() {
+  return {
+    keyValueStore: AsyncStorage,
+    fileStore: createDocumentFileStore(),
+    subscribeToNetwork,
+    DateTimePicker: NativeDateTimePicker,
+    ...createNativeSharing(),
+  } satisfies Partial<AppServices>;
+}

@@ -1,0 +1,22 @@
+import { connectAuthEmulator, type Persistence } from "firebase/auth";
+import { connectFirestoreEmulator } from "firebase/firestore/lite";
+import { connectFunctionsEmulator } from "firebase/functions";
+import { connectFirebase } from "../app/services/connectFirebase";
+import type { FirebaseConnection } from "../app/services/FirebaseConnection";
+import { PROJECT_ID, type Ports } from "./ports";
+
+export interface EmulatorOptions {
+  host: string;
+  ports: Ports;
+  persistence: Persistence;
+  appName?: string;
+}
+
+export function connectEmulators(options: EmulatorOptions): FirebaseConnection {
+  const { host, ports, persistence, appName } = options;
+  const firebase = connectFirebase({ apiKey: "demo", projectId: PROJECT_ID }, persistence, appName);
+  connectAuthEmulator(firebase.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
+  connectFirestoreEmulator(firebase.firestore, host, ports.firestore);
+  connectFunctionsEmulator(firebase.functions, host, ports.functions);
+  return firebase;
+}

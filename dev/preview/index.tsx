@@ -1,0 +1,18 @@
+import "@expo/metro-runtime";
+import { registerRootComponent } from "expo";
+import { signInWithCustomToken } from "firebase/auth";
+import { App } from "../../app/App";
+import { createPreviewServices } from "./createPreviewServices";
+
+const services = createPreviewServices();
+window.preview = { services };
+
+/** Browser tests skip the sign-in mail by passing an emulator token in the URL fragment. */
+async function signInFromUrl(): Promise<void> {
+  const customToken = new URLSearchParams(location.hash.slice(1)).get("customToken");
+  if (!customToken) return;
+  history.replaceState(null, "", location.pathname + location.search);
+  await signInWithCustomToken(services.firebase.auth, customToken);
+}
+
+void signInFromUrl().then(() => registerRootComponent(() => <App services={services} />));
