@@ -33,6 +33,32 @@ service cloud.firestore {
         && request.resource.data.displayName.size() <= 60;
     }
 
+    function isNumberBetween(value, min, max) {
+      return value is number && value >= min && value <= max;
+    }
+
+    // Mirrors domain/schemas/vehicle.ts.
+    function isValidVehicle(vehicle) {
+      return vehicle.keys().hasOnly(['id', 'name', 'registration', 'vehicleClass', 'fuelType',
+          'tankLitres', 'extraLitres', 'litresPer100Km', 'isTowing', 'peopleCount'])
+        && vehicle.id == 'current'
+        && vehicle.name is string && vehicle.name.size() <= 60
+        && vehicle.registration is string && vehicle.registration.size() <= 12
+        && vehicle.vehicleClass in ['2wd', '4wd', 'caravan']
+        && vehicle.fuelType in ['diesel', 'petrol']
+        && isNumberBetween(vehicle.tankLitres, 5, 1000)
+        && isNumberBetween(vehicle.extraLitres, 0, 1000)
+        && isNumberBetween(vehicle.litresPer100Km, 2, 80)
+        && vehicle.isTowing is bool
+        && vehicle.peopleCount is int && isNumberBetween(vehicle.peopleCount, 1, 30);
+    }
+
+    match /users/{userId}/vehicles/{vehicleId} {
+      allow read: if isUser(userId);
+      allow create, update: if vehicleId == 'current' && isValidSyncedWrite(userId)
+        && (request.resource.data.isDeleted || isValidVehicle(request.resource.data.record));
+    }
+
     // Written only through saveItinerary and deleteItinerary.
     match /itineraries/{itineraryId} {
       allow read: if isUser(resource.data.ownerId);

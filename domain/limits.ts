@@ -11,6 +11,13 @@ export const MAX_FORECAST_POINT_COUNT = 10;
 /** As JSON. A larger itinerary syncs without geometry, to stay within the 1 MiB of a document. */
 export const MAX_ITINERARY_BYTES = 700_000;
 
+export const MAX_VEHICLE_NAME_LENGTH = 60;
+export const MAX_REGISTRATION_LENGTH = 12;
+/** For the tank, and again for the extra fuel. */
+export const MAX_FUEL_LITRES = 1_000;
+export const MAX_LITRES_PER_100_KM = 80;
+export const MAX_PEOPLE_COUNT = 30;
+
 export const MAX_GPX_BYTES = 20 * 1024 * 1024;
 
 export const MAX_FUNCTION_INSTANCE_COUNT = 10;

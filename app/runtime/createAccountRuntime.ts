@@ -1,6 +1,7 @@
 import { createItineraryController } from "../controllers/itinerary/createItineraryController";
 import { createLegController } from "../controllers/itinerary/createLegController";
 import { createTripDirectory } from "../controllers/itinerary/createTripDirectory";
+import { createVehicleController } from "../controllers/vehicle/createVehicleController";
 import { createItineraryRemoteCollection } from "../services/createItineraryRemoteCollection";
 import { createAccountSync } from "./createAccountSync";
 import type { AppRuntime } from "./createAppRuntime";
@@ -19,6 +20,7 @@ export function createAccountRuntime(runtime: AppRuntime, accountId: string | nu
   });
   const legs = createLegController({ ...sync.dependencies, backend, itineraries });
   const trips = createTripDirectory([itineraries.store]);
+  const vehicle = createVehicleController(sync);
 
   return {
     accountId,
@@ -27,17 +29,19 @@ export function createAccountRuntime(runtime: AppRuntime, accountId: string | nu
     itineraries,
     legs,
     trips,
+    vehicle,
     /** Sends pending writes, then fetches what changed elsewhere. Never rejects. */
     async refresh() {
       await syncQueue.flush();
       await itineraries.pull();
+      await vehicle.pull();
     },
     /** Removes this account's records and files from the phone. */
     async eraseLocalData() {
       await itineraries.eraseFiles();
       await storage.clear();
     },
-    ...combineLifecycles([sync, itineraries, legs]),
+    ...combineLifecycles([sync, vehicle, itineraries, legs]),
   };
 }
 

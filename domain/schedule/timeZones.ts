@@ -6,6 +6,8 @@ type Polygon = readonly (readonly [lng: number, lat: number])[];
 const WA_BORDER_LNG = 129.001;
 const NT_QLD_BORDER_LNG = 138;
 const SA_NORTH_BORDER_LAT = -26;
+const SA_QLD_BORDER_LNG = 140.999;
+const CAMERON_CORNER_LAT = -29;
 const SA_NSW_BORDER_LNG = 141.002;
 /** South of the Murray, the border was surveyed about 3 km west of the 141st meridian. */
 const SA_VIC_BORDER_LNG = 140.966;
@@ -60,6 +62,11 @@ function isInsidePolygon({ lat, lng }: LatLng, polygon: Polygon): boolean {
   return crossedEdges.length % 2 === 1;
 }
 
+function getSaEastBorderLng(lat: number): number {
+  if (lat > CAMERON_CORNER_LAT) return SA_QLD_BORDER_LNG;
+  return lat > MURRAY_AT_SA_BORDER_LAT ? SA_NSW_BORDER_LNG : SA_VIC_BORDER_LNG;
+}
+
 /** The zone at `point`. State borders are extended over the sea, so every point has a zone. */
 export function findTimeZone(point: LatLng): TimeZone {
   const enclave = ENCLAVES.find(({ bounds }) => isInsideBounds(point, bounds));
@@ -70,8 +77,7 @@ export function findTimeZone(point: LatLng): TimeZone {
   if (lat > SA_NORTH_BORDER_LAT) {
     return lng < NT_QLD_BORDER_LNG ? "Australia/Darwin" : "Australia/Brisbane";
   }
-  const saBorderLng = lat < MURRAY_AT_SA_BORDER_LAT ? SA_VIC_BORDER_LNG : SA_NSW_BORDER_LNG;
-  if (lng < saBorderLng) return "Australia/Adelaide";
+  if (lng < getSaEastBorderLng(lat)) return "Australia/Adelaide";
   if (lat < TASMANIA_BORDER_LAT) return "Australia/Hobart";
   if (isInsidePolygon(point, EASTERN_QUEENSLAND)) return "Australia/Brisbane";
   return isInsidePolygon(point, VICTORIA) ? "Australia/Melbourne" : "Australia/Sydney";

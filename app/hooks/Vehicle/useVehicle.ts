@@ -1,0 +1,15 @@
+import { useStore } from "zustand";
+
+import { VEHICLE_ID, type Vehicle } from "../../../domain/schemas/vehicle";
+import { summariseVehicle } from "../../../domain/vehicle/describeVehicle";
+import { useAccount } from "../../contexts/RuntimeContext";
+
+/** Null until the traveller sets it up. */
+export function useVehicle(): Vehicle | null {
+  return useStore(useAccount().vehicle.store, (state) => state.records[VEHICLE_ID] ?? null);
+}
+
+export function useVehicleSummary(): string {
+  const vehicle = useVehicle();
+  return vehicle ? summariseVehicle(vehicle) : "Set it up to check your fuel range";
+}
