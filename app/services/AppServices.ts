@@ -6,6 +6,7 @@ import type { FileStore } from "./FileStore";
 import type { FirebaseConnection } from "./FirebaseConnection";
 import type { KeyValueStore } from "./KeyValueStore";
 import type { LocationService } from "./LocationService";
+import type { MapViewComponent } from "./MapView";
 import type { Sharing } from "./Sharing";
 import type { WeatherProvider } from "./WeatherProvider";
 
@@ -14,6 +15,7 @@ export interface AppServices extends Sharing {
   firebase: FirebaseConnection;
   keyValueStore: KeyValueStore;
   fileStore: FileStore;
+  MapView: MapViewComponent;
   location: LocationService;
   drivingAlerts: DrivingAlerts;
   weather: WeatherProvider;

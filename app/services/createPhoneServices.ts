@@ -1,4 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { MapboxMapView } from "../components/Map/MapboxMapView";
 import type { AppServices } from "./AppServices";
 import { createDocumentFileStore } from "./createDocumentFileStore";
 import { createNativeSharing } from "./createNativeSharing";
@@ -11,6 +12,7 @@ export function createPhoneServices() {
     keyValueStore: AsyncStorage,
     fileStore: createDocumentFileStore(),
     subscribeToNetwork,
+    MapView: MapboxMapView,
     DateTimePicker: NativeDateTimePicker,
     ...createNativeSharing(),
   } satisfies Partial<AppServices>;

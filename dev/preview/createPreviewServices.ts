@@ -6,6 +6,7 @@ import { createDevServices } from "../createDevServices";
 import { createBrowserFileStore } from "../fakes/createBrowserFileStore";
 import { createFakeDrivingAlerts } from "../fakes/createFakeDrivingAlerts";
 import { getPorts, LOOPBACK_HOST } from "../ports";
+import { MapLibreMapView } from "./map/MapLibreMapView";
 import { BrowserDateTimePicker } from "./BrowserDateTimePicker";
 import { createBrowserSharing } from "./createBrowserSharing";
 import { createBrowserLocation } from "./createBrowserLocation";
@@ -20,6 +21,7 @@ export function createPreviewServices() {
     keyValueStore: AsyncStorage,
     fileStore: createBrowserFileStore(),
     subscribeToNetwork,
+    MapView: MapLibreMapView,
     DateTimePicker: BrowserDateTimePicker,
     ...createBrowserSharing(),
     location: createBrowserLocation(),
