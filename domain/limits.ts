@@ -33,3 +33,9 @@ export const SIGN_IN_RATE_WINDOW_MINUTES = 15;
 export const MAX_SIGN_IN_CODES_PER_EMAIL = 8;
 /** Per IP address and function. Mobile carriers and Starlink put many travellers behind one. */
 export const MAX_SIGN_IN_CALLS_PER_CLIENT = 300;
+
+/** Long enough for a pasted map link. */
+export const MAX_SEARCH_TEXT_LENGTH = 1_000;
+/** Later words of a query are ignored. */
+export const MAX_SEARCH_WORD_COUNT = 12;
+export const MAX_SEARCH_RESULT_COUNT = 100;
