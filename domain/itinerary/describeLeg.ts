@@ -1,0 +1,52 @@
+import { formatDuration, formatKm } from "../format/quantities";
+import type { Surface, VehicleClass } from "../schemas/common";
+import type { Leg, LegProblem, SpanKind } from "../schemas/leg";
+
+/** The last metres from the road to a pin are not worth a tag. */
+const MIN_OFF_ROAD_KM = 0.5;
+/** Town streets have no recorded surface; a shorter total is within the data's noise. */
+const MIN_UNSEALED_KM = 1;
+
+const PROBLEM_MESSAGES: Record<LegProblem, string> = {
+  at_sea: "One end of this leg is out at sea. Move its pin onto land.",
+  outside_australia: "One end of this leg is outside Australia. Move its pin or remove it.",
+  no_road: "No road that we know of joins these stops, so this is a rough guess.",
+};
+
+export interface LegPart {
+  kind: SpanKind;
+  /** Null when the part is the whole leg. */
+  km: number | null;
+}
+
+/** "233 km · 2 h 35 min" */
+export function formatLeg(leg: Leg): string {
+  const prefix = leg.isEstimate ? "About " : "";
+  return `${prefix}${formatKm(leg.distanceKm)} · ${formatDuration(leg.durationMin)}`;
+}
+
+/** What the leg consists of, roughest first. Sealed appears only when there is nothing else. */
+export function listLegParts(leg: Leg): LegPart[] {
+  if (leg.isEstimate) return [{ kind: "estimate", km: null }];
+  const roadKm = { ...leg.surfaceKm, unknown: leg.surfaceKm.unknown - leg.offRoadKm };
+  const unsealedSurfaces: Surface[] = ["4wd_only", "gravel", "unknown"];
+  const parts: LegPart[] = unsealedSurfaces
+    .filter((kind) => roadKm[kind] >= Math.min(MIN_UNSEALED_KM, leg.distanceKm / 2))
+    .filter((kind) => roadKm[kind] > 0)
+    .map((kind) => {
+      const isWholeLeg = leg.distanceKm - roadKm[kind] < MIN_UNSEALED_KM;
+      return { kind, km: isWholeLeg ? null : roadKm[kind] };
+    });
+  if (parts.length === 0 && roadKm.sealed > 0) parts.push({ kind: "sealed", km: null });
+  if (leg.offRoadKm >= MIN_OFF_ROAD_KM) parts.push({ kind: "off_road", km: leg.offRoadKm });
+  if (leg.ferryKm > 0) parts.push({ kind: "ferry", km: null });
+  return parts;
+}
+
+/** Why the leg cannot be driven as planned, or null. */
+export function getLegWarning(leg: Leg, vehicleClass: VehicleClass): string | null {
+  if (leg.problem) return PROBLEM_MESSAGES[leg.problem];
+  if (vehicleClass === "4wd" || leg.surfaceKm["4wd_only"] === 0) return null;
+  const vehicleName = vehicleClass === "caravan" ? "caravan" : "2WD";
+  return `The way here includes 4WD-only road. It won't suit a ${vehicleName}.`;
+}
