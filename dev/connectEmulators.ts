@@ -1,5 +1,5 @@
 import { connectAuthEmulator, type Persistence } from "firebase/auth";
-import { connectFirestoreEmulator } from "firebase/firestore/lite";
+import { connectFirestoreEmulator, setLogLevel } from "firebase/firestore/lite";
 import { connectFunctionsEmulator } from "firebase/functions";
 import { connectFirebase } from "../app/services/connectFirebase";
 import type { FirebaseConnection } from "../app/services/FirebaseConnection";
@@ -18,5 +18,7 @@ export function connectEmulators(options: EmulatorOptions): FirebaseConnection {
   connectAuthEmulator(firebase.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
   connectFirestoreEmulator(firebase.firestore, host, ports.firestore);
   connectFunctionsEmulator(firebase.functions, host, ports.functions);
+  // The SDK logs each failed request as an error, and the app expects them while offline.
+  setLogLevel("silent");
   return firebase;
 }

@@ -1,6 +1,7 @@
 import "@rnmapbox/maps/setup-jest";
 import "react-native-gesture-handler/jestSetup";
 import { configure } from "@testing-library/react-native";
+import { NativeModules } from "react-native";
 import { setUpTests } from "react-native-reanimated";
 
 jest.mock("@react-native-async-storage/async-storage", () =>
@@ -18,6 +19,11 @@ jest.mock("firebase-admin/auth", () => global.requireOutsideSandbox("firebase-ad
 jest.mock("firebase-admin/firestore", () =>
   global.requireOutsideSandbox("firebase-admin/firestore"),
 );
+
+// Android's date and time dialogs. `open` never settles, as when a dialog stays on screen.
+for (const name of ["DatePicker", "TimePicker", "MaterialDatePicker", "MaterialTimePicker"]) {
+  NativeModules[`RNC${name}`] = { open: jest.fn(() => new Promise(() => {})), dismiss: jest.fn() };
+}
 
 setUpTests();
 configure({ asyncUtilTimeout: 30_000 });
