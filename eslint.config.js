@@ -53,6 +53,11 @@ module.exports = defineConfig([
     rules: { "import/no-restricted-paths": ["error", { zones: [...layerZones, ...packageZones] }] },
   },
   {
+    // Part of the entries: it assembles services, one of which is the map component.
+    files: ["app/services/createPhoneServices.ts"],
+    rules: { "import/no-restricted-paths": ["error", { zones: packageZones }] },
+  },
+  {
     files: ["domain/**"],
     ignores: TEST_FILES,
     rules: {

@@ -20,7 +20,7 @@ function printSummary(lanHost: string | undefined): void {
   console.log(`
 Saltbush is running.
 
-  Browser preview  ${PREVIEW_URL}
+  Browser preview  ${PREVIEW_URL} (in a phone frame: ${PREVIEW_URL}/phone.html)
   Mail inbox       ${INBOX_URL}
   Phone (Metro)    ${phoneUrl} (${phoneNote})
   Logs             ${RUN_DIRECTORY}

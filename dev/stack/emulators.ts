@@ -66,7 +66,8 @@ export function startEmulators(bindHost: string): ProcessGroup {
     environment: {
       FUNCTIONS_DISCOVERY_TIMEOUT: "120",
       METADATA_SERVER_DETECTION: "none",
-      // Skips the CLI's check for a newer firebase-functions release.
+      // Skip the CLI's checks for newer releases of itself and of firebase-functions.
+      NO_UPDATE_NOTIFIER: "1",
       npm_config_offline: "true",
     },
   });

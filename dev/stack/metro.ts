@@ -9,6 +9,8 @@ const EXPO_ENVIRONMENT = {
   EXPO_OFFLINE: "1",
   EXPO_NO_TELEMETRY: "1",
   EXPO_NO_TYPESCRIPT_SETUP: "1",
+  // Skips the download of the standalone DevTools and the Bonjour announcement.
+  EXPO_UNSTABLE_HEADLESS: "1",
   EXPO_PUBLIC_PORT_OFFSET: String(PORT_OFFSET),
 };
 
@@ -17,8 +19,7 @@ export function startPreviewMetro(): ProcessGroup {
     name: "preview",
     command: path.join(ROOT_DIRECTORY, "node_modules/.bin/expo"),
     args: ["start", "dev/preview", "--web", "--localhost", "--port", String(PORTS.preview)],
-    // Headless mode skips the download of React Native DevTools, which a browser does not use.
-    environment: { ...EXPO_ENVIRONMENT, EXPO_UNSTABLE_HEADLESS: "1" },
+    environment: EXPO_ENVIRONMENT,
   });
 }
 
