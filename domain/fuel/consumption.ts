@@ -1,4 +1,5 @@
-import { findIntervalIndex, type TripLine } from "../geo/tripLine";
+import { createLineScale, type LineScale } from "../geo/lineScale";
+import type { TripLine } from "../geo/tripLine";
 import type { SpanKind } from "../schemas/leg";
 import type { Vehicle } from "../schemas/vehicle";
 
@@ -51,17 +52,6 @@ export function computeSafeRangeKm(vehicle: FuelProfile, surfaceFactor: number):
   return Math.floor(Math.max(0, safeRangeKm) / surfaceFactor);
 }
 
-/** Returns a function from a km on `line` to the sealed-equivalent km driven up to there. */
-export function createSealedEquivalentScale(line: TripLine): (km: number) => number {
-  const boundaries = [0];
-  const totals = [0];
-  for (const { kind, startKm, endKm } of line.spans) {
-    boundaries.push(endKm);
-    totals.push(totals[totals.length - 1] + (endKm - startKm) * SURFACE_FACTORS[kind]);
-  }
-  return (km) => {
-    if (line.spans.length === 0) return 0;
-    const index = findIntervalIndex(boundaries, km);
-    return totals[index] + (km - boundaries[index]) * SURFACE_FACTORS[line.spans[index].kind];
-  };
+export function createSealedEquivalentScale(line: TripLine): LineScale {
+  return createLineScale(line, (spans) => spans.map(({ kind, km }) => km * SURFACE_FACTORS[kind]));
 }
