@@ -1,4 +1,5 @@
 import { createConnectivity } from "../controllers/common/createConnectivity";
+import { createCuratedRouteController } from "../controllers/curatedRoutes/createCuratedRouteController";
 import { createSessionController } from "../controllers/session/createSessionController";
 import { createSettingsController } from "../controllers/settings/createSettingsController";
 import type { AppServices } from "../services/AppServices";
@@ -13,6 +14,7 @@ export function createAppRuntime(services: AppServices) {
   const connectivity = createConnectivity(services);
   const settings = createSettingsController(storage);
   const session = createSessionController(services, storage);
+  const curatedRoutes = createCuratedRouteController(services, connectivity);
 
   return {
     services,
@@ -21,7 +23,8 @@ export function createAppRuntime(services: AppServices) {
     connectivity,
     settings,
     session,
-    ...combineLifecycles([connectivity, settings, session]),
+    curatedRoutes,
+    ...combineLifecycles([connectivity, settings, session, curatedRoutes]),
   };
 }
 

@@ -8,3 +8,4 @@ export {
   startProviderSignIn,
   verifySignInCode,
 } from "./signIn/signInFunctions";
+export { copyCuratedRoute } from "./routes/copyCuratedRoute";

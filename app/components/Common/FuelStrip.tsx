@@ -22,8 +22,8 @@ interface FuelStripProps {
   spans: readonly StripSpan[];
   /** Distance from the start to each fuel stop, ascending. */
   fuelStopKms: readonly number[];
-  /** The stretch without fuel to mark, usually the longest. */
-  gap?: KmRange | null;
+  /** The stretch without fuel to mark, usually the longest. `distanceKm` includes detours. */
+  gap?: (KmRange & { distanceKm?: number }) | null;
   gapTone?: Tone;
   startLabel: string;
   endLabel: string;
@@ -52,7 +52,7 @@ export function FuelStrip({
   );
   const dotKms = selectSpacedFuelStops(fuelStopKms, DOT_SPACING / pointsPerKm, gap);
   const gapColor = colors.tones[gapTone].foreground;
-  const gapKm = gap ? formatKm(gap.endKm - gap.startKm) : null;
+  const gapKm = gap ? formatKm(gap.distanceKm ?? gap.endKm - gap.startKm) : null;
   const summary = `${formatCount(fuelStopKms.length, "fuel stop")} from ${startLabel} to ${endLabel}`;
 
   return (

@@ -2,6 +2,7 @@ import "@rnmapbox/maps/setup-jest";
 import "react-native-gesture-handler/jestSetup";
 import { configure } from "@testing-library/react-native";
 import { NativeModules } from "react-native";
+import { NativeModules } from "react-native";
 import { setUpTests } from "react-native-reanimated";
 
 jest.mock("@react-native-async-storage/async-storage", () =>
@@ -24,6 +25,12 @@ jest.mock("firebase-admin/firestore", () =>
 for (const name of ["DatePicker", "TimePicker", "MaterialDatePicker", "MaterialTimePicker"]) {
   NativeModules[`RNC${name}`] = { open: jest.fn(() => new Promise(() => {})), dismiss: jest.fn() };
 }
+
+// The Mapbox mock omits two event types that the native module defines.
+Object.assign(NativeModules.RNMBXModule.EventTypes, {
+  CameraChanged: "CameraChanged",
+  MapLoadingError: "MapLoadingError",
+});
 
 setUpTests();
 configure({ asyncUtilTimeout: 30_000 });

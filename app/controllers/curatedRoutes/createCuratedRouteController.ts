@@ -1,0 +1,81 @@
+import { z } from "zod";
+import { createStore } from "zustand/vanilla";
+
+import { curatedRouteDetailSchema, curatedRouteSchema } from "../../../domain/schemas/curatedRoute";
+import type { AppServices } from "../../services/AppServices";
+import { fetchPublicRoutes } from "../../services/fetchCuratedRoutes";
+import type { Connectivity } from "../common/createConnectivity";
+import { createNetworkTask } from "../common/createNetworkTask";
+
+const CACHE_FILE_KEY = "curatedRoutes/public.json";
+
+const publicRoutesSchema = z.object({
+  routes: z.array(curatedRouteSchema),
+  freeDetails: z.array(curatedRouteDetailSchema),
+});
+
+export interface CuratedRouteState {
+  /** Null until the cache or the server provides it. */
+  content: z.infer<typeof publicRoutesSchema> | null;
+  isCacheRead: boolean;
+  hasFetchFailed: boolean;
+}
+
+/**
+ * The public part of the curated routes, cached in one file. At start-up it only fills a missing
+ * cache; `open` reads the cache and refreshes it.
+ */
+export function createCuratedRouteController(services: AppServices, connectivity: Connectivity) {
+  const { firebase, fileStore, reportError } = services;
+  const store = createStore<CuratedRouteState>(() => ({
+    content: null,
+    isCacheRead: false,
+    hasFetchFailed: false,
+  }));
+  let cachedText: string | null = null;
+  let isOpened = false;
+
+  async function fetchAndCache() {
+    if (!isOpened && (await fileStore.getUri(CACHE_FILE_KEY))) return;
+    store.setState({ hasFetchFailed: false });
+    const content = await fetchPublicRoutes(firebase).catch((error: unknown) => {
+      store.setState({ hasFetchFailed: true });
+      throw error;
+    });
+    const text = JSON.stringify(content);
+    // Unchanged routes keep their identity, so their lines are not decoded again.
+    if (text === cachedText) return;
+    store.setState({ content });
+    await fileStore.write(CACHE_FILE_KEY, text);
+    cachedText = text;
+  }
+
+  const refreshTask = createNetworkTask({ connectivity, reportError }, fetchAndCache);
+
+  async function readCache() {
+    try {
+      const text = await fileStore.readText(CACHE_FILE_KEY);
+      if (text === null || store.getState().content) return;
+      store.setState({ content: publicRoutesSchema.parse(JSON.parse(text)) });
+      cachedText = text;
+    } catch (error) {
+      // The next refresh replaces an unreadable cache.
+      reportError(error);
+    } finally {
+      store.setState({ isCacheRead: true });
+    }
+  }
+
+  return {
+    store,
+    start: refreshTask.start,
+    refresh: refreshTask.runNow,
+    /** Reads the cache, then refreshes it. Only the first call of a launch has an effect. */
+    async open() {
+      if (isOpened) return;
+      isOpened = true;
+      await readCache();
+      refreshTask.schedule();
+    },
+  };
+}

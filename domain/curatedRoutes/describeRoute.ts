@@ -1,0 +1,52 @@
+import { MONTH_NAMES } from "../format/dates";
+import { surfaceSchema, type Grading, type Surface } from "../schemas/common";
+import type { CuratedRoute } from "../schemas/curatedRoute";
+
+const MONTH_COUNT = 12;
+const GRADINGS_ROUGHEST_FIRST: Grading[] = ["4wd_only", "gravel", "sealed"];
+
+/** "April to October", "March to May, September", "all year". In `months`, 1 is January. */
+export function formatMonthRanges(months: readonly number[]): string {
+  const monthIndexes = new Set(months.map((month) => month - 1));
+  if (monthIndexes.size === MONTH_COUNT) return "all year";
+  const hasMonth = (index: number) => monthIndexes.has((index + MONTH_COUNT) % MONTH_COUNT);
+  return MONTH_NAMES.flatMap((name, startIndex) => {
+    if (!hasMonth(startIndex) || hasMonth(startIndex - 1)) return [];
+    let endIndex = startIndex;
+    while (hasMonth(endIndex + 1)) endIndex++;
+    return endIndex === startIndex ? name : `${name} to ${MONTH_NAMES[endIndex % MONTH_COUNT]}`;
+  }).join(", ");
+}
+
+/** "Marree to Marla", or "Loop from Hobart". */
+export function formatRouteEnds({ startLabel, endLabel }: CuratedRoute): string {
+  return startLabel === endLabel ? `Loop from ${startLabel}` : `${startLabel} to ${endLabel}`;
+}
+
+export function findRoughestGrading({ segments }: CuratedRoute): Grading {
+  const gradings = new Set(segments.map((segment) => segment.grading));
+  return GRADINGS_ROUGHEST_FIRST.find((grading) => gradings.has(grading)) ?? "sealed";
+}
+
+/** The surfaces with at least 1 km, longest first. */
+export function sumSurfaceKms({ segments }: CuratedRoute): { surface: Surface; km: number }[] {
+  return surfaceSchema.options
+    .map((surface) => ({
+      surface,
+      km: segments.reduce((sum, { leg }) => sum + leg.surfaceKm[surface], 0),
+    }))
+    .filter(({ km }) => km >= 1)
+    .sort((first, second) => second.km - first.km);
+}
+
+/** The widest interval between the route's fuel stops and ends. */
+export function locateLongestFuelGap({ fuelStopKms, distanceKm, longestFuelGapKm }: CuratedRoute) {
+  const intervals = [...fuelStopKms, distanceKm].map((endKm, index) => ({
+    startKm: fuelStopKms[index - 1] ?? 0,
+    endKm,
+  }));
+  const widestInterval = intervals.reduce((widest, interval) =>
+    interval.endKm - interval.startKm > widest.endKm - widest.startKm ? interval : widest,
+  );
+  return { ...widestInterval, distanceKm: longestFuelGapKm };
+}
