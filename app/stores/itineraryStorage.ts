@@ -79,7 +79,7 @@ export function openItineraryStorage(storage: Storage, fileStore: FileStore, nam
         return replaceFile(id, null);
       }
       const { geometry, ...fields } = local.record;
-      const file = geometry && geometry.length > 0 ? await writeGeometry(id, geometry) : null;
+      const file = geometry ? await writeGeometry(id, geometry) : null;
       await records.save(id, { ...local, record: { ...fields, geometryKey: file?.key ?? null } });
       await replaceFile(id, file);
     },

@@ -1,11 +1,11 @@
 import { formatDuration, formatKm } from "../format/quantities";
-import type { Surface, VehicleClass } from "../schemas/common";
+import { surfaceSchema, type VehicleClass } from "../schemas/common";
 import type { Leg, LegProblem, SpanKind } from "../schemas/leg";
 
 /** The last metres from the road to a pin are not worth a tag. */
 const MIN_OFF_ROAD_KM = 0.5;
-/** Town streets have no recorded surface; a shorter total is within the data's noise. */
-const MIN_UNSEALED_KM = 1;
+/** A shorter total is within the noise of the surface data. */
+const MIN_SURFACE_KM = 0.5;
 
 const PROBLEM_MESSAGES: Record<LegProblem, string> = {
   at_sea: "One end of this leg is out at sea. Move its pin onto land.",
@@ -15,7 +15,7 @@ const PROBLEM_MESSAGES: Record<LegProblem, string> = {
 
 export interface LegPart {
   kind: SpanKind;
-  /** Null when the part is the whole leg. */
+  /** Null when the leg has no other part of this sort. */
   km: number | null;
 }
 
@@ -25,19 +25,16 @@ export function formatLeg(leg: Leg): string {
   return `${prefix}${formatKm(leg.distanceKm)} · ${formatDuration(leg.durationMin)}`;
 }
 
-/** What the leg consists of, roughest first. Sealed appears only when there is nothing else. */
+/** What the leg consists of. Unknown surface is never counted as sealed. */
 export function listLegParts(leg: Leg): LegPart[] {
   if (leg.isEstimate) return [{ kind: "estimate", km: null }];
   const roadKm = { ...leg.surfaceKm, unknown: leg.surfaceKm.unknown - leg.offRoadKm };
-  const unsealedSurfaces: Surface[] = ["4wd_only", "gravel", "unknown"];
-  const parts: LegPart[] = unsealedSurfaces
-    .filter((kind) => roadKm[kind] >= Math.min(MIN_UNSEALED_KM, leg.distanceKm / 2))
-    .filter((kind) => roadKm[kind] > 0)
-    .map((kind) => {
-      const isWholeLeg = leg.distanceKm - roadKm[kind] < MIN_UNSEALED_KM;
-      return { kind, km: isWholeLeg ? null : roadKm[kind] };
-    });
-  if (parts.length === 0 && roadKm.sealed > 0) parts.push({ kind: "sealed", km: null });
+  const minKm = Math.min(MIN_SURFACE_KM, leg.distanceKm / 10);
+  const surfaces = surfaceSchema.options.filter((kind) => roadKm[kind] > minKm);
+  const parts: LegPart[] = surfaces.map((kind) => ({
+    kind,
+    km: surfaces.length === 1 ? null : roadKm[kind],
+  }));
   if (leg.offRoadKm >= MIN_OFF_ROAD_KM) parts.push({ kind: "off_road", km: leg.offRoadKm });
   if (leg.ferryKm > 0) parts.push({ kind: "ferry", km: null });
   return parts;
