@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { ExploreScreen } from "../screens/ExploreScreen";
 import { TripsScreen } from "../screens/TripsScreen";
 import type { HomeTabParams } from "./routes";
 import { TabBar } from "./TabBar";
@@ -13,6 +14,7 @@ export function HomeTabs() {
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}
     >
+      <Tabs.Screen name="Explore" component={ExploreScreen} />
       <Tabs.Screen name="Trips" component={TripsScreen} />
     </Tabs.Navigator>
   );

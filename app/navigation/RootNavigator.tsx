@@ -1,13 +1,28 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useRuntime } from "../contexts/RuntimeContext";
+import { PaywallScreen } from "../screens/PaywallScreen";
+import { SignInScreen } from "../screens/SignInScreen";
+import { RouteDetailScreen } from "../screens/RouteDetailScreen";
 import { HomeTabs } from "./HomeTabs";
 import type { RootStackParams } from "./routes";
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 
 export function RootNavigator() {
+  const { accountId, isGuest } = useRuntime().session.store.getState();
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      initialRouteName={accountId !== null || isGuest ? "Home" : "SignIn"}
+      screenOptions={{ headerShown: false }}
+    >
       <Stack.Screen name="Home" component={HomeTabs} />
+      <Stack.Screen name="RouteDetail" component={RouteDetailScreen} />
+      <Stack.Screen name="SignIn" component={SignInScreen} />
+      <Stack.Screen
+        name="Paywall"
+        component={PaywallScreen}
+        options={{ animation: "slide_from_bottom" }}
+      />
     </Stack.Navigator>
   );
 }

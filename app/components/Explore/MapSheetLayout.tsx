@@ -1,0 +1,92 @@
+import BottomSheet, { useBottomSheet, type BottomSheetBackgroundProps } from "@gorhom/bottom-sheet";
+import { useState, type ReactNode, type Ref } from "react";
+import { Pressable, StyleSheet, View } from "react-native";
+
+import { RADIUS, SHADOWS, SPACING } from "../../constants/layout";
+import { useTheme } from "../../contexts/ThemeContext";
+import { SheetHandle } from "../Common/SheetHandle";
+
+export const SHEET_INDEX = { collapsed: 0, resting: 1, expanded: 2 } as const;
+
+const COLLAPSED_HEIGHT = 84;
+
+/** Replaces the library's background, which screen readers announce as a control. */
+function SheetBackground({ style }: BottomSheetBackgroundProps) {
+  const { colors } = useTheme();
+  return <View style={[style, styles.sheet, { backgroundColor: colors.background }]} />;
+}
+
+function ToggleHandle() {
+  const { animatedIndex, snapToIndex } = useBottomSheet();
+  const toggleSheet = () =>
+    snapToIndex(
+      Math.round(animatedIndex.get()) === SHEET_INDEX.resting
+        ? SHEET_INDEX.expanded
+        : SHEET_INDEX.resting,
+    );
+  return (
+    <Pressable
+      accessibilityRole="button"
+      accessibilityLabel="Show more or less of the map"
+      hitSlop={SPACING.md}
+      onPress={toggleSheet}
+    >
+      <SheetHandle />
+    </Pressable>
+  );
+}
+
+interface MapSheetLayoutProps {
+  /** The sheet's resting height, as a percentage of the height below `topInset`. */
+  restingPercent: number;
+  /** The height that the expanded sheet leaves uncovered. */
+  topInset?: number;
+  /** `bottomInset` is the height of the map that the sheet covers, at most its resting height. */
+  renderMap: (bottomInset: number) => ReactNode;
+  sheetRef?: Ref<BottomSheet>;
+  children: ReactNode;
+}
+
+/** A map under a draggable sheet. */
+export function MapSheetLayout({
+  restingPercent,
+  topInset = 0,
+  renderMap,
+  sheetRef,
+  children,
+}: MapSheetLayoutProps) {
+  const [height, setHeight] = useState(0);
+  const [isCollapsed, setIsCollapsed] = useState(false);
+  const restingHeight = (Math.max(0, height - topInset) * restingPercent) / 100;
+
+  return (
+    <View style={styles.layout} onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>
+      {renderMap(isCollapsed ? COLLAPSED_HEIGHT : restingHeight)}
+      <BottomSheet
+        ref={sheetRef}
+        accessible={false}
+        accessibilityRole={null}
+        index={SHEET_INDEX.resting}
+        snapPoints={[COLLAPSED_HEIGHT, `${restingPercent}%`, "100%"]}
+        topInset={topInset}
+        animateOnMount={false}
+        enableDynamicSizing={false}
+        handleComponent={ToggleHandle}
+        backgroundComponent={SheetBackground}
+        onChange={(index) => setIsCollapsed(index === SHEET_INDEX.collapsed)}
+      >
+        {children}
+      </BottomSheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layout: { flex: 1, overflow: "hidden" },
+  sheet: {
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    pointerEvents: "none",
+    ...SHADOWS.sheet,
+  },
+});
