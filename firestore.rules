@@ -59,6 +59,31 @@ service cloud.firestore {
         && (request.resource.data.isDeleted || isValidVehicle(request.resource.data.record));
     }
 
+    // The catalog is public, because Explore and Safety work signed out. Only the server writes it.
+    match /catalog/manifest {
+      allow get: if true;
+    }
+
+    match /snapshotChunks/{chunkId} {
+      allow get: if true;
+    }
+
+    match /curatedRoutes/{routeId} {
+      allow read: if true;
+    }
+
+    // Mirrors hasPremium in domain/entitlements/entitlements.ts.
+    function hasPremium(user) {
+      return user.get('premium', false) == true
+        && (user.get('premiumUntil', null) == null || user.premiumUntil > request.time.toMillis());
+    }
+
+    match /curatedRouteDetails/{routeId} {
+      allow read: if resource.data.premiumPack == null
+        || (request.auth != null
+          && hasPremium(get(/databases/$(database)/documents/users/$(request.auth.uid)).data));
+    }
+
     // Written only through saveItinerary and deleteItinerary.
     match /itineraries/{itineraryId} {
       allow read: if isUser(resource.data.ownerId);

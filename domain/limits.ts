@@ -10,6 +10,7 @@ export const MAX_LEGS_PER_REQUEST = 50;
 export const MAX_FORECAST_POINT_COUNT = 10;
 /** As JSON. A larger itinerary syncs without geometry, to stay within the 1 MiB of a document. */
 export const MAX_ITINERARY_BYTES = 700_000;
+export const MAX_CURATED_ROUTE_BYTES = 900_000;
 
 export const MAX_VEHICLE_NAME_LENGTH = 60;
 export const MAX_REGISTRATION_LENGTH = 12;

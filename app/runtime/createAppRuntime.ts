@@ -1,9 +1,13 @@
+import { createCatalogController } from "../controllers/catalog/createCatalogController";
 import { createConnectivity } from "../controllers/common/createConnectivity";
 import { createCuratedRouteController } from "../controllers/curatedRoutes/createCuratedRouteController";
+import { createLinkController } from "../controllers/session/createLinkController";
 import { createSessionController } from "../controllers/session/createSessionController";
+import { createSignInController } from "../controllers/session/createSignInController";
 import { createSettingsController } from "../controllers/settings/createSettingsController";
 import type { AppServices } from "../services/AppServices";
 import { createBackend } from "../services/Backend";
+import { createCatalogSource } from "../services/CatalogSource";
 import { createStorage } from "../stores/recordStorage";
 import { combineLifecycles } from "./lifecycle";
 
@@ -14,7 +18,16 @@ export function createAppRuntime(services: AppServices) {
   const connectivity = createConnectivity(services);
   const settings = createSettingsController(storage);
   const session = createSessionController(services, storage);
+  const signIn = createSignInController(services, backend, storage);
+  const links = createLinkController(services, storage);
   const curatedRoutes = createCuratedRouteController(services, connectivity);
+  const catalog = createCatalogController({
+    source: createCatalogSource(services.firebase.firestore),
+    fileStore: services.fileStore,
+    storage,
+    connectivity,
+    reportError: services.reportError,
+  });
 
   return {
     services,
@@ -23,8 +36,11 @@ export function createAppRuntime(services: AppServices) {
     connectivity,
     settings,
     session,
+    signIn,
+    links,
     curatedRoutes,
-    ...combineLifecycles([connectivity, settings, session, curatedRoutes]),
+    catalog,
+    ...combineLifecycles([connectivity, settings, session, signIn, links, curatedRoutes, catalog]),
   };
 }
 

@@ -9,3 +9,11 @@ export {
   verifySignInCode,
 } from "./signIn/signInFunctions";
 export { copyCuratedRoute } from "./routes/copyCuratedRoute";
+export {
+  onDatasetPlaceDeleted,
+  onDatasetPlaceUpdated,
+  onPlaceWritten,
+  onRoadOverrideWritten,
+  onRouteSourceWritten,
+} from "./catalog/catalogTriggers";
+export { computeLegs } from "./catalog/computeLegs";
