@@ -17,7 +17,7 @@ interface RouteGuideProps {
 
 /** The stops and tips, or the reason why they are not shown. */
 export function RouteGuide({ route, state }: RouteGuideProps) {
-  const { openPaywall } = usePaywall();
+  const openPaywall = usePaywall();
   switch (state.status) {
     case "ready":
       return (

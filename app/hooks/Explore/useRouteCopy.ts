@@ -20,7 +20,7 @@ const COPY_TIMEOUT_MS = 15_000;
 export function useRouteCopy(route: CuratedRoute, detailState: RouteDetailState) {
   const { backend } = useRuntime();
   const { createTrip, requireTripQuota } = useTripCreation();
-  const { openPaywall } = usePaywall();
+  const openPaywall = usePaywall();
   const { showToast } = useToast();
 
   /** The server decides a premium copy. If it is unreachable, a detail it served earlier is used. */

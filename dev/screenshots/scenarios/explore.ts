@@ -1,0 +1,111 @@
+import type { Page } from "playwright-core";
+import type { Scenario } from "../Scenario";
+
+const ROUTE_QUERY_URL = /:runQuery/;
+
+function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole("button", { name, exact: true }).click();
+}
+
+function openExplore(page: Page) {
+  return page.getByRole("tab", { name: "Explore" }).click();
+}
+
+function waitForMap(page: Page) {
+  return page.locator('[data-map-idle="true"]').last().waitFor();
+}
+
+async function chooseFilter(page: Page, name: string, option: string) {
+  await pressButton(page, name);
+  await pressButton(page, option);
+}
+
+async function openRoute(page: Page, region: string, title: string) {
+  await openExplore(page);
+  await chooseFilter(page, "Region", region);
+  await page.getByRole("button", { name: new RegExp(`^${title},`) }).dispatchEvent("click");
+  await page.getByText("Longest fuel gap").waitFor();
+  await waitForMap(page);
+}
+
+function scrollToText(page: Page, text: string | RegExp) {
+  return page
+    .getByText(text, { exact: true })
+    .last()
+    .evaluate((element) => element.scrollIntoView({ block: "start" }));
+}
+
+export const scenarios: Scenario[] = [
+  {
+    name: "explore",
+    async run({ page, capture }) {
+      await openExplore(page);
+      await page
+        .getByRole("button", { name: /on the map$/ })
+        .first()
+        .waitFor();
+      await waitForMap(page);
+      await capture("filled");
+      await page
+        .getByRole("button", { name: /on the map$/ })
+        .first()
+        .click();
+      await capture("selected");
+      await pressButton(page, "Vehicle");
+      await capture("filter");
+      await pressButton(page, "4WD");
+      await pressButton(page, "Show more or less of the map");
+      await capture("list");
+      await pressButton(page, "Show more or less of the map");
+      await page.context().setOffline(true);
+      await capture("offline");
+      await chooseFilter(page, "Region", "Tasmania");
+      await chooseFilter(page, "Days", "Up to 3 days");
+      await capture("no-match");
+    },
+  },
+  {
+    name: "explore-uncached",
+    async run({ page, capture }) {
+      await page.getByRole("tab", { name: "Explore" }).waitFor();
+      await page.route(ROUTE_QUERY_URL, () => {});
+      await page.evaluate(() =>
+        window.preview.services.fileStore.remove("curatedRoutes/public.json"),
+      );
+      await page.reload();
+      await openExplore(page);
+      await capture("loading");
+      await page.route(ROUTE_QUERY_URL, (route) => route.abort());
+      await page.reload();
+      await openExplore(page);
+      await page.getByText("Routes didn't load").waitFor();
+      await capture("error");
+      await page.context().setOffline(true);
+      await capture("offline");
+    },
+  },
+  {
+    name: "route",
+    async run({ page, capture }) {
+      await openRoute(page, "South Australia", "Oodnadatta Track");
+      await capture("overview");
+      await pressButton(page, "Show more or less of the map");
+      await capture("expanded");
+      for (const heading of ["The road", "Stops", "Local tips", "Road reports"]) {
+        await scrollToText(page, heading);
+        await capture(heading.toLowerCase().replace(" ", "-"));
+      }
+    },
+  },
+  {
+    name: "route-locked",
+    async run({ page, capture }) {
+      await openRoute(page, "Queensland", "Cape York");
+      await capture("overview");
+      await pressButton(page, "Show more or less of the map");
+      await capture("expanded");
+      await scrollToText(page, "River crossing");
+      await capture("guide");
+    },
+  },
+];
