@@ -16,6 +16,7 @@ export interface PlaceRecords {
 
 interface Entry extends LatLng {
   importance: number;
+  population: number;
   categoryCode: number;
   state: AustralianState | null;
   flags: number;
@@ -57,6 +58,7 @@ function createPlaceEntry(place: Place): Entry {
     lat: place.lat,
     lng: place.lng,
     importance: computePlaceImportance(place),
+    population: 0,
     categoryCode: layout.CATEGORIES.indexOf(place.category),
     state: place.state,
     flags: encodeFlags(place),
@@ -73,6 +75,7 @@ function createLocalityEntry(locality: Locality, importance: number): Entry {
     lat: locality.lat,
     lng: locality.lng,
     importance,
+    population: population ?? 0,
     categoryCode: layout.LOCALITY_CATEGORY_CODE,
     state: locality.state,
     flags: 0,
@@ -86,6 +89,7 @@ function createLocalityEntry(locality: Locality, importance: number): Entry {
 /** The order is total, so the same records in any order give the same bytes. */
 function compareEntries(a: Entry, b: Entry): number {
   if (a.importance !== b.importance) return b.importance - a.importance;
+  if (a.population !== b.population) return b.population - a.population;
   if (a.row !== b.row) return a.row < b.row ? -1 : 1;
   return a.lat - b.lat || a.lng - b.lng;
 }

@@ -6,8 +6,12 @@ import { STATE_WORDS, SYNONYM_GROUPS } from "./words";
 export const EXACT_PENALTY = 1;
 const LAST_PREFIX_PENALTY = 7;
 const INNER_PREFIX_PENALTY = 16;
-const TYPO_PENALTY = 28;
-const TYPO_PREFIX_PENALTY = 42;
+/** A doubled letter or a final "s", added or left out. */
+const COMMON_TYPO_PENALTY = 12;
+const TYPO_PENALTY = 34;
+const FIRST_LETTER_TYPO_PENALTY = 46;
+/** Added to a typo's penalty when the word is also half typed. */
+const TYPO_PREFIX_PENALTY = 16;
 const STATE_PREFIX_PENALTY = 12;
 
 const MIN_TYPO_WORD_LENGTH = 4;
@@ -44,19 +48,27 @@ function hasPrefix(vocabulary: readonly string[], prefix: string): boolean {
   return vocabulary[findLowerBound(vocabulary, prefix)]?.startsWith(prefix) ?? false;
 }
 
-/** The strings one deletion, transposition, substitution or insertion away from `word`. */
-function listEdits(vocabulary: readonly string[], word: string): string[] {
-  const edits: string[] = [];
+/** Visits the strings one deletion, transposition, substitution or insertion away from `word`. */
+function visitEdits(
+  vocabulary: readonly string[],
+  word: string,
+  visit: (edit: string, penalty: number) => void,
+): void {
   for (let index = 0; index <= word.length; index++) {
     const head = word.slice(0, index);
-    if (!hasPrefix(vocabulary, head)) break;
+    if (!hasPrefix(vocabulary, head)) return;
     const rest = word.slice(index);
     const tail = word.slice(index + 1);
-    if (rest) edits.push(head + tail);
-    if (tail) edits.push(head + tail[0] + rest[0] + tail.slice(1));
-    for (const letter of LETTERS) edits.push(head + letter + tail, head + letter + rest);
+    const penalty = index === 0 ? FIRST_LETTER_TYPO_PENALTY : TYPO_PENALTY;
+    const isCommonDeletion = rest[0] === word[index - 1] || rest === "s";
+    if (rest) visit(head + tail, isCommonDeletion ? COMMON_TYPO_PENALTY : penalty);
+    if (tail) visit(head + tail[0] + rest[0] + tail.slice(1), penalty);
+    for (const letter of LETTERS) {
+      const isCommonInsertion = letter === word[index - 1] || letter + rest === "s";
+      visit(head + letter + rest, isCommonInsertion ? COMMON_TYPO_PENALTY : penalty);
+      if (rest) visit(head + letter + tail, penalty);
+    }
   }
-  return edits;
 }
 
 function computeStatePenalties(word: string, isLast: boolean): number[] | null {
@@ -68,7 +80,11 @@ function computeStatePenalties(word: string, isLast: boolean): number[] | null {
   return penalties.some((penalty) => penalty > 0) ? penalties : null;
 }
 
-function createTerm(index: PlaceIndex, word: string, isFirst: boolean, isLast: boolean): QueryTerm {
+function createTerm(
+  index: PlaceIndex,
+  word: string,
+  { isFirst, isLast, allowsTypos }: { isFirst: boolean; isLast: boolean; allowsTypos: boolean },
+): QueryTerm {
   const vocabulary = index.getVocabulary();
   const { postingOffsets } = index.sections;
   const wordPenalties = new Uint8Array(vocabulary.length);
@@ -104,21 +120,26 @@ function createTerm(index: PlaceIndex, word: string, isFirst: boolean, isLast: b
       group.forEach((synonym) => addWord(synonym, LAST_PREFIX_PENALTY, null));
     }
   }
-  if (word.length >= MIN_TYPO_WORD_LENGTH && word.length <= MAX_TYPO_WORD_LENGTH) {
+  if (allowsTypos && word.length >= MIN_TYPO_WORD_LENGTH && word.length <= MAX_TYPO_WORD_LENGTH) {
     const matchesPrefix = isLast && word.length >= MIN_TYPO_PREFIX_LENGTH;
-    for (const edit of listEdits(vocabulary, word)) {
-      addWord(edit, TYPO_PENALTY, matchesPrefix ? TYPO_PREFIX_PENALTY : null);
-    }
+    visitEdits(vocabulary, word, (edit, penalty) =>
+      addWord(edit, penalty, matchesPrefix ? penalty + TYPO_PREFIX_PENALTY : null),
+    );
   }
   const statePenalties = isFirst ? null : computeStatePenalties(word, isLast);
   return { wordPenalties, wordIds, postingCount, statePenalties };
 }
 
 /** The last word may be half typed. Any word but the first may name a state. */
-export function createQueryTerms(index: PlaceIndex, words: readonly string[]): QueryTerm[] {
-  return words.map((word, wordIndex) =>
-    createTerm(index, word, wordIndex === 0, wordIndex === words.length - 1),
-  );
+export function createQueryTerms(
+  index: PlaceIndex,
+  words: readonly string[],
+  { allowsTypos = true } = {},
+): QueryTerm[] {
+  return words.map((word, wordIndex) => {
+    const isLast = wordIndex === words.length - 1;
+    return createTerm(index, word, { isFirst: wordIndex === 0, isLast, allowsTypos });
+  });
 }
 
 export function hasVocabularyWord(index: PlaceIndex, word: string): boolean {

@@ -11,6 +11,12 @@ export interface RankedEntry {
   score: number;
 }
 
+export interface RankOptions {
+  near: LatLng | null;
+  limit: number;
+  isIncluded: EntryPredicate;
+}
+
 export const NO_MATCH = -Infinity;
 
 const WHOLE_NAME_BONUS = 14;
@@ -93,7 +99,7 @@ function selectRarestTerm(terms: readonly QueryTerm[]): QueryTerm {
 export function rankEntries(
   index: PlaceIndex,
   terms: readonly QueryTerm[],
-  { near, limit, isIncluded }: { near: LatLng | null; limit: number; isIncluded: EntryPredicate },
+  { near, limit, isIncluded }: RankOptions,
 ): RankedEntry[] {
   const { postings, postingOffsets, importances } = index.sections;
   const scoreText = createTextScorer(index, terms);
@@ -113,11 +119,10 @@ export function rankEntries(
       const entry = postings[offset];
       // Postings descend in importance, so no later one can enter the ranking either.
       if (importances[entry] + maxNearnessBonus + maxTextScore <= minScore) break;
-      if (isVisited[entry]) continue;
+      if (isVisited[entry] || !isIncluded(entry)) continue;
       const baseScore = importances[entry] + (scoreNearness ? scoreNearness(entry) : 0);
       if (baseScore + maxTextScore <= minScore) continue;
       isVisited[entry] = 1;
-      if (!isIncluded(entry)) continue;
       const score = baseScore + scoreText(entry);
       if (score <= minScore) continue;
       insertRanked(ranking, entry, score, limit);

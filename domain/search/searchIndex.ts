@@ -7,16 +7,19 @@ import { parseCoordinates } from "./parseCoordinates";
 import { createEntryFilter, requiresPlace, type EntryPredicate } from "./placeFilter";
 import type { PlaceIndex } from "./placeIndex";
 import { createQueryTerms, hasVocabularyWord } from "./queryTerms";
-import { listAlternativeWords, splitQueryWords } from "./queryWords";
-import { rankEntries, type RankedEntry } from "./rankEntries";
+import { listRespacedWords, removeOptionalWords, splitQueryWords } from "./queryWords";
+import { NO_MATCH, rankEntries, type RankedEntry, type RankOptions } from "./rankEntries";
 
 export const DEFAULT_RESULT_COUNT = 25;
 
 /** Sources often list one town or landmark twice, a little apart. */
 const DUPLICATE_LOCALITY_KM = 15;
+const DUPLICATE_SAME_KIND_KM = 100;
 const DUPLICATE_ALLOWANCE = 3;
 /** A best score below this suggests that the query was meant another way. */
-const CONFIDENT_SCORE = 30;
+const CONFIDENT_SCORE = 25;
+/** A best score from this one up is a well-known name, so no other spacing is tried. */
+const CERTAIN_SCORE = 60;
 const ALTERNATIVE_PENALTY = 10;
 /** How far a locality must outscore the filtered places to become the origin of the search. */
 const ORIGIN_SCORE_MARGIN = 10;
@@ -31,12 +34,10 @@ function readResult(index: PlaceIndex, entry: number): SearchResult {
 }
 
 function isDuplicateLocality(result: SearchResult, other: SearchResult): boolean {
-  return (
-    result.type === "locality" &&
-    other.type === "locality" &&
-    result.name === other.name &&
-    computeDistanceKm(result, other) < DUPLICATE_LOCALITY_KM
-  );
+  if (result.type !== "locality" || other.type !== "locality") return false;
+  if (result.name !== other.name || result.state !== other.state) return false;
+  const limitKm = result.kind === other.kind ? DUPLICATE_SAME_KIND_KM : DUPLICATE_LOCALITY_KM;
+  return computeDistanceKm(result, other) < limitKm;
 }
 
 function readResults(index: PlaceIndex, entries: readonly { entry: number }[]): SearchResult[] {
@@ -48,23 +49,28 @@ function readResults(index: PlaceIndex, entries: readonly { entry: number }[]): 
   return results;
 }
 
-/** Ranks the words as typed, or the best alternative reading when they match poorly. */
-function rankWords(
-  index: PlaceIndex,
-  words: string[],
-  options: { near: LatLng | null; limit: number; isIncluded: EntryPredicate },
-): RankedEntry[] {
+function getBestScore(ranking: readonly RankedEntry[]): number {
+  return ranking[0]?.score ?? NO_MATCH;
+}
+
+/** Ranks the words as typed and, unless they match well, other readings of them too. */
+function rankWords(index: PlaceIndex, words: string[], options: RankOptions): RankedEntry[] {
   let ranking = rankEntries(index, createQueryTerms(index, words), options);
-  let bestScore = ranking[0]?.score ?? -Infinity;
-  if (bestScore >= CONFIDENT_SCORE) return ranking;
-  for (const alternative of listAlternativeWords(words, (word) => hasVocabularyWord(index, word))) {
-    const candidates = rankEntries(index, createQueryTerms(index, alternative), options);
-    const score = (candidates[0]?.score ?? -Infinity) - ALTERNATIVE_PENALTY;
-    if (score <= bestScore) continue;
-    const isNew = ({ entry }: RankedEntry) => candidates.every((other) => other.entry !== entry);
-    ranking = [...candidates, ...ranking.filter(isNew)];
-    bestScore = score;
+
+  function mergeAlternative(alternativeWords: string[]) {
+    const candidates = rankEntries(index, createQueryTerms(index, alternativeWords), options).map(
+      ({ entry, score }) => ({ entry, score: score - ALTERNATIVE_PENALTY }),
+    );
+    ranking = [...ranking, ...candidates]
+      .sort((a, b) => b.score - a.score)
+      .filter(({ entry }, rank, all) => all.findIndex((other) => other.entry === entry) === rank);
   }
+
+  if (getBestScore(ranking) >= CERTAIN_SCORE) return ranking;
+  listRespacedWords(words, (word) => hasVocabularyWord(index, word)).forEach(mergeAlternative);
+  const requiredWords = removeOptionalWords(words);
+  const hasOptionalWords = requiredWords.length > 0 && requiredWords.length < words.length;
+  if (hasOptionalWords && getBestScore(ranking) < CONFIDENT_SCORE) mergeAlternative(requiredWords);
   return ranking;
 }
 

@@ -40,9 +40,13 @@ export const SYNONYM_GROUPS: readonly (readonly string[])[] = [
   ["harbour", "harbor"],
   ["centre", "center"],
   ["tyre", "tyres", "tire", "tires"],
+  ["three", "3"],
+  ["twelve", "12"],
+  ["eighty", "80"],
+  ["ninety", "90"],
   ["hotel", "pub"],
   ["fuel", "petrol", "diesel", "servo"],
-  ["campground", "campsite", "camping", "camp", "camps"],
+  ["campground", "campsite", "camping", "camp"],
 ];
 
 /** Abbreviations that stand for several words. */
@@ -73,7 +77,7 @@ export const CATEGORY_WORDS: Record<PlaceCategory, readonly string[]> = {
   mechanic: ["mechanic"],
   campground: ["camp"],
   rest_area: ["rest", "area"],
-  remote_clinic: ["clinic"],
+  remote_clinic: ["clinic", "hospital"],
   waterhole: ["waterhole"],
   waterfall: ["waterfall"],
 };

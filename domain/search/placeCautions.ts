@@ -1,0 +1,67 @@
+import type { LatLng } from "../schemas/common";
+import type { PlaceCategory } from "../schemas/place";
+import type { SearchResult } from "../schemas/search";
+import { CAMP_CATEGORIES, findAccessRestriction, type AccessRestriction } from "./placeAccess";
+
+export type Caution =
+  | AccessRestriction
+  | "crocodiles"
+  | "swimming"
+  | "no_emergency_department"
+  | "unconfirmed_emergency_department"
+  | "clinic"
+  | "overnight_unknown"
+  | "fuel_unconfirmed"
+  | "private_property";
+
+const WATER_CATEGORIES: readonly PlaceCategory[] = ["swimming_hole", "waterhole", "waterfall"];
+const WATER_KINDS = [
+  "waterhole",
+  "waterfall",
+  "spring",
+  "gorge",
+  "lake",
+  "beach",
+  "island",
+  "cape",
+];
+
+/**
+ * A generous outline of the saltwater crocodile's range: the north, and the coasts as far south as
+ * Exmouth and Maryborough. A needless warning costs less than a missing one.
+ */
+export function isInCrocodileRange({ lat, lng }: LatLng): boolean {
+  if (lng >= 149) return lat > -26;
+  if (lng >= 145.5) return lat > -24;
+  return lat > (lng <= 121 ? -22.5 : -19.5);
+}
+
+/** What a traveller should know before relying on a result, most serious first. */
+export function listCautions(result: SearchResult): Caution[] {
+  if (result.type === "coordinates") return [];
+  const cautions: Caution[] = [];
+  const category = result.type === "place" ? result.category : null;
+  const isWater =
+    result.type === "place"
+      ? WATER_CATEGORIES.includes(result.category)
+      : WATER_KINDS.includes(result.kind);
+  const isCamp = category !== null && CAMP_CATEGORIES.includes(category);
+  if ((isWater || isCamp) && isInCrocodileRange(result)) cautions.push("crocodiles");
+  if (isWater) cautions.push("swimming");
+  if (result.type === "locality") {
+    return result.kind === "homestead" ? ["private_property"] : cautions;
+  }
+
+  const restriction = findAccessRestriction(result);
+  if (restriction) cautions.push(restriction);
+  if (category === "hospital" && result.emergencyDepartment !== true) {
+    const isUnknown = result.emergencyDepartment === null;
+    cautions.push(isUnknown ? "unconfirmed_emergency_department" : "no_emergency_department");
+  }
+  if (category === "remote_clinic") cautions.push("clinic");
+  if (category === "rest_area" && !/overnight|camping/i.test(result.notes)) {
+    cautions.push("overnight_unknown");
+  }
+  if (category === "fuel" || category === "roadhouse") cautions.push("fuel_unconfirmed");
+  return cautions;
+}

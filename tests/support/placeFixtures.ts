@@ -1,0 +1,48 @@
+import { encodePolyline } from "../../domain/geo/polyline";
+import { computeDistanceKm } from "../../domain/geo/sphere";
+import type { LatLng } from "../../domain/schemas/common";
+import type { LegPath } from "../../domain/schemas/leg";
+import type { Locality, Place } from "../../domain/schemas/place";
+import {
+  buildPlaceSnapshot,
+  openPlaceIndex,
+  type PlaceIndex,
+  type PlaceRecords,
+} from "../../domain/search/placeIndex";
+
+export function createPlace(fields: Partial<Place> & { name: string }): Place {
+  return {
+    id: `test:${fields.name}`,
+    category: "campground",
+    lat: -25,
+    lng: 135,
+    state: null,
+    locality: null,
+    free: null,
+    facilities: [],
+    phone: null,
+    emergencyDepartment: null,
+    notes: "",
+    source: "curated",
+    ...fields,
+  };
+}
+
+export function createLocality(fields: Partial<Locality> & { name: string }): Locality {
+  return { lat: -25, lng: 135, state: null, kind: "town", population: null, ...fields };
+}
+
+export function createPlaceIndex(records: Partial<PlaceRecords>): PlaceIndex {
+  return openPlaceIndex(buildPlaceSnapshot({ places: [], localities: [], fords: [], ...records }));
+}
+
+/** A sealed leg through `points`. */
+export function createLegPath(points: readonly LatLng[]): LegPath {
+  const km = points
+    .slice(1)
+    .reduce((sum, point, index) => sum + computeDistanceKm(points[index], point), 0);
+  return {
+    polyline: encodePolyline(points),
+    spans: [{ kind: "sealed", endIndex: points.length - 1, km }],
+  };
+}
