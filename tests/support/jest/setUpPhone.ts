@@ -2,7 +2,6 @@ import "@rnmapbox/maps/setup-jest";
 import "react-native-gesture-handler/jestSetup";
 import { configure } from "@testing-library/react-native";
 import { NativeModules } from "react-native";
-import { NativeModules } from "react-native";
 import { setUpTests } from "react-native-reanimated";
 
 jest.mock("@react-native-async-storage/async-storage", () =>
