@@ -34,7 +34,12 @@ const config: ExpoConfig = {
             action: "VIEW",
             autoVerify: true,
             category: ["BROWSABLE", "DEFAULT"],
-            data: [{ scheme: "https", host: linkHost }],
+            // The paths of domain/account/links.ts. The host's other pages stay in the browser.
+            data: ["/sign-in/", "/r/", "/t/"].map((pathPrefix) => ({
+              scheme: "https",
+              host: linkHost,
+              pathPrefix,
+            })),
           },
         ]
       : undefined,

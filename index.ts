@@ -8,6 +8,7 @@ import { App } from "./app/App";
 import { parseAppConfig } from "./app/config/parseAppConfig";
 import type { AppServices } from "./app/services/AppServices";
 import { createBackend } from "./app/services/Backend";
+import { createServerBilling } from "./app/services/Billing";
 import { connectFirebase } from "./app/services/connectFirebase";
 import { createExpoDrivingAlerts } from "./app/services/createExpoDrivingAlerts";
 import { createExpoLocationService } from "./app/services/createExpoLocationService";
@@ -37,6 +38,8 @@ const services: AppServices = {
   location: createExpoLocationService(reportError),
   drivingAlerts: createExpoDrivingAlerts(),
   weather: createBackendWeatherProvider(createBackend(firebase)),
+  billing: createServerBilling(firebase),
+  linkOrigin: config.LINK_ORIGIN,
   reportError,
 };
 

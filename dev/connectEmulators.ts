@@ -12,7 +12,9 @@ export interface EmulatorOptions {
   appName?: string;
 }
 
-export function connectEmulators(options: EmulatorOptions): FirebaseConnection {
+export type EmulatorConnection = FirebaseConnection & Pick<EmulatorOptions, "host" | "ports">;
+
+export function connectEmulators(options: EmulatorOptions): EmulatorConnection {
   const { host, ports, persistence, appName } = options;
   const firebase = connectFirebase({ apiKey: "demo", projectId: PROJECT_ID }, persistence, appName);
   connectAuthEmulator(firebase.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
@@ -20,5 +22,5 @@ export function connectEmulators(options: EmulatorOptions): FirebaseConnection {
   connectFunctionsEmulator(firebase.functions, host, ports.functions);
   // The SDK logs each failed request as an error, and the app expects them while offline.
   setLogLevel("silent");
-  return firebase;
+  return { ...firebase, host, ports };
 }

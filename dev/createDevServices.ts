@@ -1,18 +1,25 @@
 import type { AppServices } from "../app/services/AppServices";
+import { FUNCTIONS_REGION } from "../domain/schemas/contract";
+import type { EmulatorConnection } from "./connectEmulators";
+import { createFakeBilling } from "./fakes/createFakeBilling";
 import { createFakeWeather } from "./fakes/createFakeWeather";
+import { PROJECT_ID } from "./ports";
 import { createSimulatedDrive } from "./simulatedDrive/createSimulatedDrive";
 
 /** What each entry supplies, and the fakes are built on. */
 export type BaseServices = Pick<
   AppServices,
-  "firebase" | "keyValueStore" | "fileStore" | "subscribeToNetwork" | "location"
->;
+  "keyValueStore" | "fileStore" | "subscribeToNetwork" | "location"
+> & { firebase: EmulatorConnection };
 
 /** Adds the services that dev/phone, dev/preview and the acceptance tests share. */
 export function createDevServices<Base extends BaseServices>(base: Base) {
   const simulatedDrive = createSimulatedDrive<Base["location"]>(base.location);
+  const { host, ports } = base.firebase;
   return {
     ...base,
+    billing: createFakeBilling(base.firebase),
+    linkOrigin: `http://${host}:${ports.functions}/${PROJECT_ID}/${FUNCTIONS_REGION}/links`,
     simulatedDrive,
     location: simulatedDrive.location,
     weather: createFakeWeather(),

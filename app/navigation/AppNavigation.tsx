@@ -1,8 +1,15 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
-import { useMemo } from "react";
+import { useMemo, useState } from "react";
 import { useTheme } from "../contexts/ThemeContext";
 import { RootNavigator } from "./RootNavigator";
+import type { RootStackParams } from "./routes";
+import { useAppLinks } from "./useAppLinks";
 
 interface AppNavigationProps {
   onReady(): void;
@@ -19,8 +26,17 @@ export function AppNavigation({ onReady }: AppNavigationProps) {
     };
   }, [colors, isDark]);
 
+  const navigation = useNavigationContainerRef<RootStackParams>();
+  const [isReady, setIsReady] = useState(false);
+  useAppLinks(isReady ? navigation : null);
+
+  function handleReady() {
+    setIsReady(true);
+    onReady();
+  }
+
   return (
-    <NavigationContainer theme={theme} onReady={onReady}>
+    <NavigationContainer ref={navigation} theme={theme} onReady={handleReady}>
       <StatusBar style={isDark ? "light" : "dark"} />
       <RootNavigator />
     </NavigationContainer>

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { PaywallReason } from "../../domain/entitlements/entitlements";
 
 export type HomeTabParams = {
   Explore: undefined;
@@ -20,6 +21,7 @@ export type RootStackParams = {
   Journal: { tripId: string };
   JournalEntry: { tripId: string; entryId?: string; km?: number };
   Safety: undefined;
+  Paywall: { reason: PaywallReason | null };
   SharedTrip: { token: string };
 };
 

@@ -1,3 +1,5 @@
+import { createPremiumController } from "../controllers/account/createPremiumController";
+import { createProfileController } from "../controllers/account/createProfileController";
 import { createItineraryController } from "../controllers/itinerary/createItineraryController";
 import { createLegController } from "../controllers/itinerary/createLegController";
 import { createTripDirectory } from "../controllers/itinerary/createTripDirectory";
@@ -13,12 +15,28 @@ export function createAccountRuntime(runtime: AppRuntime, accountId: string | nu
   const sync = createAccountSync(runtime, accountId);
   const { storage, syncQueue } = sync.dependencies;
 
+  const premium = createPremiumController({
+    ...sync.dependencies,
+    accountId,
+    billing: services.billing,
+  });
+  const profile = createProfileController({
+    ...sync.dependencies,
+    accountId,
+    firebase: services.firebase,
+    backend,
+  });
   const itineraries = createItineraryController({
     ...sync.dependencies,
     fileStore: services.fileStore,
     remote: createItineraryRemoteCollection(services.firebase, backend, accountId),
   });
-  const legs = createLegController({ ...sync.dependencies, backend, itineraries });
+  const legs = createLegController({
+    ...sync.dependencies,
+    backend,
+    itineraries,
+    getRoadGraph: runtime.catalog.getRoadGraph,
+  });
   const trips = createTripDirectory([itineraries.store]);
   const vehicle = createVehicleController(sync);
 
@@ -26,12 +44,16 @@ export function createAccountRuntime(runtime: AppRuntime, accountId: string | nu
     accountId,
     storage,
     syncQueue,
+    premium,
+    profile,
     itineraries,
     legs,
     trips,
     vehicle,
     /** Sends pending writes, then fetches what changed elsewhere. Never rejects. */
     async refresh() {
+      void premium.refreshStatus();
+      void profile.refreshProfile();
       await syncQueue.flush();
       await itineraries.pull();
       await vehicle.pull();
@@ -41,7 +63,7 @@ export function createAccountRuntime(runtime: AppRuntime, accountId: string | nu
       await itineraries.eraseFiles();
       await storage.clear();
     },
-    ...combineLifecycles([sync, vehicle, itineraries, legs]),
+    ...combineLifecycles([sync, premium, profile, vehicle, itineraries, legs]),
   };
 }
 

@@ -1,5 +1,6 @@
 import type { ComponentType } from "react";
 
+import type { Billing } from "./Billing";
 import type { DateTimePickerProps } from "./DateTimePicker";
 import type { DrivingAlerts } from "./DrivingAlerts";
 import type { FileStore } from "./FileStore";
@@ -7,6 +8,7 @@ import type { FirebaseConnection } from "./FirebaseConnection";
 import type { KeyValueStore } from "./KeyValueStore";
 import type { LocationService } from "./LocationService";
 import type { MapViewComponent } from "./MapView";
+import type { ProviderAuthorizer } from "./ProviderAuthorizer";
 import type { Sharing } from "./Sharing";
 import type { WeatherProvider } from "./WeatherProvider";
 
@@ -22,6 +24,12 @@ export interface AppServices extends Sharing {
   DateTimePicker: ComponentType<DateTimePickerProps>;
   /** Calls `listener` with the current state and each change; returns the unsubscribe function. */
   subscribeToNetwork(listener: (isOnline: boolean) => void): () => void;
+  billing: Billing;
+  authorizeWithProvider: ProviderAuthorizer;
+  /** The base URL of the public links function, with no trailing slash. */
+  linkOrigin: string;
+  /** Calls `listener` with each URL that opens the app; returns the unsubscribe function. */
+  subscribeToLinks(listener: (url: string) => void): () => void;
   /** Sends a crash report. Never throws. */
   reportError(error: unknown): void;
 }

@@ -1,9 +1,12 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { openAuthSessionAsync } from "expo-web-browser";
 import { MapboxMapView } from "../components/Map/MapboxMapView";
 import type { AppServices } from "./AppServices";
 import { createDocumentFileStore } from "./createDocumentFileStore";
 import { createNativeSharing } from "./createNativeSharing";
+import { createProviderAuthorizer } from "./createProviderAuthorizer";
 import { NativeDateTimePicker } from "./NativeDateTimePicker";
+import { subscribeToLinks } from "./subscribeToLinks";
 import { subscribeToNetwork } from "./subscribeToNetwork";
 
 /** The services that are the same in every build for a phone, production or development. */
@@ -12,6 +15,8 @@ export function createPhoneServices() {
     keyValueStore: AsyncStorage,
     fileStore: createDocumentFileStore(),
     subscribeToNetwork,
+    subscribeToLinks,
+    authorizeWithProvider: createProviderAuthorizer(openAuthSessionAsync),
     MapView: MapboxMapView,
     DateTimePicker: NativeDateTimePicker,
     ...createNativeSharing(),

@@ -8,6 +8,7 @@ import { createExpoDrivingAlerts } from "../../app/services/createExpoDrivingAle
 import { createExpoLocationService } from "../../app/services/createExpoLocationService";
 import { createPhoneServices } from "../../app/services/createPhoneServices";
 import { connectEmulators } from "../connectEmulators";
+import { DevControlPanel } from "../controls/DevControlPanel";
 import { createDevServices } from "../createDevServices";
 import { getPorts, LOOPBACK_HOST } from "../ports";
 
@@ -28,4 +29,8 @@ const services = createDevServices({
   }),
 });
 
-registerRootComponent(() => <App services={services} />);
+registerRootComponent(() => (
+  <DevControlPanel services={services}>
+    <App services={services} />
+  </DevControlPanel>
+));

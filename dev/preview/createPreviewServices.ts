@@ -1,5 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { browserLocalPersistence } from "firebase/auth";
+import { createProviderAuthorizer } from "../../app/services/createProviderAuthorizer";
+import { subscribeToLinks } from "../../app/services/subscribeToLinks";
 import { subscribeToNetwork } from "../../app/services/subscribeToNetwork";
 import { connectEmulators } from "../connectEmulators";
 import { createDevServices } from "../createDevServices";
@@ -10,6 +12,7 @@ import { MapLibreMapView } from "./map/MapLibreMapView";
 import { BrowserDateTimePicker } from "./BrowserDateTimePicker";
 import { createBrowserSharing } from "./createBrowserSharing";
 import { createBrowserLocation } from "./createBrowserLocation";
+import { openPromptAuthSession } from "./openPromptAuthSession";
 
 export function createPreviewServices() {
   return createDevServices({
@@ -21,6 +24,8 @@ export function createPreviewServices() {
     keyValueStore: AsyncStorage,
     fileStore: createBrowserFileStore(),
     subscribeToNetwork,
+    subscribeToLinks,
+    authorizeWithProvider: createProviderAuthorizer(openPromptAuthSession),
     MapView: MapLibreMapView,
     DateTimePicker: BrowserDateTimePicker,
     ...createBrowserSharing(),

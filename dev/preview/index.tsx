@@ -2,6 +2,7 @@ import "@expo/metro-runtime";
 import { registerRootComponent } from "expo";
 import { signInWithCustomToken } from "firebase/auth";
 import { App } from "../../app/App";
+import { DevControlPanel } from "../controls/DevControlPanel";
 import { createPreviewServices } from "./createPreviewServices";
 
 const services = createPreviewServices();
@@ -15,4 +16,10 @@ async function signInFromUrl(): Promise<void> {
   await signInWithCustomToken(services.firebase.auth, customToken);
 }
 
-void signInFromUrl().then(() => registerRootComponent(() => <App services={services} />));
+void signInFromUrl().then(() =>
+  registerRootComponent(() => (
+    <DevControlPanel services={services}>
+      <App services={services} />
+    </DevControlPanel>
+  )),
+);

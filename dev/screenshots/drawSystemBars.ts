@@ -5,6 +5,7 @@ export async function drawSystemBars(page: Page): Promise<void> {
   // Inverting the backdrop keeps the bars visible over both light and dark content.
   await page.addStyleTag({
     content: `
+      [data-testid="dev-controls-tab"] { display: none; }
       html::before, html::after {
         position: fixed; z-index: 2147483647; pointer-events: none; mix-blend-mode: difference;
       }

@@ -1,4 +1,4 @@
-import { onAuthStateChanged } from "firebase/auth";
+import { onAuthStateChanged, signOut, type User } from "firebase/auth";
 import { z } from "zod";
 import { createStore } from "zustand/vanilla";
 import type { AppServices } from "../../services/AppServices";
@@ -8,33 +8,61 @@ const SESSION_ID = "current";
 
 const sessionSchema = z.object({
   /** Null while signed out, and for a guest. */
-  accountId: z.string().nullable(),
+  accountId: z.string().nullable().default(null),
+  email: z.string().nullable().default(null),
   /** True once the traveller has chosen to plan without an account. */
-  isGuest: z.boolean(),
+  isGuest: z.boolean().default(false),
+  /** True when the Auth SDK has lost the account's credentials. Its local data stays open. */
+  isExpired: z.boolean().default(false),
+  /** An account that has signed out of the app but not yet of the Auth SDK. */
+  signingOutAccountId: z.string().nullable().default(null),
 });
 export type Session = z.infer<typeof sessionSchema>;
 
-/** Stores the account id on the phone, so that start-up never waits for the Auth SDK's request. */
+/**
+ * Stores the account id on the phone. The Auth SDK makes a request before it reports or changes
+ * its user, so neither start-up nor sign-out waits for it, and only the traveller signs out.
+ */
 export function createSessionController(services: AppServices, storage: Storage) {
+  const { auth } = services.firebase;
   const records = storage.openRecords("session", sessionSchema);
-  const store = createStore<Session>(() => ({ accountId: null, isGuest: false }));
+  const emptySession = sessionSchema.parse({});
+  const store = createStore<Session>(() => emptySession);
 
-  async function saveSession(session: Session) {
-    store.setState(session);
-    await records.save(SESSION_ID, session).catch(services.reportError);
+  async function updateSession(changes: Partial<Session>) {
+    store.setState(changes);
+    await records.save(SESSION_ID, store.getState()).catch(services.reportError);
+  }
+
+  function clearCredentials() {
+    signOut(auth).catch(services.reportError);
+  }
+
+  function handleAuthUser(user: User | null) {
+    const { accountId, signingOutAccountId } = store.getState();
+    if (!user) void updateSession({ isExpired: accountId !== null, signingOutAccountId: null });
+    else if (user.uid === signingOutAccountId) clearCredentials();
+    else void updateSession({ ...emptySession, accountId: user.uid, email: user.email });
   }
 
   return {
     store,
-    continueAsGuest: () => saveSession({ accountId: null, isGuest: true }),
+    continueAsGuest: () => updateSession({ isGuest: true }),
+    /** The account's records stay on the phone, in its own namespace, for its next sign-in. */
+    async signOut() {
+      const { accountId, isExpired } = store.getState();
+      await updateSession({ ...emptySession, signingOutAccountId: isExpired ? null : accountId });
+      clearCredentials();
+    },
     async load() {
       store.setState((await records.load(SESSION_ID)) ?? {});
     },
-    start: () =>
-      onAuthStateChanged(services.firebase.auth, (user) => {
-        const accountId = user?.uid ?? null;
-        if (accountId !== store.getState().accountId)
-          void saveSession({ accountId, isGuest: false });
-      }),
+    start: () => onAuthStateChanged(auth, handleAuthUser),
   };
+}
+
+export type SessionController = ReturnType<typeof createSessionController>;
+
+export function isSignedIn({ accountId, isExpired }: Session): boolean {
+  return accountId !== null && !isExpired;
 }
