@@ -1,5 +1,5 @@
 import BottomSheet, { useBottomSheet, type BottomSheetBackgroundProps } from "@gorhom/bottom-sheet";
-import { useState, type ReactNode, type Ref } from "react";
+import { useMemo, useState, type ReactNode, type Ref } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 
 import { RADIUS, SHADOWS, SPACING } from "../../constants/layout";
@@ -57,6 +57,10 @@ export function MapSheetLayout({
 }: MapSheetLayoutProps) {
   const [height, setHeight] = useState(0);
   const [isCollapsed, setIsCollapsed] = useState(false);
+  const snapPoints = useMemo(
+    () => [COLLAPSED_HEIGHT, `${restingPercent}%`, "100%"],
+    [restingPercent],
+  );
   const restingHeight = (Math.max(0, height - topInset) * restingPercent) / 100;
 
   return (
@@ -67,7 +71,7 @@ export function MapSheetLayout({
         accessible={false}
         accessibilityRole={null}
         index={SHEET_INDEX.resting}
-        snapPoints={[COLLAPSED_HEIGHT, `${restingPercent}%`, "100%"]}
+        snapPoints={snapPoints}
         topInset={topInset}
         animateOnMount={false}
         enableDynamicSizing={false}

@@ -14,6 +14,10 @@ jest.mock(
   "react-native-safe-area-context",
   () => require("react-native-safe-area-context/jest/mock").default,
 );
+jest.mock("@gorhom/bottom-sheet", () => ({
+  __esModule: true,
+  ...require("@gorhom/bottom-sheet/mock"),
+}));
 jest.mock("firebase-admin/app", () => global.requireOutsideSandbox("firebase-admin/app"));
 jest.mock("firebase-admin/auth", () => global.requireOutsideSandbox("firebase-admin/auth"));
 jest.mock("firebase-admin/firestore", () =>
