@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { ExploreScreen } from "../screens/ExploreScreen";
+import { ProfileScreen } from "../screens/ProfileScreen";
 import { TripsScreen } from "../screens/TripsScreen";
 import type { HomeTabParams } from "./routes";
 import { TabBar } from "./TabBar";
@@ -16,6 +17,7 @@ export function HomeTabs() {
     >
       <Tabs.Screen name="Explore" component={ExploreScreen} />
       <Tabs.Screen name="Trips" component={TripsScreen} />
+      <Tabs.Screen name="Profile" component={ProfileScreen} />
     </Tabs.Navigator>
   );
 }

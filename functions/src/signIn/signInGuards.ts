@@ -27,11 +27,15 @@ export function createRefusal(reason: SignInRefusal, message: string): HttpsErro
   return new HttpsError(ERROR_CODES[reason], message, { reason });
 }
 
+export function getRateLimitReference(key: string, { firestore, now }: SignInContext) {
+  const windowIndex = Math.floor(now / WINDOW_MS);
+  return firestore.doc(`rateLimits/${hashText(`${windowIndex}:${key}`)}`);
+}
+
 /** Counts one call for `key` in the current window, across instances, and refuses past `limit`. */
 export async function enforceRateLimit(key: string, limit: number, context: SignInContext) {
-  const windowIndex = Math.floor(context.now / WINDOW_MS);
-  const reference = context.firestore.doc(`rateLimits/${hashText(`${windowIndex}:${key}`)}`);
-  const expiresAt = Timestamp.fromMillis((windowIndex + 1) * WINDOW_MS);
+  const reference = getRateLimitReference(key, context);
+  const expiresAt = Timestamp.fromMillis(context.now + WINDOW_MS);
   await reference.set({ callCount: FieldValue.increment(1), expiresAt }, { merge: true });
   if ((await reference.get()).get("callCount") > limit) {
     const message = `The limit is ${limit} calls in ${SIGN_IN_RATE_WINDOW_MINUTES} minutes.`;
@@ -43,7 +47,7 @@ export async function enforceRateLimit(key: string, limit: number, context: Sign
  * Identifies the client by the last X-Forwarded-For entry, which Google's front end appends; the
  * client can forge the earlier ones. An IPv6 client is identified by its /64 prefix.
  */
-export function getClientKey(forwardedFor = ""): string {
+function getClientKey(forwardedFor = ""): string {
   const address = forwardedFor.slice(forwardedFor.lastIndexOf(",") + 1).trim();
   return address.split(":").slice(0, 4).join(":");
 }
