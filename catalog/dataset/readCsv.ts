@@ -56,16 +56,17 @@ export function readCsv<Schema extends z.ZodObject>(
   if (errors.length > 0) {
     throw new CatalogError([`${locate(errors[0].row ?? headerIndex)}: ${errors[0].message}`]);
   }
+  const minCellCount = Math.max(...columns.map((column) => names.indexOf(column))) + 1;
   const rows: CsvRow<z.output<Schema>>[] = [];
   const problems: string[] = [];
   for (let rowIndex = headerIndex + 1; rowIndex < data.length; rowIndex++) {
     const cells = data[rowIndex].map((cell) => cell.trim().normalize());
     if (cells.every((cell) => cell === "")) continue;
-    if (cells.slice(names.length).some((cell) => cell !== "")) {
+    if (cells.length < minCellCount || cells.slice(names.length).some((cell) => cell !== "")) {
       problems.push(`${locate(rowIndex)}: ${cells.length} cells under ${names.length} columns`);
       continue;
     }
-    const record = Object.fromEntries(names.map((name, index) => [name, cells[index] ?? ""]));
+    const record = Object.fromEntries(names.map((name, index) => [name, cells[index]]));
     const result = schema.safeParse(record);
     if (result.success) rows.push({ rowNumber: rowIndex + 1, value: result.data });
     for (const { path, message } of result.error?.issues ?? []) {

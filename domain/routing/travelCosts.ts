@@ -24,8 +24,8 @@ const CLASS_SPEEDS_KMH: Record<Exclude<RoadClass, "ferry">, number> = {
 
 const SURFACE_SPEEDS_KMH: Record<VehicleClass, Record<Surface, number>> = {
   "4wd": { sealed: 110, unknown: 80, gravel: 65, "4wd_only": 30 },
-  "2wd": { sealed: 110, unknown: 80, gravel: 55, "4wd_only": 20 },
-  caravan: { sealed: 110, unknown: 80, gravel: 55, "4wd_only": 20 },
+  "2wd": { sealed: 110, unknown: 80, gravel: 60, "4wd_only": 20 },
+  caravan: { sealed: 110, unknown: 80, gravel: 60, "4wd_only": 20 },
 };
 
 const CARAVAN_SPEED_FACTOR = 0.88;

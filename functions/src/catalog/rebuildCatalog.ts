@@ -84,7 +84,7 @@ function writeRoutes(
     transaction.set(firestore.doc(`curatedRouteDetails/${route.id}`), detail);
   }
   for (const id of Object.keys(previousHashes)) {
-    if (id in state.routeHashes) continue;
+    if (Object.hasOwn(state.routeHashes, id)) continue;
     transaction.delete(firestore.doc(`curatedRoutes/${id}`));
     transaction.delete(firestore.doc(`curatedRouteDetails/${id}`));
   }

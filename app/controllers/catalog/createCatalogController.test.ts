@@ -1,0 +1,157 @@
+import { createMemoryFileStore } from "../../../dev/fakes/createMemoryFileStore";
+import { createMemoryKeyValueStore } from "../../../dev/fakes/createMemoryKeyValueStore";
+import { buildCatalog } from "../../../domain/catalog/buildCatalog";
+import { openDataset, packDataset } from "../../../domain/catalog/packedDataset";
+import { SNAPSHOT_FORMAT_VERSION } from "../../../domain/schemas/catalog";
+import { listPlaceRecords } from "../../../domain/search/placeIndex";
+import { compressChunks } from "../../../domain/snapshot/chunks";
+import { SnapshotError } from "../../../domain/snapshot/container";
+import { createDataset, createPlace } from "../../../tests/support/syntheticCatalog";
+import { SYNTHETIC_COASTLINES } from "../../../tests/support/syntheticRoads";
+import { BackendError } from "../../services/runRequest";
+import { createStorage } from "../../stores/recordStorage";
+import { createConnectivity } from "../common/createConnectivity";
+import { createCatalogController } from "./createCatalogController";
+
+let source, fileStore, keyValueStore, reportError, stopCatalog;
+
+/** Version `n` has one place, named "Version n". */
+function publishVersion(version) {
+  const dataset = createDataset([createPlace("a", { name: `Version ${version}` })]);
+  const content = { routeSources: [], roadOverrides: [] };
+  const { parts } = buildCatalog(openDataset(packDataset(dataset, SYNTHETIC_COASTLINES)), content);
+  const bytesByHash = { [`a${version}`]: parts.places, [`b${version}`]: parts.roads };
+  const [places, roads] = Object.entries(bytesByHash).map(([hash, bytes]) => ({
+    hash,
+    chunkCount: 1,
+    byteLength: bytes.length,
+    compressedBytes: 1,
+  }));
+  source.fetchManifest.mockResolvedValue({
+    formatVersion: SNAPSHOT_FORMAT_VERSION,
+    version,
+    publishedAt: version,
+    dataDate: null,
+    attribution: "Test data",
+    parts: { places, roads },
+  });
+  source.fetchChunk.mockImplementation(async (part) => compressChunks(bytesByHash[part.hash])[0]);
+}
+
+/** Starts a new controller on the same storage, and waits for its first refresh. */
+async function launch({ isOnline = true } = {}) {
+  stopCatalog?.();
+  const connectivity = createConnectivity({ subscribeToNetwork: () => () => {} });
+  connectivity.store.setState({ isOnline });
+  const storage = createStorage(keyValueStore, "device");
+  const dependencies = { source, fileStore, storage, connectivity, reportError };
+  const catalog = createCatalogController(dependencies);
+  await catalog.load();
+  stopCatalog = catalog.start();
+  await catalog.refresh();
+  return catalog;
+}
+
+async function getPlaceName(catalog) {
+  const index = await catalog.getPlaceIndex();
+  return index && listPlaceRecords(index).places[0].name;
+}
+
+async function listFileKeys() {
+  return (await fileStore.list("catalog")).map((file) => file.key).sort();
+}
+
+beforeEach(() => {
+  source = { fetchManifest: jest.fn(), fetchChunk: jest.fn() };
+  fileStore = createMemoryFileStore(jest.fn());
+  keyValueStore = createMemoryKeyValueStore();
+  reportError = jest.fn();
+  publishVersion(1);
+});
+
+afterEach(() => stopCatalog());
+
+test("the first start with signal downloads the places but not the roads", async () => {
+  const { store } = await launch();
+  expect(store.getState()).toMatchObject({ placesStatus: "ready", roadsStatus: "absent" });
+});
+
+test("a later start without signal has the places and the manifest", async () => {
+  await launch();
+  const catalog = await launch({ isOnline: false });
+  expect(await getPlaceName(catalog)).toBe("Version 1");
+  expect(catalog.store.getState().manifest.attribution).toBe("Test data");
+});
+
+test("a start with an unchanged version reads no file and no chunk", async () => {
+  await launch();
+  const readBytes = jest.spyOn(fileStore, "readBytes");
+  source.fetchChunk.mockClear();
+  await launch();
+  expect(readBytes).not.toHaveBeenCalled();
+  expect(source.fetchChunk).not.toHaveBeenCalled();
+});
+
+test("a new version replaces the places and the downloaded roads", async () => {
+  const catalog = await launch();
+  await catalog.downloadRoads();
+  publishVersion(2);
+  await catalog.refresh();
+  expect(await getPlaceName(catalog)).toBe("Version 2");
+  expect(await listFileKeys()).toEqual(["catalog/places/a2", "catalog/roads/b2"]);
+});
+
+test.each([
+  ["a lost connection", () => source.fetchChunk.mockRejectedValue(new BackendError("unavailable"))],
+  ["a corrupt chunk", () => source.fetchChunk.mockResolvedValue(Uint8Array.of(1, 2, 3))],
+  ["a full disk", () => jest.spyOn(fileStore, "write").mockRejectedValue(new Error("ENOSPC"))],
+])("the old version stays usable after %s", async (_description, injectFault) => {
+  await launch();
+  publishVersion(2);
+  injectFault();
+  const catalog = await launch();
+  expect(await getPlaceName(catalog)).toBe("Version 1");
+  expect(catalog.store.getState().manifest.version).toBe(1);
+});
+
+test("a failed first download is reported as failed", async () => {
+  source.fetchChunk.mockRejectedValue(new BackendError("unavailable"));
+  expect((await launch()).store.getState().placesStatus).toBe("failed");
+});
+
+test.each([
+  ["truncated", (bytes) => bytes.slice(0, 64)],
+  ["corrupt", (bytes) => bytes.map((byte, index) => (index === bytes.length - 9 ? ~byte : byte))],
+])("a %s file is detected and fetched again", async (_description, damage) => {
+  await launch();
+  const key = "catalog/places/a1";
+  await fileStore.write(key, damage(await fileStore.readBytes(key)));
+  const catalog = await launch();
+  expect(await catalog.getPlaceIndex()).toBeNull();
+  expect(reportError).toHaveBeenCalledWith(expect.any(SnapshotError));
+  await catalog.refresh();
+  expect(await getPlaceName(catalog)).toBe("Version 1");
+});
+
+test("downloadRoads reports progress and stores the roads", async () => {
+  const onProgress = jest.fn();
+  await (await launch()).downloadRoads({ onProgress });
+  expect(onProgress).toHaveBeenLastCalledWith(1);
+  expect(await (await launch({ isOnline: false })).getRoadGraph()).not.toBeNull();
+});
+
+test("an aborted download stores nothing", async () => {
+  const catalog = await launch();
+  await expect(catalog.downloadRoads({ signal: AbortSignal.abort() })).rejects.toThrow("aborted");
+  expect(catalog.store.getState().roadsStatus).toBe("absent");
+  expect(await listFileKeys()).toEqual(["catalog/places/a1"]);
+});
+
+test("removed roads are not downloaded again", async () => {
+  const catalog = await launch();
+  await catalog.downloadRoads();
+  await catalog.removeRoads();
+  publishVersion(2);
+  await launch();
+  expect(await listFileKeys()).toEqual(["catalog/places/a2"]);
+});
