@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useRuntime } from "../contexts/RuntimeContext";
+import { FollowScreen } from "../screens/FollowScreen";
 import { PaywallScreen } from "../screens/PaywallScreen";
 import { SignInScreen } from "../screens/SignInScreen";
 import { RouteDetailScreen } from "../screens/RouteDetailScreen";
@@ -17,6 +18,7 @@ export function RootNavigator() {
     >
       <Stack.Screen name="Home" component={HomeTabs} />
       <Stack.Screen name="RouteDetail" component={RouteDetailScreen} />
+      <Stack.Screen name="Follow" component={FollowScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen
         name="Paywall"

@@ -1,9 +1,11 @@
 import { createPremiumController } from "../controllers/account/createPremiumController";
 import { createProfileController } from "../controllers/account/createProfileController";
+import { createFollowController } from "../controllers/follow/createFollowController";
 import { createItineraryController } from "../controllers/itinerary/createItineraryController";
 import { createLegController } from "../controllers/itinerary/createLegController";
 import { createTripDirectory } from "../controllers/itinerary/createTripDirectory";
 import { createVehicleController } from "../controllers/vehicle/createVehicleController";
+import { createWeatherController } from "../controllers/weather/createWeatherController";
 import { createItineraryRemoteCollection } from "../services/createItineraryRemoteCollection";
 import { createAccountSync } from "./createAccountSync";
 import type { AppRuntime } from "./createAppRuntime";
@@ -39,6 +41,20 @@ export function createAccountRuntime(runtime: AppRuntime, accountId: string | nu
   });
   const trips = createTripDirectory([itineraries.store]);
   const vehicle = createVehicleController(sync);
+  const follow = createFollowController({
+    services,
+    storage,
+    trips,
+    catalog: runtime.catalog,
+    settings: runtime.settings.store,
+    getFuelType: () => vehicle.getVehicle()?.fuelType ?? null,
+  });
+  const weather = createWeatherController({
+    storage,
+    weather: services.weather,
+    isOnline: runtime.connectivity.isOnline,
+    reportError: services.reportError,
+  });
 
   return {
     accountId,
@@ -50,6 +66,8 @@ export function createAccountRuntime(runtime: AppRuntime, accountId: string | nu
     legs,
     trips,
     vehicle,
+    follow,
+    weather,
     /** Sends pending writes, then fetches what changed elsewhere. Never rejects. */
     async refresh() {
       void premium.refreshStatus();
@@ -63,7 +81,7 @@ export function createAccountRuntime(runtime: AppRuntime, accountId: string | nu
       await itineraries.eraseFiles();
       await storage.clear();
     },
-    ...combineLifecycles([sync, premium, profile, vehicle, itineraries, legs]),
+    ...combineLifecycles([sync, premium, profile, vehicle, itineraries, legs, follow]),
   };
 }
 

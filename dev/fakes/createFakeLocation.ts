@@ -49,6 +49,7 @@ export function createFakeLocation(initialAccess: LocationAccess = "granted"): F
     },
     async startTracking(listener) {
       trackingListener = listener;
+      if (lastFix) listener(lastFix);
     },
     async stopTracking() {
       trackingListener = null;

@@ -1,4 +1,5 @@
 import { addDays, format } from "date-fns";
+import { BackendError } from "../../app/services/runRequest";
 import type { WeatherProvider } from "../../app/services/WeatherProvider";
 import type { DailyWeather, WeatherCondition } from "../../domain/schemas/weather";
 
@@ -38,7 +39,7 @@ export function createFakeWeather(): FakeWeather {
   let mode: FakeWeatherMode = "available";
   return {
     async getForecast(points) {
-      if (mode === "failing") throw new Error("The fake weather provider is in mode=failing.");
+      if (mode === "failing") throw new BackendError("unavailable");
       if (mode === "not_configured") return null;
       return {
         locations: points.map(({ lat, lng }) => ({ lat, lng, days: createDays(lat) })),

@@ -44,7 +44,7 @@ export function createSimulatedDrive<Device extends LocationService>(deviceLocat
     },
     async startTracking(listener) {
       await deviceLocation.startTracking(filterFixes(listener, false));
-      await simulatedLocation.startTracking(listener);
+      await simulatedLocation.startTracking(filterFixes(listener, true));
     },
     async stopTracking() {
       await deviceLocation.stopTracking();

@@ -7,6 +7,7 @@ const SETTINGS_ID = "current";
 
 const settingsSchema = z.object({
   appearance: z.enum(["system", "light", "dark"]).default("system"),
+  isVoiceMuted: z.boolean().default(false),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 

@@ -1,0 +1,18 @@
+import { useWindowDimensions } from "react-native";
+
+const MAX_SIDE_PANEL_WIDTH = 360;
+const NARROW_PANEL_WIDTH = 360;
+const SHORT_WINDOW_HEIGHT = 640;
+
+/** In landscape the cards stand in a panel at the left of the map. */
+export function useFollowLayout() {
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
+  const panelWidth = isLandscape ? Math.min(MAX_SIDE_PANEL_WIDTH, width * 0.55) : width;
+  return {
+    isLandscape,
+    panelWidth,
+    isNarrow: panelWidth < NARROW_PANEL_WIDTH || isLandscape,
+    isShort: height < SHORT_WINDOW_HEIGHT,
+  };
+}
