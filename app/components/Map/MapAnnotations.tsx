@@ -20,7 +20,6 @@ export interface MarkerProps {
 }
 
 export interface PinMarkerProps {
-  id: string;
   point: LatLng;
   onPress?: () => void;
   /** Makes the pin draggable. */
@@ -73,7 +72,6 @@ export const MapAnnotations = memo(function MapAnnotations({
           // Mapbox draws a pin from a bitmap of its view, so a changed pin needs a new key.
           <PinMarker
             key={`${stop.id}-${stop.number}-${isSelected}`}
-            id={stop.id}
             point={stop}
             onPress={onStopPress && (() => onStopPress(stop.id))}
             onDragEnd={onStopDragEnd && ((point) => onStopDragEnd(stop.id, point))}

@@ -1,11 +1,4 @@
-import {
-  BackgroundLayer,
-  Camera,
-  CircleLayer,
-  LineLayer,
-  MapView,
-  ShapeSource,
-} from "@rnmapbox/maps";
+import { Camera, MapView } from "@rnmapbox/maps";
 import { useRef, type ComponentRef } from "react";
 import { StyleSheet } from "react-native";
 
@@ -17,15 +10,13 @@ import { useMapStyleStatus } from "../../hooks/Map/useMapStyleStatus";
 import type { MapViewProps } from "../../services/MapView";
 import { Button } from "../Common/Button";
 import { MapAnnotations } from "./MapAnnotations";
+import { MapboxLayers } from "./MapboxLayers";
 import { MapboxMarker, MapboxPinMarker } from "./MapboxMarkers";
 import { toLatLng, toPosition } from "./mapFeatures";
 import { MapFrame } from "./MapFrame";
-import { STOP_DOT } from "./mapLayers";
 import type { MapViewport, Size } from "./mapViewport";
 import { PositionMarker } from "./PositionMarker";
 
-/** The dark theme dims the one style, because a second style would need its own offline packs. */
-const DARK_THEME_DIM_OPACITY = 0.6;
 const LOGO_WIDTH = 92;
 
 function buildPlainStyleJson(backgroundColor: string): string {
@@ -48,7 +39,7 @@ export function MapboxMapView(props: MapViewProps) {
 }
 
 function MapboxCanvas({ size, ...props }: MapViewProps & { size: Size }) {
-  const { insets, position, onLinePress } = props;
+  const { insets, position } = props;
   const { colors, isDark } = useTheme();
   const cameraRef = useRef<ComponentRef<typeof Camera>>(null);
   const cameraTarget = useRef<MapViewport | null>(null);
@@ -102,45 +93,13 @@ function MapboxCanvas({ size, ...props }: MapViewProps & { size: Size }) {
         }
       >
         <Camera ref={cameraRef} defaultSettings={toCameraStop(scene.viewport)} />
-        <BackgroundLayer
-          id="saltbush-dim"
-          style={{
-            backgroundColor: colors.background,
-            backgroundOpacity: isDark && !mapStyle.hasFailed ? DARK_THEME_DIM_OPACITY : 0,
-          }}
+        <MapboxLayers
+          lineFeatures={scene.lineFeatures}
+          lineLayers={scene.lineLayers}
+          stopFeatures={scene.stopFeatures}
+          isDimmed={isDark && !mapStyle.hasFailed}
+          onLinePress={props.onLinePress}
         />
-        <ShapeSource
-          id="saltbush-lines"
-          shape={scene.lineFeatures}
-          onPress={onLinePress && (({ features }) => onLinePress(features[0].properties?.lineId))}
-        >
-          {scene.lineLayers.map((layer) => (
-            <LineLayer
-              key={layer.id}
-              id={`saltbush-${layer.id}`}
-              filter={layer.filter}
-              style={{
-                lineColor: layer.color,
-                lineWidth: layer.width,
-                lineOpacity: layer.opacity,
-                lineCap: layer.cap,
-                lineJoin: "round",
-                ...(layer.dashPattern && { lineDasharray: layer.dashPattern }),
-              }}
-            />
-          ))}
-        </ShapeSource>
-        <ShapeSource id="saltbush-stops" shape={scene.stopFeatures}>
-          <CircleLayer
-            id="saltbush-stop-dots"
-            style={{
-              circleColor: colors.primary,
-              circleRadius: STOP_DOT.radius,
-              circleStrokeColor: colors.map.casing,
-              circleStrokeWidth: STOP_DOT.strokeWidth,
-            }}
-          />
-        </ShapeSource>
         <MapAnnotations
           layout={scene.annotationLayout}
           Marker={MapboxMarker}

@@ -1,5 +1,5 @@
 import { MarkerView, PointAnnotation } from "@rnmapbox/maps";
-import { useReducer } from "react";
+import { useId, useReducer } from "react";
 
 import { useTheme } from "../../contexts/ThemeContext";
 import type { MarkerProps, PinMarkerProps } from "./MapAnnotations";
@@ -18,14 +18,15 @@ export function MapboxMarker({ point, anchor, interactive, children }: MarkerPro
   );
 }
 
-export function MapboxPinMarker({ id, point, onPress, onDragEnd, children }: PinMarkerProps) {
+export function MapboxPinMarker({ point, onPress, onDragEnd, children }: PinMarkerProps) {
   const { isDark } = useTheme();
   // The native annotation keeps its own selection and dragged coordinate; a remount clears both.
   const [mountCount, remount] = useReducer((count: number) => count + 1, 0);
+  const annotationId = `${useId()}-${mountCount}-${isDark}`;
   return (
     <PointAnnotation
-      key={`${mountCount}-${isDark}`}
-      id={id}
+      key={annotationId}
+      id={annotationId}
       coordinate={toPosition(point)}
       draggable={Boolean(onDragEnd)}
       onSelected={() => {

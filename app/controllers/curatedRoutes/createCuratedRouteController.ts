@@ -8,6 +8,7 @@ import type { Connectivity } from "../common/createConnectivity";
 import { createNetworkTask } from "../common/createNetworkTask";
 
 const CACHE_FILE_KEY = "curatedRoutes/public.json";
+const REFRESH_INTERVAL_MS = 15 * 60_000;
 
 const publicRoutesSchema = z.object({
   routes: z.array(curatedRouteSchema),
@@ -33,15 +34,18 @@ export function createCuratedRouteController(services: AppServices, connectivity
     hasFetchFailed: false,
   }));
   let cachedText: string | null = null;
-  let isOpened = false;
+  let cacheRead: Promise<void> | null = null;
+  let fetchedAt = 0;
 
   async function fetchAndCache() {
-    if (!isOpened && (await fileStore.getUri(CACHE_FILE_KEY))) return;
+    if (Date.now() - fetchedAt < REFRESH_INTERVAL_MS) return;
+    if (!cacheRead && (await fileStore.getUri(CACHE_FILE_KEY))) return;
     store.setState({ hasFetchFailed: false });
     const content = await fetchPublicRoutes(firebase).catch((error: unknown) => {
       store.setState({ hasFetchFailed: true });
       throw error;
     });
+    fetchedAt = Date.now();
     const text = JSON.stringify(content);
     // Unchanged routes keep their identity, so their lines are not decoded again.
     if (text === cachedText) return;
@@ -69,12 +73,15 @@ export function createCuratedRouteController(services: AppServices, connectivity
   return {
     store,
     start: refreshTask.start,
-    refresh: refreshTask.runNow,
-    /** Reads the cache, then refreshes it. Only the first call of a launch has an effect. */
+    /** Fetches the routes now, whatever their age. Never rejects. */
+    refresh() {
+      fetchedAt = 0;
+      return refreshTask.runNow();
+    },
+    /** Reads the cache once, then fetches the routes if REFRESH_INTERVAL_MS has passed. */
     async open() {
-      if (isOpened) return;
-      isOpened = true;
-      await readCache();
+      cacheRead ??= readCache();
+      await cacheRead;
       refreshTask.schedule();
     },
   };

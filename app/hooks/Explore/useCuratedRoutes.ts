@@ -1,4 +1,5 @@
-import { useEffect } from "react";
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback } from "react";
 import { useStore } from "zustand";
 
 import type { CuratedRoute } from "../../../domain/schemas/curatedRoute";
@@ -22,7 +23,7 @@ export function useCuratedRoutes() {
   const { curatedRoutes } = useRuntime();
   const state = useStore(curatedRoutes.store);
   const isOnline = useIsOnline();
-  useEffect(() => void curatedRoutes.open(), [curatedRoutes]);
+  useFocusEffect(useCallback(() => void curatedRoutes.open(), [curatedRoutes]));
   return {
     routes: state.content?.routes ?? NO_ROUTES,
     status: getLoadStatus(state, isOnline),
