@@ -4,6 +4,9 @@ import { FollowScreen } from "../screens/FollowScreen";
 import { PaywallScreen } from "../screens/PaywallScreen";
 import { SignInScreen } from "../screens/SignInScreen";
 import { RouteDetailScreen } from "../screens/RouteDetailScreen";
+import { SplitDaysScreen } from "../screens/SplitDaysScreen";
+import { TripCheckScreen } from "../screens/TripCheckScreen";
+import { VehicleScreen } from "../screens/VehicleScreen";
 import { HomeTabs } from "./HomeTabs";
 import type { RootStackParams } from "./routes";
 
@@ -19,6 +22,9 @@ export function RootNavigator() {
       <Stack.Screen name="Home" component={HomeTabs} />
       <Stack.Screen name="RouteDetail" component={RouteDetailScreen} />
       <Stack.Screen name="Follow" component={FollowScreen} />
+      <Stack.Screen name="TripCheck" component={TripCheckScreen} />
+      <Stack.Screen name="SplitDays" component={SplitDaysScreen} />
+      <Stack.Screen name="Vehicle" component={VehicleScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen
         name="Paywall"

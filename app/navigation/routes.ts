@@ -15,6 +15,7 @@ export type RootStackParams = {
   RouteDetail: { routeId: string };
   StopSearch: { tripId?: string } | undefined;
   TripCheck: { tripId: string };
+  SplitDays: { tripId: string };
   Vehicle: undefined;
   Follow: { tripId: string };
   Downloads: undefined;

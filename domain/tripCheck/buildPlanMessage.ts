@@ -45,13 +45,17 @@ function describeParty(trip: Itinerary, vehicle: Vehicle | null): string[] {
   return [`Vehicle: ${parts.filter(Boolean).join(", ")}`, `People aboard: ${vehicle.peopleCount}`];
 }
 
+export function computeAlarmTime({ days }: Schedule, alarmDelayHours: number): number {
+  return days[days.length - 1].arrivalAt + alarmDelayHours * 60 * MS_PER_MINUTE;
+}
+
 /** The text of "Tell someone your plan". The alarm comes first, so that a preview shows it. */
 export function buildPlanMessage(input: PlanMessageInput): string {
   const { trip, schedule, vehicle, alarmDelayHours, note } = input;
   const [firstStop] = trip.stops;
   const lastStop = trip.stops[trip.stops.length - 1];
   const { arrivalAt } = schedule.days[schedule.days.length - 1];
-  const alarmAt = arrivalAt + alarmDelayHours * 60 * MS_PER_MINUTE;
+  const alarmAt = computeAlarmTime(schedule, alarmDelayHours);
   const paragraphs = [
     [`My trip plan: ${trip.title}`],
     [

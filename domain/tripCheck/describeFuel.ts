@@ -1,9 +1,11 @@
+import { formatAge, formatDateWithYear } from "../format/dates";
 import { formatKm } from "../format/quantities";
 import { computeSafeRangeKm, SURFACE_FACTORS } from "../fuel/consumption";
 import type { FuelGap } from "../fuel/fuelGaps";
 import type { FuelStop } from "../fuel/fuelStops";
 import { getOutletName } from "../fuel/outlets";
 import { MAX_FUEL_LITRES } from "../limits";
+import { countCalendarDays, MS_PER_DAY } from "../schedule/calendar";
 import type { Itinerary } from "../schemas/itinerary";
 import type { Vehicle } from "../schemas/vehicle";
 import type { Fix } from "./findings";
@@ -40,4 +42,13 @@ export function rankGaps(gaps: readonly FuelGap[]): FuelGap[] {
   return gaps
     .filter((gap) => !gap.isEstimate)
     .sort((a, b) => b.sealedEquivalentKm - a.sealedEquivalentKm);
+}
+
+/** `dataDate` and `today` are calendar dates. A null `dataDate` means that the age is unknown. */
+export function describeFuelDataAge(dataDate: string | null, today: string): string {
+  const advice = "Outlets close without notice, so ring ahead.";
+  if (dataDate === null) return `The age of the fuel data isn't known. ${advice}`;
+  const dayCount = countCalendarDays(dataDate, today);
+  const age = dayCount > 0 ? `, ${formatAge(dayCount * MS_PER_DAY)}` : "";
+  return `Fuel data is from ${formatDateWithYear(dataDate)}${age}. ${advice}`;
 }

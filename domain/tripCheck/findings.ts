@@ -31,6 +31,7 @@ export type Fix = { label: string } & (
   | { kind: "set_departure_time"; departureTime: string }
   | { kind: "set_vehicle_class"; vehicleClass: VehicleClass }
   | { kind: "open_link"; url: string }
+  | { kind: "call"; phone: string }
   | { kind: "edit_vehicle" | "edit_dates" | "split_days" | "download" }
 );
 
@@ -81,5 +82,5 @@ export function describeLegEnds({ stops }: Itinerary, legIndex: number): string 
 }
 
 export function createCallFix(name: string, phone: string): Fix {
-  return { kind: "open_link", label: `Ring ${name}`, url: `tel:${phone.replace(/[^\d+]/g, "")}` };
+  return { kind: "call", label: `Ring ${name}`, phone };
 }

@@ -1,6 +1,14 @@
 import { formatCount } from "../format/quantities";
 import type { TripCheck } from "./checkTrip";
-import { needsAttention, type Severity } from "./findings";
+import { needsAttention, type Finding, type Severity } from "./findings";
+
+/** Fuel leads, unless it passes while something else fails, or something else is a danger. */
+export function selectHeadline({ findings }: TripCheck): Finding {
+  const [mostUrgent] = findings;
+  const fuel = findings.find(({ topic }) => topic === "fuel") ?? mostUrgent;
+  if (mostUrgent.severity === "danger") return mostUrgent;
+  return needsAttention(fuel) || !needsAttention(mostUrgent) ? fuel : mostUrgent;
+}
 
 /** The one line that the Editor shows. */
 export function summariseCheck({ findings }: TripCheck): { severity: Severity; text: string } {

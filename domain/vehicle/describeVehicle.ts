@@ -1,6 +1,6 @@
 import { formatKm } from "../format/quantities";
 import { computeSafeRangeKm, SURFACE_FACTORS } from "../fuel/consumption";
-import type { VehicleClass } from "../schemas/common";
+import { vehicleClassSchema, type VehicleClass } from "../schemas/common";
 import type { Vehicle } from "../schemas/vehicle";
 
 export const VEHICLE_CLASS_LABELS: Record<VehicleClass, string> = {
@@ -8,6 +8,11 @@ export const VEHICLE_CLASS_LABELS: Record<VehicleClass, string> = {
   "4wd": "4WD",
   caravan: "Caravan",
 };
+
+export const VEHICLE_CLASS_OPTIONS = vehicleClassSchema.options.map((value) => ({
+  value,
+  label: VEHICLE_CLASS_LABELS[value],
+}));
 
 /** "Prado, diesel", or "4WD, diesel" for a vehicle without a name. */
 export function describeVehicle(vehicle: Vehicle): string {

@@ -24,3 +24,7 @@ export const VEHICLE_PRESETS: readonly VehiclePreset[] = [
     values: { ...PETROL_2WD, fuelType: "diesel", tankLitres: "70", litresPer100Km: "12" },
   },
 ];
+
+export function isPresetApplied({ values }: VehiclePreset, form: Partial<VehicleFormValues>) {
+  return Object.entries(values).every(([name, value]) => Reflect.get(form, name) === value);
+}

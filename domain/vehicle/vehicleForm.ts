@@ -21,6 +21,14 @@ export const vehicleFormSchema = vehicleSchema.extend({
 });
 export type VehicleFormValues = z.input<typeof vehicleFormSchema>;
 
+/** The fields that give the range. */
+export const fuelProfileFormSchema = vehicleFormSchema.pick({
+  tankLitres: true,
+  extraLitres: true,
+  litresPer100Km: true,
+  isTowing: true,
+});
+
 /** Without a vehicle the fuel figures are empty, so that no range is assumed. */
 export function toVehicleFormValues(vehicle: Vehicle | null): VehicleFormValues {
   return {

@@ -1,0 +1,44 @@
+import { useState } from "react";
+import { View } from "react-native";
+
+import type { Itinerary } from "../../../domain/schemas/itinerary";
+import type { TripCheck } from "../../../domain/tripCheck/checkTrip";
+import type { Fix } from "../../../domain/tripCheck/findings";
+import { selectHeadline } from "../../../domain/tripCheck/summariseCheck";
+import { FindingRow } from "./FindingRow";
+import { FindingSheet } from "./FindingSheet";
+import { FuelOverview } from "./FuelOverview";
+import { HeadlineCard } from "./HeadlineCard";
+
+interface CheckResultsProps {
+  trip: Itinerary;
+  check: TripCheck;
+  onFix(fix: Fix): void;
+}
+
+export function CheckResults({ trip, check, onFix }: CheckResultsProps) {
+  const [openId, setOpenId] = useState<string | null>(null);
+  const headline = selectHeadline(check);
+  const openFinding = check.findings.find(({ id }) => id === openId);
+  return (
+    <>
+      <HeadlineCard finding={headline} onOpen={() => setOpenId(headline.id)} onFix={onFix} />
+      <FuelOverview trip={trip} check={check} />
+      <View>
+        {check.findings
+          .filter((finding) => finding !== headline)
+          .map((finding) => (
+            <FindingRow
+              key={finding.id}
+              finding={finding}
+              onOpen={() => setOpenId(finding.id)}
+              onFix={onFix}
+            />
+          ))}
+      </View>
+      {openFinding && (
+        <FindingSheet finding={openFinding} onFix={onFix} onClose={() => setOpenId(null)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import { StyleSheet, View } from "react-native";
+
+import { needsAttention, type Finding, type Fix } from "../../../domain/tripCheck/findings";
+import { SPACING } from "../../constants/layout";
+import { SEVERITY_TONES, TOPIC_ICONS } from "../../constants/tripCheck";
+import { Button } from "../Common/Button";
+import { GradientCard } from "../Common/GradientCard";
+
+interface HeadlineCardProps {
+  finding: Finding;
+  onOpen(): void;
+  onFix(fix: Fix): void;
+}
+
+export function HeadlineCard({ finding, onOpen, onFix }: HeadlineCardProps) {
+  const { topic, severity, title, message, details = [], fixes = [] } = finding;
+  const fix = needsAttention(finding) ? fixes[0] : undefined;
+  return (
+    <GradientCard
+      testID="trip-check-headline"
+      tone={SEVERITY_TONES[severity]}
+      icon={TOPIC_ICONS[topic]}
+      title={title}
+      message={message}
+    >
+      {(fix || details.length > 0) && (
+        <View style={styles.actions}>
+          {fix && (
+            <Button
+              label={fix.label}
+              variant="light"
+              size="small"
+              onPress={() => onFix(fix)}
+              style={styles.action}
+            />
+          )}
+          {details.length > 0 && (
+            <Button
+              label="Details"
+              variant="translucent"
+              size="small"
+              onPress={onOpen}
+              style={styles.action}
+            />
+          )}
+        </View>
+      )}
+    </GradientCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
+  action: { flexGrow: 1, maxWidth: "100%" },
+});

@@ -1,0 +1,10 @@
+import { NoRouteScreen } from "../components/TripCheck/NoRouteScreen";
+import { SplitDaysContent } from "../components/TripCheck/SplitDaysContent";
+import { useTrip } from "../hooks/Itinerary/useTrip";
+import type { RootScreenProps } from "../navigation/routes";
+
+export function SplitDaysScreen({ route }: RootScreenProps<"SplitDays">) {
+  const trip = useTrip(route.params.tripId);
+  if (!trip || trip.stops.length < 2) return <NoRouteScreen title="Split into days" trip={trip} />;
+  return <SplitDaysContent trip={trip} />;
+}

@@ -1,0 +1,10 @@
+import { NoRouteScreen } from "../components/TripCheck/NoRouteScreen";
+import { TripCheckContent } from "../components/TripCheck/TripCheckContent";
+import { useTrip } from "../hooks/Itinerary/useTrip";
+import type { RootScreenProps } from "../navigation/routes";
+
+export function TripCheckScreen({ route }: RootScreenProps<"TripCheck">) {
+  const trip = useTrip(route.params.tripId);
+  if (!trip || trip.stops.length < 2) return <NoRouteScreen title="Trip check" trip={trip} />;
+  return <TripCheckContent trip={trip} />;
+}
