@@ -7,6 +7,9 @@ import { RouteDetailScreen } from "../screens/RouteDetailScreen";
 import { SplitDaysScreen } from "../screens/SplitDaysScreen";
 import { TripCheckScreen } from "../screens/TripCheckScreen";
 import { VehicleScreen } from "../screens/VehicleScreen";
+import { LegPlacesScreen } from "../screens/LegPlacesScreen";
+import { PlaceDetailScreen } from "../screens/PlaceDetailScreen";
+import { StopSearchScreen } from "../screens/StopSearchScreen";
 import { HomeTabs } from "./HomeTabs";
 import type { RootStackParams } from "./routes";
 
@@ -25,6 +28,9 @@ export function RootNavigator() {
       <Stack.Screen name="TripCheck" component={TripCheckScreen} />
       <Stack.Screen name="SplitDays" component={SplitDaysScreen} />
       <Stack.Screen name="Vehicle" component={VehicleScreen} />
+      <Stack.Screen name="StopSearch" component={StopSearchScreen} />
+      <Stack.Screen name="PlaceDetail" component={PlaceDetailScreen} />
+      <Stack.Screen name="LegPlaces" component={LegPlacesScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen
         name="Paywall"

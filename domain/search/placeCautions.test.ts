@@ -1,5 +1,5 @@
 import { createLocality, createPlace } from "../../tests/support/placeFixtures";
-import { isInCrocodileRange, listCautions } from "./placeCautions";
+import { isInCrocodileRange, listCautions, listNoteSentences } from "./placeCautions";
 
 test.each([
   ["Darwin", -12.46, 130.84, true],
@@ -34,4 +34,9 @@ test.each([
 test("a homestead is private property", () => {
   const homestead = createLocality({ name: "A", kind: "homestead" });
   expect(listCautions({ type: "locality", ...homestead })).toEqual(["private_property"]);
+});
+
+test("notes omit the sentences that a caution repeats", () => {
+  const place = createPlace({ name: "A", notes: "May be walk-in only. No dogs. Hours: 24/7." });
+  expect(listNoteSentences({ type: "place", ...place })).toEqual(["No dogs.", "Hours: 24/7."]);
 });

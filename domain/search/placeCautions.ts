@@ -65,3 +65,17 @@ export function listCautions(result: SearchResult): Caution[] {
   if (category === "fuel" || category === "roadhouse") cautions.push("fuel_unconfirmed");
   return cautions;
 }
+
+/** The dataset's standard sentences that say what a caution says. */
+const CAUTION_SENTENCE_PATTERN =
+  /^(Swimming may be unsafe|Check signs.*crocodile|Emergency care not|No emergency department|Call (ahead, or )?000|Small clinic, not|May be walk-in only)/;
+
+/** The sentences of a place's notes, without those that its cautions repeat. */
+export function listNoteSentences(result: SearchResult): string[] {
+  if (result.type !== "place") return [];
+  const hasCautions = listCautions(result).length > 0;
+  return result.notes
+    .replace(/\. (?=[A-Z])/g, ".\n")
+    .split("\n")
+    .filter((sentence) => sentence && !(hasCautions && CAUTION_SENTENCE_PATTERN.test(sentence)));
+}

@@ -17,3 +17,4 @@ export {
   onRouteSourceWritten,
 } from "./catalog/catalogTriggers";
 export { computeLegs } from "./catalog/computeLegs";
+export { searchPlaces } from "./search/searchPlaces";

@@ -1,0 +1,100 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import type { Itinerary } from "../../../domain/schemas/itinerary";
+import type { SearchResult } from "../../../domain/schemas/search";
+import { SPACING } from "../../constants/layout";
+import { MAX_FONT_SCALE } from "../../constants/typography";
+import {
+  describeInsertion,
+  useStopAddition,
+  type Placement,
+} from "../../hooks/Search/useStopAddition";
+import { useAppNavigation } from "../../navigation/useAppNavigation";
+import { ActionSheet } from "../Common/ActionSheet";
+import { AppText } from "../Common/AppText";
+import { Button } from "../Common/Button";
+import { IconButton } from "../Common/IconButton";
+import { TripPickerSheet } from "../Search/TripPickerSheet";
+
+interface AddToTripFooterProps {
+  result: SearchResult;
+  /** Undefined when the traveller has no trips. */
+  trip: Itinerary | undefined;
+  legIndex: number | undefined;
+  insertionIndex: number;
+  isInTrip: boolean;
+}
+
+export function AddToTripFooter(props: AddToTripFooterProps) {
+  const { result, trip, legIndex, insertionIndex, isInTrip } = props;
+  const navigation = useAppNavigation();
+  const addStop = useStopAddition();
+  const [sheet, setSheet] = useState<"options" | "trips" | null>(null);
+  const [isAdding, setIsAdding] = useState(false);
+
+  async function addAndReturn(tripId: string, placement?: Placement) {
+    setIsAdding(true);
+    if (await addStop(tripId, result, placement)) navigation.goBack();
+    else setIsAdding(false);
+  }
+
+  return (
+    <View style={styles.footer}>
+      {trip && (
+        <AppText
+          variant="label"
+          tone="muted"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
+        >
+          {isInTrip ? `Already in ${trip.title}. Goes again` : `Goes into ${trip.title}`}{" "}
+          {describeInsertion(trip, insertionIndex)}
+        </AppText>
+      )}
+      <View style={styles.actions}>
+        <Button
+          label={isInTrip ? "Add again" : "Add to trip"}
+          icon="add"
+          loading={isAdding}
+          onPress={() => (trip ? addAndReturn(trip.id, { legIndex }) : setSheet("trips"))}
+          style={styles.mainAction}
+        />
+        {trip && (
+          <IconButton
+            icon="ellipsis-horizontal"
+            label="More ways to add"
+            disabled={isAdding}
+            onPress={() => setSheet("options")}
+          />
+        )}
+      </View>
+      {trip && (
+        <ActionSheet
+          visible={sheet === "options"}
+          onClose={() => setSheet(null)}
+          title={`Add ${result.name}`}
+          actions={[
+            {
+              label: "Add to the end",
+              subtitle: `As the last stop of ${trip.title}`,
+              icon: "flag",
+              onPress: () => addAndReturn(trip.id, { isAtEnd: true }),
+            },
+            { label: "Choose another trip", icon: "map-outline", onPress: () => setSheet("trips") },
+          ]}
+        />
+      )}
+      <TripPickerSheet
+        result={sheet === "trips" ? result : null}
+        onSelect={(tripId) => addAndReturn(tripId)}
+        onClose={() => setSheet(null)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { gap: SPACING.sm },
+  actions: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
+  mainAction: { flex: 1 },
+});

@@ -1,0 +1,98 @@
+import { StyleSheet, View } from "react-native";
+import { vehicleClassSchema, type VehicleClass } from "../../../domain/schemas/common";
+import { VEHICLE_CLASS_LABELS } from "../../../domain/vehicle/describeVehicle";
+import { SPACING } from "../../constants/layout";
+import { FACILITIES, FILTER_FACILITIES } from "../../constants/searchChips";
+import {
+  EMPTY_TRAVEL_FILTER,
+  toggleMember,
+  type TravelFilter,
+} from "../../hooks/Search/useSearchForm";
+import { AppText } from "../Common/AppText";
+import { Button } from "../Common/Button";
+import { Chip } from "../Common/Chip";
+import { SectionHeader } from "../Common/SectionHeader";
+import { SegmentedControl } from "../Common/SegmentedControl";
+import { Sheet } from "../Common/Sheet";
+import { ToggleRow } from "../Common/ToggleRow";
+
+const VEHICLE_OPTIONS = [
+  { value: null, label: "Any" },
+  ...vehicleClassSchema.options.map((value) => ({ value, label: VEHICLE_CLASS_LABELS[value] })),
+];
+
+const HIDDEN_STOPS: Record<VehicleClass, string> = {
+  "4wd": "walk-in",
+  "2wd": "walk-in or 4WD only",
+  caravan: "walk-in, 4WD only or tents only",
+};
+
+interface FilterSheetProps {
+  visible: boolean;
+  filter: TravelFilter;
+  onChange: (filter: TravelFilter) => void;
+  onClose: () => void;
+}
+
+export function FilterSheet({ visible, filter, onChange, onClose }: FilterSheetProps) {
+  const { vehicleClass, freeOnly, facilities } = filter;
+  return (
+    <Sheet
+      visible={visible}
+      onClose={onClose}
+      title="Filters"
+      footer={
+        <View style={styles.actions}>
+          <Button label="Reset" variant="surface" onPress={() => onChange(EMPTY_TRAVEL_FILTER)} />
+          <Button label="Show stops" onPress={onClose} style={styles.mainAction} />
+        </View>
+      }
+    >
+      <View style={styles.group}>
+        <SectionHeader size="small" title="Travel style" />
+        <SegmentedControl
+          label="Travel style"
+          options={VEHICLE_OPTIONS}
+          value={vehicleClass}
+          onChange={(value) => onChange({ ...filter, vehicleClass: value })}
+        />
+        <AppText variant="label" tone="muted">
+          Hides stops listed as {vehicleClass ? HIDDEN_STOPS[vehicleClass] : "out of your reach"}.
+          Most listings don&apos;t mention access, so add the stop and read your trip check for the
+          road in.
+        </AppText>
+      </View>
+      <ToggleRow
+        title="Free only"
+        subtitle="Hides stops whose price isn't listed"
+        value={freeOnly}
+        onValueChange={(value) => onChange({ ...filter, freeOnly: value })}
+      />
+      <View style={styles.group}>
+        <SectionHeader size="small" title="Must have" />
+        <View style={styles.chips}>
+          {FILTER_FACILITIES.map((facility) => (
+            <Chip
+              key={facility}
+              {...FACILITIES[facility]}
+              selected={facilities.includes(facility)}
+              onPress={() =>
+                onChange({ ...filter, facilities: toggleMember(facilities, facility) })
+              }
+            />
+          ))}
+        </View>
+        <AppText variant="label" tone="muted">
+          Shows only stops that list these. Others may have them too.
+        </AppText>
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: SPACING.sm },
+  chips: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
+  actions: { flexDirection: "row", gap: SPACING.md },
+  mainAction: { flex: 1 },
+});

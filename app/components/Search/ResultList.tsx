@@ -1,0 +1,114 @@
+import { useCallback, useRef, useState, type ReactElement } from "react";
+import { Keyboard, SectionList, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { findStopIndexesAt } from "../../../domain/itinerary/findInsertionIndex";
+import type { Itinerary } from "../../../domain/schemas/itinerary";
+import type { SearchResult } from "../../../domain/schemas/search";
+import { SCREEN_MARGIN, SPACING } from "../../constants/layout";
+import { useStopAddition } from "../../hooks/Search/useStopAddition";
+import { useAppNavigation } from "../../navigation/useAppNavigation";
+import { AppText } from "../Common/AppText";
+import { SectionHeader } from "../Common/SectionHeader";
+import { DataCredit } from "./DataCredit";
+import { ResultRow } from "./ResultRow";
+import type { ResultItem, ResultSection } from "./resultSections";
+import { TripPickerSheet } from "./TripPickerSheet";
+
+interface ResultListProps {
+  sections: readonly ResultSection[];
+  /** The trip that rows are added to. Without one, adding asks which trip. */
+  trip: Itinerary | undefined;
+  /** Scrolls with the rows, and applies its own margin. */
+  header: ReactElement;
+  /** Shown when there are no sections. */
+  placeholder: ReactElement;
+}
+
+/** In a list along a trip, only the ends of the row's own leg count: a place can be passed twice. */
+function isInTrip(trip: Itinerary, { result, legIndex }: ResultItem): boolean {
+  return findStopIndexesAt(trip, result).some(
+    (index) => legIndex === undefined || index === legIndex || index === legIndex + 1,
+  );
+}
+
+export function ResultList({ sections, trip, header, placeholder }: ResultListProps) {
+  const navigation = useAppNavigation();
+  const { bottom } = useSafeAreaInsets();
+  const addStop = useStopAddition();
+  const [pickerResult, setPickerResult] = useState<SearchResult | null>(null);
+  const isAdding = useRef(false);
+  const tripId = trip?.id;
+
+  const openItem = useCallback(
+    ({ result, legIndex }: ResultItem) =>
+      navigation.navigate("PlaceDetail", { result, tripId, legIndex }),
+    [navigation, tripId],
+  );
+  const addItem = useCallback(
+    async ({ result, legIndex }: ResultItem) => {
+      // The keyboard would cover the toast or the sheet.
+      Keyboard.dismiss();
+      if (!tripId) return setPickerResult(result);
+      if (isAdding.current) return;
+      isAdding.current = true;
+      await addStop(tripId, result, { legIndex });
+      isAdding.current = false;
+    },
+    [addStop, tripId],
+  );
+
+  return (
+    <>
+      <SectionList
+        sections={sections}
+        extraData={trip}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        stickySectionHeadersEnabled={false}
+        initialNumToRender={14}
+        windowSize={9}
+        contentContainerStyle={[styles.content, { paddingBottom: bottom + SPACING.xl }]}
+        ListHeaderComponent={header}
+        ListEmptyComponent={<View style={styles.placeholder}>{placeholder}</View>}
+        ListFooterComponent={
+          sections.length > 0 ? (
+            <View style={styles.footer}>
+              <AppText variant="caption" tone="muted">
+                Distances to places are in a straight line. The road can be much longer.
+              </AppText>
+              <DataCredit />
+            </View>
+          ) : null
+        }
+        renderSectionHeader={({ section: { title, detail, action } }) => (
+          <View style={styles.sectionHeader}>
+            <SectionHeader size="small" title={title} detail={detail} action={action} />
+          </View>
+        )}
+        renderItem={({ item }) => (
+          <View style={styles.row}>
+            <ResultRow
+              item={item}
+              isInTrip={trip !== undefined && isInTrip(trip, item)}
+              onOpen={openItem}
+              onAdd={addItem}
+            />
+          </View>
+        )}
+      />
+      <TripPickerSheet
+        result={pickerResult}
+        onSelect={addStop}
+        onClose={() => setPickerResult(null)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  row: { paddingHorizontal: SCREEN_MARGIN },
+  sectionHeader: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.md },
+  placeholder: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.lg },
+  footer: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.lg, gap: SPACING.sm },
+});

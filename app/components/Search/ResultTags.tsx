@@ -1,0 +1,38 @@
+import { StyleSheet, View } from "react-native";
+import type { Place } from "../../../domain/schemas/place";
+import { findAccessRestriction } from "../../../domain/search/placeAccess";
+import { SPACING } from "../../constants/layout";
+import { Tag, type TagProps } from "../Common/Tag";
+import { TagRow } from "../Common/TagRow";
+import { RESTRICTION_LABELS } from "./describeResult";
+
+interface ResultTagsProps {
+  place: Place;
+}
+
+/** What would change a traveller's choice between two rows. Renders nothing for most places. */
+export function ResultTags({ place }: ResultTagsProps) {
+  const tags: TagProps[] = [];
+  const restriction = findAccessRestriction(place);
+  if (place.free && place.category !== "free_camp") tags.push({ label: "Free", tone: "success" });
+  if (restriction) tags.push({ label: RESTRICTION_LABELS[restriction], tone: "warning" });
+  if (place.category === "hospital" && !place.emergencyDepartment) {
+    const isUnknown = place.emergencyDepartment === null;
+    const label = isUnknown ? "Emergency care not confirmed" : "No emergency department";
+    tags.push({ label, tone: "warning" });
+  }
+  if (tags.length === 0) return null;
+  return (
+    <View style={styles.tags}>
+      <TagRow>
+        {tags.map((tag) => (
+          <Tag key={tag.label} {...tag} />
+        ))}
+      </TagRow>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tags: { marginTop: SPACING.xs },
+});

@@ -1,0 +1,74 @@
+import { formatCoordinates } from "../../../domain/format/coordinates";
+import { formatInteger, formatKm } from "../../../domain/format/quantities";
+import type { LinePass } from "../../../domain/geo/lineIndex";
+import type { SearchResult } from "../../../domain/schemas/search";
+import type { AccessRestriction } from "../../../domain/search/placeAccess";
+import type { Tone } from "../../constants/colors";
+import { PLACE_CATEGORIES } from "../../constants/placeCategories";
+import type { IconName } from "../Common/Icon";
+
+/** A place this near the line is beside the road. */
+const ON_ROUTE_KM = 0.15;
+
+const LOCALITY_ICONS: ReadonlyMap<string, IconName> = new Map([
+  ["city", "city-variant"],
+  ["town", "home-city"],
+  ["village", "home-group"],
+  ["hamlet", "home-group"],
+  ["suburb", "home-group"],
+  ["homestead", "home"],
+  ["landmark", "star"],
+  ["park", "leaf"],
+  ["mountain", "image-filter-hdr"],
+  ["range", "image-filter-hdr"],
+  ["gorge", "image-filter-hdr"],
+  ["desert", "sunny"],
+  ["beach", "beach"],
+  ["island", "island"],
+  ["lake", "waves"],
+  ["spring", "waves"],
+  ["waterhole", "waves"],
+  ["waterfall", "waterfall"],
+]);
+
+/** The kinds that Australians call something else. */
+const LOCALITY_LABELS: ReadonlyMap<string, string> = new Map([
+  ["village", "Small town"],
+  ["hamlet", "Settlement"],
+]);
+
+export const RESTRICTION_LABELS: Record<AccessRestriction, string> = {
+  no_vehicle: "May be walk-in only",
+  "4wd_only": "4WD only",
+  no_caravans: "No caravans",
+};
+
+export function getResultStyle(result: SearchResult): {
+  label: string;
+  icon: IconName;
+  tone: Tone;
+} {
+  if (result.type === "place") return PLACE_CATEGORIES[result.category];
+  if (result.type === "coordinates") return { label: "Map position", icon: "locate", tone: "info" };
+  const { kind } = result;
+  return {
+    label: LOCALITY_LABELS.get(kind) ?? kind[0].toUpperCase() + kind.slice(1),
+    icon: LOCALITY_ICONS.get(kind) ?? "location",
+    tone: "neutral",
+  };
+}
+
+/** "Roadhouse · Marree, SA", "Town · SA", or the coordinates of a position. */
+export function describeResult(result: SearchResult): string {
+  if (result.type === "coordinates") return formatCoordinates(result);
+  const locality = result.type === "place" ? result.locality : null;
+  const isNamed = locality !== null && result.name.includes(locality);
+  const area = [isNamed ? null : locality, result.state].filter(Boolean).join(", ");
+  return [getResultStyle(result).label, area].filter(Boolean).join(" · ");
+}
+
+/** "At km 155 · on the route", "At km 851 · 0.3 km off" */
+export function describePass({ km, offsetKm }: LinePass): string {
+  const offset = offsetKm < ON_ROUTE_KM ? "on the route" : `${formatKm(offsetKm)} off`;
+  return `At km ${formatInteger(km)} · ${offset}`;
+}

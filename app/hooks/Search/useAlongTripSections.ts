@@ -1,0 +1,25 @@
+import { useMemo, useState } from "react";
+import { buildSchedule } from "../../../domain/schedule/buildSchedule";
+import { getDeviceDate } from "../../../domain/schedule/calendar";
+import type { Itinerary } from "../../../domain/schemas/itinerary";
+import type { SearchQuery } from "../../../domain/schemas/search";
+import { searchAlongTrip } from "../../../domain/search/alongTrip";
+import { groupPassesByDay, type ResultSection } from "../../components/Search/resultSections";
+import { usePlaceIndex } from "../Catalog/usePlaceIndex";
+import { useTripLine } from "../Itinerary/useTrip";
+
+/** The matches along `trip` by day. Null without a trip, and until the places are on the phone. */
+export function useAlongTripSections(
+  trip: Itinerary | undefined,
+  query: SearchQuery,
+): ResultSection[] | null {
+  const index = usePlaceIndex();
+  const line = useTripLine(trip);
+  const [today] = useState(() => getDeviceDate(Date.now()));
+  const schedule = useMemo(() => trip && buildSchedule(trip, today), [trip, today]);
+  return useMemo(
+    () =>
+      index && schedule ? groupPassesByDay(searchAlongTrip(index, line, query), schedule) : null,
+    [index, line, query, schedule],
+  );
+}
