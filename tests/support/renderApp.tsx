@@ -20,6 +20,8 @@ import { DeviceNetwork, type RequestInterceptor } from "./DeviceNetwork";
 
 export interface LaunchOptions {
   isOnline?: boolean;
+  /** The connection is up but no request is ever answered. */
+  isStalled?: boolean;
   /** The deep link that opens the app. */
   initialUrl?: string;
 }
@@ -78,15 +80,20 @@ export class TestDevice {
     await deleteApp(auth.app);
   }
 
-  async launch({ isOnline = this.isOnline, initialUrl }: LaunchOptions = {}): Promise<void> {
+  async launch({
+    isOnline = this.isOnline,
+    isStalled,
+    initialUrl,
+  }: LaunchOptions = {}): Promise<void> {
     this.isOnline = isOnline;
     this.network = new DeviceNetwork(isOnline);
+    if (isStalled) this.interceptRequests(() => new Promise(() => {}));
     this.process = new AbortController();
     this.services = this.createServices();
     jest.mocked(Linking.getInitialURL).mockResolvedValue(initialUrl ?? null);
     runningDevices.add(this);
     this.screen = render(<App services={this.services} />);
-    await act(() => this.services.firebase.auth.authStateReady());
+    await act(async () => isStalled || this.services.firebase.auth.authStateReady());
   }
 
   /** Ends the app at once. Only what it has already stored survives. */

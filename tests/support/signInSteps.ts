@@ -1,0 +1,56 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { Linking } from "react-native";
+import { readInbox } from "../../dev/inbox/readInbox";
+import { createUniqueEmail } from "../../dev/stack/accounts";
+import { readSignInMail } from "./signIn";
+
+export async function pressButton(name: string | RegExp): Promise<void> {
+  const button = await screen.findByRole("button", { name });
+  await act(async () => fireEvent.press(button));
+}
+
+export async function submitEmail(email: string): Promise<void> {
+  fireEvent.changeText(await screen.findByLabelText("Your e-mail"), email);
+  await pressButton("E-mail me a sign-in link");
+}
+
+/** Asks for a sign-in mail on the Sign in screen, and returns its link and code. */
+export async function requestMail(email: string) {
+  const messageCount = (await readInbox(email)).length + 1;
+  await submitEmail(email);
+  await screen.findByText("Check your e-mail");
+  return readSignInMail(email, messageCount);
+}
+
+export async function submitCode(code: string): Promise<void> {
+  fireEvent.changeText(await screen.findByLabelText("Sign-in code"), code);
+  await pressButton("Sign in");
+}
+
+export function findHome() {
+  return screen.findByRole("tab", { name: "Trips" });
+}
+
+/** Goes from the Sign in screen to Home with the mailed code. Returns the address. */
+export async function signInWithCode(email = createUniqueEmail()): Promise<string> {
+  await submitCode((await requestMail(email)).code);
+  await findHome();
+  return email;
+}
+
+export async function openProfile(): Promise<void> {
+  fireEvent.press(await screen.findByRole("tab", { name: "Profile" }));
+}
+
+/** Signs out from the open Profile screen. */
+export async function confirmSignOut(): Promise<void> {
+  await pressButton("Sign out");
+  fireEvent.press(screen.getAllByRole("button", { name: /^Sign out/ }).at(-1));
+  await screen.findByTestId("sign-in");
+}
+
+/** Delivers `url` to the most recently launched app, as a tapped link does. */
+export async function openLink(url: string): Promise<void> {
+  const [, listener] = jest.mocked(Linking.addEventListener).mock.lastCall;
+  await act(async () => listener({ url }));
+}
