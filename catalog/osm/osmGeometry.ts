@@ -1,11 +1,17 @@
 import type { Geometry, Position } from "geojson";
 import simplify from "simplify-js";
-import { computeBounds } from "../../domain/geo/bounds";
+import { AUSTRALIA_BOUNDS, computeBounds } from "../../domain/geo/bounds";
 import { measurePolyline } from "../../domain/routing/polylineGeometry";
 import type { LatLng } from "../../domain/schemas/common";
 
 export function toLatLng([lng, lat]: Position): LatLng {
   return { lat, lng };
+}
+
+/** False in the external territories, which an extract of Australia also contains. */
+export function isInAustralia({ lat, lng }: LatLng): boolean {
+  const { west, south, east, north } = AUSTRALIA_BOUNDS;
+  return lat >= south && lat <= north && lng >= west && lng <= east;
 }
 
 export function computeLengthKm(positions: readonly Position[]): number {

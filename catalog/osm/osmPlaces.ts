@@ -1,7 +1,6 @@
-import { AUSTRALIA_BOUNDS } from "../../domain/geo/bounds";
 import { MAX_LABEL_LENGTH, MAX_NOTE_LENGTH } from "../../domain/limits";
-import { stateSchema, type LatLng } from "../../domain/schemas/common";
-import { findCentre } from "./osmGeometry";
+import { stateSchema } from "../../domain/schemas/common";
+import { findCentre, isInAustralia } from "./osmGeometry";
 import type { OsmFeature } from "./readOsmFeatures";
 import { findState, type StateBoundary } from "./stateBoundaries";
 import {
@@ -55,11 +54,6 @@ function locateFeature({ tags, geometry }: OsmFeature, boundaries: StateBoundary
     lng: Number(centre.lng.toFixed(COORDINATE_DECIMAL_COUNT)),
     state: findState(boundaries, centre) ?? stateSchema.safeParse(tags["addr:state"]).data ?? null,
   };
-}
-
-function isInAustralia({ lat, lng }: LatLng): boolean {
-  const { west, south, east, north } = AUSTRALIA_BOUNDS;
-  return lat >= south && lat <= north && lng >= west && lng <= east;
 }
 
 function toLabel(value: string | undefined): string | null {

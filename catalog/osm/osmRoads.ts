@@ -1,6 +1,6 @@
 import type { Feature, LineString, Point, Position } from "geojson";
 import type { RoadClass } from "../../domain/schemas/road";
-import { computeLengthKm, simplifyPositions } from "./osmGeometry";
+import { computeLengthKm, isInAustralia, simplifyPositions, toLatLng } from "./osmGeometry";
 import type { OsmFeature } from "./readOsmFeatures";
 import {
   findTagValue,
@@ -29,11 +29,12 @@ function isOpenToCars(tags: Tags): boolean {
   return findTagValue({ ...tags, access }, ROAD_ACCESS_RULES) ?? true;
 }
 
-/** Returns null unless `feature` is a way that a car may use. */
+/** Returns null unless `feature` is a way in Australia that a car may use. */
 export function toOsmRoad({ tags, geometry }: OsmFeature): OsmRoad | null {
   if (geometry.type !== "LineString") return null;
   const roadClass = findTagValue(tags, ROAD_CLASS_RULES);
   if (!roadClass || !isOpenToCars(tags)) return null;
+  if (!geometry.coordinates.map(toLatLng).every(isInAustralia)) return null;
   if (roadClass === "ferry" && computeLengthKm(geometry.coordinates) > MAX_FERRY_KM) return null;
   return { roadClass, tags, positions: geometry.coordinates };
 }
