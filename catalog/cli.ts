@@ -2,7 +2,6 @@ import { runImportOsm } from "./commands/importOsm";
 import { runPublish } from "./commands/publish";
 import { runRoute } from "./commands/route";
 import { runSearch } from "./commands/search";
-import { runSearch } from "./commands/search";
 import { runValidate } from "./commands/validate";
 
 interface Command {
@@ -17,7 +16,6 @@ const COMMANDS = new Map<string, Command>([
     { usage: "[--dataset DIR] [--project ID] [--data-date YYYY-MM-DD]", run: runPublish },
   ],
   ["route", { usage: "[--dataset DIR] --vehicle 2wd|4wd|caravan --pairs FILE", run: runRoute }],
-  ["search", { usage: "[--dataset DIR] QUERY...", run: runSearch }],
   ["search", { usage: "[--dataset DIR] QUERY...", run: runSearch }],
   ["import-osm", { usage: "FILE --out DIR", run: runImportOsm }],
 ]);

@@ -8,11 +8,13 @@ import { AppText } from "../Common/AppText";
 export function DataCredit() {
   const manifest = useCatalogManifest();
   const dataDate = manifest?.dataDate;
-  const age = dataDate ? `Listings date from ${formatDateWithYear(dataDate)} or earlier. ` : "";
+  const age = dataDate
+    ? `Listings date from ${formatDateWithYear(dataDate)} or earlier.`
+    : "Some listings may be years old.";
   return (
     <View style={styles.credit}>
       <AppText variant="caption" tone="muted">
-        {age}Places close and change, so ring ahead before you rely on one.
+        {age} Places close and change, so ring ahead before you rely on one.
       </AppText>
       {manifest && (
         <AppText variant="caption" tone="muted">
