@@ -1,0 +1,4 @@
+import { describeTanamiDrive } from "../../tests/support/describeTanamiDrive";
+import { seedGraph, seedPlaceIndex } from "../../tests/support/seedCatalog";
+
+describeTanamiDrive(seedGraph, seedPlaceIndex);

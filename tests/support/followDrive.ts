@@ -1,0 +1,115 @@
+import type { FollowAlert } from "../../domain/follow/alerts";
+import type { FollowRoute } from "../../domain/follow/followRoute";
+import { applyFix, createSession } from "../../domain/follow/session";
+import { summarizeProgress } from "../../domain/follow/summary";
+import { KM_PER_DEGREE } from "../../domain/geo/sphere";
+import { getBearingAtKm, getPointAtKm } from "../../domain/geo/tripLine";
+import { createItinerary, type StopDraft } from "../../domain/itinerary/createItinerary";
+import type { RoadGraph } from "../../domain/routing/roadGraph";
+import { routeLeg } from "../../domain/routing/routeLeg";
+import type { LatLng } from "../../domain/schemas/common";
+import { followSessionSchema, type FollowSession } from "../../domain/schemas/followSession";
+import type { Itinerary } from "../../domain/schemas/itinerary";
+import type { PositionFix } from "../../domain/schemas/position";
+
+export const TOWNS = {
+  aliceSprings: { label: "Alice Springs", lat: -23.6984, lng: 133.8813 },
+  yuendumu: { label: "Yuendumu", lat: -22.2546, lng: 131.7953 },
+  hallsCreek: { label: "Halls Creek", lat: -18.2245, lng: 127.6681 },
+  kingsCanyon: { label: "Kings Canyon", lat: -24.2515, lng: 131.5113 },
+  yulara: { label: "Yulara", lat: -25.2406, lng: 130.9889 },
+  erldunda: { label: "Erldunda", lat: -25.1979, lng: 133.2008 },
+  curtinSprings: { label: "Curtin Springs", lat: -25.314, lng: 131.757 },
+  marree: { label: "Marree", lat: -29.6456, lng: 138.0636 },
+  williamCreek: { label: "William Creek", lat: -28.9075, lng: 136.3397 },
+  oodnadatta: { label: "Oodnadatta", lat: -27.5467, lng: 135.4469 },
+  marla: { label: "Marla", lat: -27.3036, lng: 133.6228 },
+};
+
+/** 8:00 am in Alice Springs on 7 June 2027. */
+export const DEPARTURE_AT = Date.parse("2027-06-07T08:00:00+09:30");
+const MS_PER_KM = 45_000;
+
+export function createRoutedTrip(
+  graph: RoadGraph,
+  stops: StopDraft[],
+  title = "Test trip",
+): Itinerary {
+  const routedLegs = stops
+    .slice(1)
+    .map((to, index) => routeLeg(graph, { from: stops[index], to, via: [] }, "4wd"));
+  return createItinerary({ title, vehicleClass: "4wd", stops, routedLegs }, DEPARTURE_AT);
+}
+
+export function offsetPoint({ lat, lng }: LatLng, northKm: number, eastKm = 0): LatLng {
+  const kmPerLngDegree = KM_PER_DEGREE * Math.cos((lat * Math.PI) / 180);
+  return { lat: lat + northKm / KM_PER_DEGREE, lng: lng + eastKm / kmPerLngDegree };
+}
+
+/** Feeds fixes to one session at 80 km/h, and collects its alerts. */
+export class TestDrive {
+  session: FollowSession;
+  readonly alerts: (FollowAlert & { km: number })[] = [];
+  now = DEPARTURE_AT;
+  private km = 0;
+  private randomState: number;
+
+  /** Each fix of `driveToKm` is displaced by up to `noiseKm` on each axis. */
+  constructor(
+    public route: FollowRoute,
+    private readonly noiseKm = 0,
+    seed = 1,
+  ) {
+    this.session = createSession(route, undefined, this.now);
+    this.randomState = seed;
+  }
+
+  get summary() {
+    return summarizeProgress(this.route, this.session.progress, this.now);
+  }
+
+  sendFix(fix: LatLng & Partial<PositionFix>): void {
+    const { lat, lng, accuracyM = 10, heading = null } = fix;
+    const timestamp = Math.round(this.now);
+    const result = applyFix(this.route, this.session, { lat, lng, accuracyM, heading, timestamp });
+    this.session = result.session;
+    this.alerts.push(...result.alerts.map((alert) => ({ ...alert, km: this.km })));
+  }
+
+  /** Sends one fix at `km`, after the time that the drive there takes. */
+  jumpToKm(km: number, { hasHeading = false } = {}): void {
+    const { line } = this.route;
+    this.now += Math.abs(km - this.km) * MS_PER_KM;
+    this.km = km;
+    const point = offsetPoint(getPointAtKm(line, km), this.createNoiseKm(), this.createNoiseKm());
+    this.sendFix({ ...point, heading: hasHeading ? getBearingAtKm(line, km) : null });
+  }
+
+  driveToKm(targetKm: number, stepKm = 0.1): void {
+    do {
+      this.jumpToKm(this.km + Math.max(-stepKm, Math.min(stepKm, targetKm - this.km)));
+    } while (Math.abs(targetKm - this.km) > 1e-9);
+  }
+
+  /** Passes the session through its stored form. */
+  relaunch(): void {
+    this.session = followSessionSchema.parse(JSON.parse(JSON.stringify(this.session)));
+  }
+
+  private createNoiseKm(): number {
+    this.randomState = (this.randomState * 48_271) % 2_147_483_647;
+    return (this.randomState / 2_147_483_647 - 0.5) * 2 * this.noiseKm;
+  }
+}
+
+/** Drives the whole route with 40 m of noise. Every 7 km it adds an outlier and relaunches. */
+export function replayNoisyDrive(route: FollowRoute): TestDrive {
+  const drive = new TestDrive(route, 0.04);
+  for (let km = 0; km < route.line.lengthKm; km += 7) {
+    drive.driveToKm(km);
+    drive.sendFix({ ...getPointAtKm(route.line, km + 30), accuracyM: 2_500 });
+    drive.relaunch();
+  }
+  drive.driveToKm(route.line.lengthKm);
+  return drive;
+}
