@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useRuntime } from "../contexts/RuntimeContext";
 import { FollowScreen } from "../screens/FollowScreen";
+import { ItineraryEditorScreen } from "../screens/ItineraryEditorScreen";
 import { PaywallScreen } from "../screens/PaywallScreen";
 import { SignInScreen } from "../screens/SignInScreen";
 import { RouteDetailScreen } from "../screens/RouteDetailScreen";
@@ -23,6 +24,7 @@ export function RootNavigator() {
       screenOptions={{ headerShown: false }}
     >
       <Stack.Screen name="Home" component={HomeTabs} />
+      <Stack.Screen name="ItineraryEditor" component={ItineraryEditorScreen} />
       <Stack.Screen name="RouteDetail" component={RouteDetailScreen} />
       <Stack.Screen name="Follow" component={FollowScreen} />
       <Stack.Screen name="TripCheck" component={TripCheckScreen} />

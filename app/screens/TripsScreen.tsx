@@ -1,14 +1,110 @@
-import { EmptyState } from "../components/Common/EmptyState";
+import { useState } from "react";
+import { FlatList, RefreshControl, StyleSheet, View } from "react-native";
+import { Button } from "../components/Common/Button";
 import { Header } from "../components/Common/Header";
+import { SafetyButton } from "../components/Common/SafetyButton";
 import { Screen } from "../components/Common/Screen";
+import { FollowResumeBanner } from "../components/Follow/FollowResumeBanner";
+import { OwnTripCard } from "../components/Itinerary/OwnTripCard";
+import { TripDetailsSheet } from "../components/Itinerary/TripDetailsSheet";
+import { TripsEmptyState } from "../components/Itinerary/TripsEmptyState";
+import { UnreadableTripsNotice } from "../components/Itinerary/UnreadableTripsNotice";
+import { SCREEN_MARGIN, SPACING } from "../constants/layout";
+import { useAccount } from "../contexts/RuntimeContext";
+import { useTheme } from "../contexts/ThemeContext";
+import { useIsOnline } from "../hooks/Common/useIsOnline";
+import { useGpxImport } from "../hooks/Gpx/useGpxImport";
+import { useOwnTrips } from "../hooks/Itinerary/useOwnTrips";
+import { useTripCreation } from "../hooks/Itinerary/useTripCreation";
+import { useVehicle } from "../hooks/Vehicle/useVehicle";
+import { useAppNavigation } from "../navigation/useAppNavigation";
 
 export function TripsScreen() {
+  const navigation = useAppNavigation();
+  const { colors } = useTheme();
+  const account = useAccount();
+  const trips = useOwnTrips();
+  const vehicle = useVehicle();
+  const isOnline = useIsOnline();
+  const { requireTripQuota, createTrip } = useTripCreation();
+  const { importGpx, isImporting } = useGpxImport();
+  const [isCreating, setIsCreating] = useState(false);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const openNewTrip = () => requireTripQuota(() => setIsCreating(true));
+
+  async function refreshTrips() {
+    setIsRefreshing(true);
+    await account.refresh();
+    setIsRefreshing(false);
+  }
+
   return (
-    <Screen edges={["top"]} header={<Header title="Trips" subtitle="Your plans, on this phone" />}>
-      <EmptyState
-        title="No trips yet – start one"
-        message="Drop a few pins on the map, or copy a track from Explore."
+    <Screen
+      edges={["top"]}
+      header={
+        <Header
+          title="Trips"
+          subtitle={isOnline ? "Your plans, on this phone" : "No signal. Your plans still work"}
+          right={<SafetyButton onPress={() => navigation.navigate("Safety")} />}
+        />
+      }
+    >
+      <FlatList
+        data={trips}
+        keyExtractor={(trip) => trip.id}
+        renderItem={({ item }) => <OwnTripCard trip={item} />}
+        initialNumToRender={4}
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        refreshControl={
+          <RefreshControl
+            refreshing={isRefreshing}
+            onRefresh={refreshTrips}
+            tintColor={colors.primary}
+            colors={[colors.primary]}
+          />
+        }
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <FollowResumeBanner />
+            <UnreadableTripsNotice />
+            {trips.length > 0 && (
+              <View style={styles.buttons}>
+                <Button label="New trip" icon="add" onPress={openNewTrip} style={styles.newTrip} />
+                <Button
+                  label="Import GPX"
+                  variant="tinted"
+                  loading={isImporting}
+                  onPress={importGpx}
+                />
+              </View>
+            )}
+          </View>
+        }
+        ListEmptyComponent={<TripsEmptyState onNewTrip={openNewTrip} onImport={importGpx} />}
       />
+      {isCreating && (
+        <TripDetailsSheet
+          title="New trip"
+          submitLabel="Start planning"
+          initialValues={{ title: "", vehicleClass: vehicle?.vehicleClass ?? "2wd" }}
+          onSubmit={createTrip}
+          onClose={() => setIsCreating(false)}
+        />
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    gap: SPACING.lg,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: SPACING.lg,
+  },
+  header: { gap: SPACING.md },
+  buttons: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
+  newTrip: { flexGrow: 1 },
+});

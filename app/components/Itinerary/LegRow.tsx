@@ -33,7 +33,8 @@ interface LegRowProps {
 function formatPart({ kind, km }: LegPart): string {
   const label = SURFACE_LABELS[kind];
   if (km === null) return label;
-  return `${formatKm(km)} ${label[0].toLowerCase()}${label.slice(1)}`;
+  const name = kind === "unknown" ? "unknown" : label[0].toLowerCase() + label.slice(1);
+  return `${formatKm(km)} ${name}`;
 }
 
 export function LegRow({ leg, guide, vehicleClass, tags, children }: LegRowProps) {

@@ -1,12 +1,7 @@
-import { vehicleClassSchema, type VehicleClass } from "../../../domain/schemas/common";
-import { VEHICLE_CLASS_LABELS } from "../../constants/vehicles";
+import type { VehicleClass } from "../../../domain/schemas/common";
+import { VEHICLE_CLASS_OPTIONS } from "../../../domain/vehicle/describeVehicle";
 import { AppText } from "../Common/AppText";
 import { SegmentedControl } from "../Common/SegmentedControl";
-
-const OPTIONS = vehicleClassSchema.options.map((value) => ({
-  value,
-  label: VEHICLE_CLASS_LABELS[value],
-}));
 
 const DESCRIPTIONS: Record<VehicleClass, string> = {
   "2wd": "Keeps to sealed roads wherever it can.",
@@ -22,7 +17,12 @@ interface VehicleClassControlProps {
 export function VehicleClassControl({ value, onChange }: VehicleClassControlProps) {
   return (
     <>
-      <SegmentedControl label="Vehicle" options={OPTIONS} value={value} onChange={onChange} />
+      <SegmentedControl
+        label="Vehicle"
+        options={VEHICLE_CLASS_OPTIONS}
+        value={value}
+        onChange={onChange}
+      />
       <AppText variant="label" tone="muted">
         {DESCRIPTIONS[value]}
       </AppText>

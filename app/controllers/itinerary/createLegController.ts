@@ -6,6 +6,8 @@ import {
   listPendingLegRequests,
 } from "../../../domain/itinerary/legs";
 import { MAX_LEGS_PER_REQUEST } from "../../../domain/limits";
+import type { RoadGraph } from "../../../domain/routing/roadGraph";
+import { routeLeg } from "../../../domain/routing/routeLeg";
 import type { VehicleClass } from "../../../domain/schemas/common";
 import type { Itinerary } from "../../../domain/schemas/itinerary";
 import { computeLegsContract, type LegRequest, type RoutedLeg } from "../../../domain/schemas/leg";
@@ -13,18 +15,28 @@ import type { Backend } from "../../services/Backend";
 import { createNetworkTask, type NetworkTaskDependencies } from "../common/createNetworkTask";
 import type { ItineraryController } from "./createItineraryController";
 
-export type LegRouter = (
-  requests: LegRequest[],
-  vehicleClass: VehicleClass,
-) => Promise<RoutedLeg[]>;
+type LegRouter = (requests: LegRequest[], vehicleClass: VehicleClass) => Promise<RoutedLeg[]>;
 
 export interface LegDependencies extends NetworkTaskDependencies {
   backend: Backend;
   itineraries: ItineraryController;
+  getRoadGraph(): Promise<RoadGraph | null>;
 }
 
 function hasPendingLegs(trip: Itinerary): boolean {
   return trip.stops.some((stop) => isAwaitingRoute(stop.leg));
+}
+
+function createPhoneRouter(graph: RoadGraph): LegRouter {
+  return async (requests, vehicleClass) => {
+    const routedLegs: RoutedLeg[] = [];
+    for (const request of requests) {
+      // Lets the screen respond between legs.
+      await new Promise((resolve) => setTimeout(resolve));
+      routedLegs.push(routeLeg(graph, request, vehicleClass));
+    }
+    return routedLegs;
+  };
 }
 
 /** Replaces estimated legs with road routes whenever the server can be reached. */
@@ -66,7 +78,11 @@ export function createLegController(dependencies: LegDependencies) {
 
   return {
     store,
-    routeTrip,
+    /** Routes with the downloaded roads. Does nothing when they are not on this phone. */
+    async routeOnPhone(trip: Itinerary) {
+      const graph = await dependencies.getRoadGraph();
+      if (graph) await routeTrip(trip, createPhoneRouter(graph));
+    },
     retry: task.runNow,
     start() {
       const stopTask = task.start();

@@ -1,0 +1,58 @@
+import type { ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { formatDuration, formatKm } from "../../../domain/format/quantities";
+import type { Itinerary } from "../../../domain/schemas/itinerary";
+import { SPACING } from "../../constants/layout";
+import { MAX_FONT_SCALE } from "../../constants/typography";
+import { useAppNavigation } from "../../navigation/useAppNavigation";
+import { AppText } from "../Common/AppText";
+import { Button } from "../Common/Button";
+
+const NARROW_WIDTH = 360;
+
+interface EditorFooterProps {
+  trip: Itinerary;
+  /** Icon buttons between the totals and Follow. */
+  children?: ReactNode;
+}
+
+export function EditorFooter({ trip, children }: EditorFooterProps) {
+  const navigation = useAppNavigation();
+  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
+  const hasEstimates = trip.stops.some((stop) => stop.leg?.isEstimate);
+  return (
+    <View style={styles.footer}>
+      <View accessible testID="trip-totals" style={styles.totals}>
+        <AppText
+          variant={isNarrow ? "bodyStrong" : "heading"}
+          maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
+          tabular
+        >
+          {hasEstimates ? "~" : ""}
+          {formatKm(trip.totalKm)}
+        </AppText>
+        <AppText
+          variant="caption"
+          tone="muted"
+          maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
+          tabular
+        >
+          {hasEstimates ? "~" : ""}
+          {formatDuration(trip.totalMin)}
+        </AppText>
+      </View>
+      {children}
+      <Button
+        label="Follow"
+        icon={isNarrow ? undefined : "navigate"}
+        disabled={trip.stops.length < 2}
+        onPress={() => navigation.navigate("Follow", { tripId: trip.id })}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACING.sm },
+  totals: { flexGrow: 1 },
+});

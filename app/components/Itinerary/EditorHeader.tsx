@@ -1,0 +1,48 @@
+import { formatDate } from "../../../domain/format/dates";
+import { formatCount } from "../../../domain/format/quantities";
+import { reverseItinerary } from "../../../domain/itinerary/reverseItinerary";
+import type { Itinerary } from "../../../domain/schemas/itinerary";
+import { useGpxExport } from "../../hooks/Gpx/useGpxExport";
+import { useTripEditor } from "../../hooks/Itinerary/useTripEditor";
+import { useAppNavigation } from "../../navigation/useAppNavigation";
+import type { SheetAction } from "../Common/ActionSheet";
+import { Header } from "../Common/Header";
+import { TripMenu } from "./TripMenu";
+
+interface EditorHeaderProps {
+  trip: Itinerary;
+}
+
+export function EditorHeader({ trip }: EditorHeaderProps) {
+  const navigation = useAppNavigation();
+  const editTrip = useTripEditor();
+  const exportGpx = useGpxExport();
+
+  const routeActions: SheetAction[] = [
+    {
+      label: "Reverse the trip",
+      icon: "swap-vertical",
+      onPress: () => editTrip(trip.id, reverseItinerary),
+    },
+    { label: "Export as GPX", icon: "document-outline", onPress: () => exportGpx(trip) },
+  ];
+
+  return (
+    <Header
+      title={trip.title}
+      subtitle={
+        trip.startDate ? formatDate(trip.startDate) : formatCount(trip.stops.length, "stop")
+      }
+      onBack={navigation.goBack}
+      right={
+        <>
+          <TripMenu
+            trip={trip}
+            extraActions={trip.stops.length > 1 ? routeActions : []}
+            onDeleted={navigation.popToTop}
+          />
+        </>
+      }
+    />
+  );
+}

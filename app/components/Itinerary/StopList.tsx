@@ -1,0 +1,97 @@
+import * as Haptics from "expo-haptics";
+import {
+  useCallback,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from "react";
+import { StyleSheet, type FlatList } from "react-native";
+import { Gesture } from "react-native-gesture-handler";
+import ReorderableList, {
+  reorderItems,
+  type ReorderableListReorderEvent,
+} from "react-native-reorderable-list";
+import { scheduleOnRN } from "react-native-worklets";
+import type { StopDescription } from "../../../domain/itinerary/describeSchedule";
+import { SCREEN_MARGIN, SPACING } from "../../constants/layout";
+import type { StopActions } from "../../hooks/Itinerary/useStopActions";
+import { DRAG_DELAY_MS } from "./EditableStopCard";
+
+const SCROLL_RETRY_DELAY_MS = 100;
+
+export interface StopListHandle {
+  scrollToStop(index: number): void;
+}
+
+interface StopListProps {
+  rows: StopDescription[];
+  actions: StopActions;
+  renderRow(row: StopDescription): ReactElement;
+  header: ReactElement;
+  footer: ReactElement | null;
+  ref: Ref<StopListHandle>;
+}
+
+function playSelectionHaptic() {
+  void Haptics.selectionAsync();
+}
+
+export function StopList({ rows, actions, renderRow, header, footer, ref }: StopListProps) {
+  // Holds a dropped stop at its new index until the reorder is on disk.
+  const [droppedRows, setDroppedRows] = useState<StopDescription[] | null>(null);
+  // Waiting for the long press leaves scrolling, swiping and the back gesture their touches.
+  const panGesture = useMemo(() => Gesture.Pan().activateAfterLongPress(DRAG_DELAY_MS + 20), []);
+
+  const list = useRef<FlatList<StopDescription>>(null);
+
+  function scrollToStop(index: number) {
+    if (index < rows.length) list.current?.scrollToIndex({ index, animated: false });
+  }
+
+  useImperativeHandle(ref, () => ({ scrollToStop }));
+
+  /** Rows vary in height, so a distant row is reached by approaching it until it is measured. */
+  function handleScrollFailure(failure: { index: number; averageItemLength: number }) {
+    const offset = failure.index * failure.averageItemLength;
+    list.current?.scrollToOffset({ offset, animated: false });
+    setTimeout(() => scrollToStop(failure.index), SCROLL_RETRY_DELAY_MS);
+  }
+
+  async function handleReorder({ from, to }: ReorderableListReorderEvent) {
+    void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
+    setDroppedRows(reorderItems(rows, from, to));
+    await actions.moveStop(rows[from].stop.id, to);
+    setDroppedRows(null);
+  }
+
+  const handleIndexChange = useCallback(() => {
+    "worklet";
+    scheduleOnRN(playSelectionHaptic);
+  }, []);
+
+  return (
+    <ReorderableList
+      ref={list}
+      testID="stop-list"
+      data={droppedRows ?? rows}
+      keyExtractor={(row) => row.stop.id}
+      renderItem={({ item }) => renderRow(item)}
+      onReorder={handleReorder}
+      onIndexChange={handleIndexChange}
+      onScrollToIndexFailed={handleScrollFailure}
+      panGesture={panGesture}
+      shouldUpdateActiveItem
+      windowSize={7}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.md, paddingBottom: SPACING.xxl },
+});

@@ -1,0 +1,56 @@
+import { useState } from "react";
+import type { Itinerary } from "../../../domain/schemas/itinerary";
+import { useTripCreation } from "../../hooks/Itinerary/useTripCreation";
+import { ActionSheet, type SheetAction } from "../Common/ActionSheet";
+import type { ButtonVariant } from "../Common/buttonColors";
+import { IconButton } from "../Common/IconButton";
+import { DeleteTripDialog } from "./DeleteTripDialog";
+import { EditTripSheet } from "./EditTripSheet";
+
+interface TripMenuProps {
+  trip: Itinerary;
+  variant?: ButtonVariant;
+  /** Listed before the actions that every trip has. */
+  extraActions?: SheetAction[];
+  onDeleted?(): void;
+}
+
+/** The "more" button of a trip, with its sheet and the dialogs that the sheet opens. */
+export function TripMenu({ trip, variant, extraActions = [], onDeleted }: TripMenuProps) {
+  const [overlay, setOverlay] = useState<"menu" | "edit" | "delete" | null>(null);
+  const { duplicateTrip } = useTripCreation();
+  const closeOverlay = () => setOverlay(null);
+
+  const actions: SheetAction[] = [
+    ...extraActions,
+    { label: "Rename", icon: "pencil-outline", onPress: () => setOverlay("edit") },
+    { label: "Duplicate", icon: "copy-outline", onPress: () => duplicateTrip(trip) },
+    {
+      label: "Delete",
+      icon: "trash-outline",
+      destructive: true,
+      onPress: () => setOverlay("delete"),
+    },
+  ];
+
+  return (
+    <>
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={`More for ${trip.title}`}
+        variant={variant}
+        onPress={() => setOverlay("menu")}
+      />
+      <ActionSheet
+        visible={overlay === "menu"}
+        title={trip.title}
+        actions={actions}
+        onClose={closeOverlay}
+      />
+      {overlay === "edit" && <EditTripSheet trip={trip} onClose={closeOverlay} />}
+      {overlay === "delete" && (
+        <DeleteTripDialog trip={trip} onClose={closeOverlay} onDeleted={onDeleted} />
+      )}
+    </>
+  );
+}
