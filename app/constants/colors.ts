@@ -88,7 +88,7 @@ export const DARK_COLORS: ThemeColors = {
     off_road: { line: "#FF8379", foreground: "#FF9D94", background: "#421C19" },
     estimate: { line: "#A39990", foreground: "#CBC2BA", background: "#352E29" },
   },
-  map: { land: "#2E2721", sea: "#131F27", boundary: "#5C4F42", road: "#453B31", casing: "#161210" },
+  map: { land: "#3A3129", sea: "#1B2C37", boundary: "#6B5C4D", road: "#53473B", casing: "#161210" },
 };
 
 /** Colours for content on pictures and gradients, which are the same in both themes. */

@@ -72,7 +72,7 @@ export const LANDSCAPES: Record<LandscapeKind, LandscapeScene> = {
   },
   gorge: {
     ...CARD_SIZE, horizonY: 140, sky: ["#3F8DBA", "#93C6D2", "#F6E3BC"],
-    sun: { x: 204, y: 74, radius: 14, color: "#FFFBEA" },
+    sun: { x: 192, y: 72, radius: 14, color: "#FFFBEA" },
     layers: [
       { path: "M120 150V104L160 100 172 106 180 128 204 136 222 126 230 102 290 96V150Z", fill: "#DDA07A" },
       { path: "M0 144H400V240H0Z", fill: ["#6FBDB8", "#14545F"] },
@@ -83,7 +83,7 @@ export const LANDSCAPES: Record<LandscapeKind, LandscapeScene> = {
       { path: "M186 156h34v2h-34ZM176 168h52v2h-52ZM192 182h30v2h-30ZM168 198h58v2h-58Z", fill: "#E9F7F0", opacity: 0.5 },
       { path: "M0 44L48 48 70 58 74 96 90 106 94 150 108 164 112 196 138 218 146 240H0Z", fill: ["#9C4223", "#431C14"] },
       { path: "M400 100L346 104 330 112 326 146 308 158 304 196 278 220 272 240H400Z", fill: ["#7E321D", "#3A1812"] },
-      ...repeatShape("gum", "#41482A", [[112, 77, 0.5], [280, 93, 0.4]]),
+      ...repeatShape("gum", "#41482A", [[112, 77, 0.5], [372, 104, 0.5]]),
     ],
   },
   savannah: {
@@ -104,23 +104,23 @@ export const LANDSCAPES: Record<LandscapeKind, LandscapeScene> = {
     ...CARD_SIZE, horizonY: 122, sky: ["#4B86C0", "#9CC4E0", "#F4E8D2"],
     sun: { x: 140, y: 66, radius: 14, color: "#FFFDF2" },
     layers: [
-      ...repeatShape("cloud", "#FFFFFF", [[226, 62, 1], [64, 94, 0.9], [176, 102, 0.5], [350, 104, 0.7]], 0.7),
+      ...repeatShape("cloud", "#FFFFFF", [[196, 44, 0.8], [64, 94, 0.9], [176, 102, 0.5], [350, 104, 0.7]], 0.7),
       { path: "M10 122L30 116H78L92 122ZM300 122L322 118H372L390 122Z", fill: "#B7A5A6" },
       { path: "M0 121H400V240H0Z", fill: ["#DDB377", "#8F4E27"] },
       { path: "M0 134C60 130 130 134 180 131L168 140C110 143 50 139 0 144ZM222 134C290 131 350 136 400 133V146C340 148 290 142 236 144Z", fill: "#9C9560", opacity: 0.55 },
-      { path: "M198 121H202L316 240H84Z", fill: ["#D08A55", "#A04723"] },
-      { path: "M199 121H201L276 240H124Z", fill: ["#7D7470", "#35302F"] },
-      { path: "M199.7 130h.6l.2 7h-1ZM199.3 146h1.4l.3 13h-2ZM198.8 172h2.4l.4 20h-3.2ZM198.2 208h3.6l.5 28h-4.6Z", fill: "#F8EBCB" },
-      ...repeatShape("windmill", "#4A3527", [[278, 148, 1.3]]),
+      { path: "M198 121H202L316 240H84Z", fill: ["#E0A46C", "#B4642F"] },
+      { path: "M199 121H201L276 240H124Z", fill: ["#D9773C", "#A43C1A"] },
+      { path: "M199.6 121L158 240H176ZM200.4 121L224 240H242Z", fill: "#7E2C14", opacity: 0.35 },
+      ...repeatShape("windmill", "#4A3527", [[300, 158, 1.2]]),
       ...repeatShape("spinifex", "#66633A", [[120, 156, 0.6], [60, 172, 0.9], [336, 178, 1], [366, 158, 0.6], [22, 154, 0.5]]),
     ],
   },
   coast: {
     ...CARD_SIZE, horizonY: 112, sky: ["#6C9FCB", "#C3CFDD", "#FBDCC0"],
-    sun: { x: 226, y: 80, radius: 17, color: "#FFF6E0" },
+    sun: { x: 196, y: 70, radius: 17, color: "#FFF6E0" },
     layers: [
       { path: "M0 110H400V240H0Z", fill: ["#62B1BE", "#124E6B"] },
-      { path: "M212 115h28v2h-28ZM204 123h44v2h-44ZM216 132h24v2h-24Z", fill: "#FFF3DA", opacity: 0.7 },
+      { path: "M186 114h26v2h-26ZM190 122h32v2h-32ZM186 131h22v2h-22Z", fill: "#FFF3DA", opacity: 0.7 },
       { path: "M0 88L130 92 168 98 174 116 188 122 0 134Z", fill: "#C9A081" },
       { path: "M0 132L186 121C150 132 196 142 168 158S220 200 190 240H0Z", fill: "#F2F7F2", opacity: 0.75 },
       { path: "M0 132L176 121C138 132 178 142 152 158S196 200 164 240H0Z", fill: ["#EBCB9A", "#B98A58"] },
@@ -129,7 +129,7 @@ export const LANDSCAPES: Record<LandscapeKind, LandscapeScene> = {
       { path: "M0 108L121 110V113L0 113ZM0 136L133 134V138L0 142Z", fill: "#6F3D22", opacity: 0.25 },
       { path: "M246 160C262 154 300 154 312 160 296 166 262 166 246 160ZM312 139C324 135 346 135 354 139 344 143 322 143 312 139Z", fill: "#F2F7F2", opacity: 0.8 },
       { path: "M262 160L266 132 270 126 272 104 284 101 289 124 294 134 296 160ZM324 139L327 120 332 112 339 114 343 139Z", fill: ["#DDA05C", "#8C5430"] },
-      ...repeatShape("bird", "#FFFFFF", [[160, 58, 1], [180, 48, 0.7]]),
+      ...repeatShape("bird", "#FFFFFF", [[132, 54, 1], [152, 44, 0.7]]),
     ],
   },
   forest: {

@@ -14,7 +14,7 @@ import { MapSheetLayout, SHEET_INDEX } from "../components/Explore/MapSheetLayou
 import { RouteCard } from "../components/Explore/RouteCard";
 import { RouteFilterBar } from "../components/Explore/RouteFilterBar";
 import { RoutePlaceholder } from "../components/Explore/RoutePlaceholder";
-import { RADIUS, SCREEN_MARGIN, SPACING } from "../constants/layout";
+import { RADIUS, SCREEN_MARGIN, SPACING, TOUCH_TARGET } from "../constants/layout";
 import { useServices } from "../contexts/RuntimeContext";
 import { useIsOnline } from "../hooks/Common/useIsOnline";
 import { useCuratedRoutes } from "../hooks/Explore/useCuratedRoutes";
@@ -40,8 +40,9 @@ export function ExploreScreen() {
     <>
       <MapView
         camera={{ bounds: browser.bounds }}
-        insets={{ bottom: bottomInset }}
+        insets={{ top: browser.selectedRouteId ? TOUCH_TARGET.standard : 0, bottom: bottomInset }}
         lines={browser.lines}
+        stops={browser.pins}
         selectedLineId={browser.selectedRouteId}
         onLinePress={showOnMap}
       />

@@ -8,6 +8,7 @@ import { Landscape, type LandscapeKind } from "./Landscape";
 
 const MAX_PICTURE_DIAMETER = 200;
 const COMPACT_PICTURE_DIAMETER = 96;
+const MIN_HEIGHT_FOR_COMPACT_PICTURE = 760;
 
 interface EmptyStateProps {
   title: string;
@@ -15,7 +16,7 @@ interface EmptyStateProps {
   landscape?: LandscapeKind;
   action?: ButtonAction;
   secondaryAction?: ButtonAction;
-  /** Uses a small picture, for a sheet or one section of a screen. */
+  /** For a sheet or one section of a screen: a small picture, or none on a short phone. */
   compact?: boolean;
   children?: ReactNode;
 }
@@ -33,11 +34,14 @@ export function EmptyState({
   const diameter = compact
     ? COMPACT_PICTURE_DIAMETER
     : Math.min(MAX_PICTURE_DIAMETER, height * 0.23);
+  const hasPicture = !compact || height >= MIN_HEIGHT_FOR_COMPACT_PICTURE;
   return (
     <View style={[styles.container, !compact && styles.centred]}>
-      <View style={[styles.picture, { width: diameter, height: diameter }]}>
-        <Landscape kind={landscape} />
-      </View>
+      {hasPicture && (
+        <View style={[styles.picture, { width: diameter, height: diameter }]}>
+          <Landscape kind={landscape} />
+        </View>
+      )}
       <AppText accessibilityRole="header" variant={compact ? "heading" : "title"} align="center">
         {title}
       </AppText>

@@ -13,10 +13,10 @@ import { RouteShape } from "./RouteShape";
 import { Tag, type TagProps } from "./Tag";
 import { TagRow } from "./TagRow";
 
-export const PICTURE_CARD_HEIGHT = 196;
+export const PICTURE_CARD_HEIGHT = 208;
 
 const PILL_COLORS = { foreground: OVERLAY_COLORS.text, background: OVERLAY_COLORS.darkFill };
-const SCRIM_COLORS = ["rgba(24,12,8,0)", "rgba(24,12,8,0.5)", "rgba(24,12,8,0.78)"] as const;
+const SCRIM_COLORS = ["rgba(36,12,4,0)", "rgba(36,12,4,0.52)", "rgba(36,12,4,0.7)"] as const;
 const SCRIM_LOCATIONS = [0, 0.4, 1] as const;
 
 /** Without `tone`, a pill is translucent. */
@@ -104,6 +104,7 @@ const styles = StyleSheet.create({
     overflow: "hidden",
   },
   top: {
+    zIndex: 1,
     flexDirection: "row",
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.md,

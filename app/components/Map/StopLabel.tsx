@@ -2,7 +2,19 @@ import { StyleSheet, View } from "react-native";
 
 import { useTheme } from "../../contexts/ThemeContext";
 import { AppText } from "../Common/AppText";
-import { LABEL_HEIGHT, LABEL_OFFSET, MAX_LABEL_WIDTH, type LabelSide } from "./annotationLayout";
+import {
+  LABEL_DIRECTIONS,
+  LABEL_HEIGHT,
+  LABEL_OFFSET,
+  MAX_LABEL_WIDTH,
+  type LabelSide,
+} from "./annotationLayout";
+
+function getOffsetStyle(side: LabelSide) {
+  const { x, y } = LABEL_DIRECTIONS[side];
+  if (y !== 0) return y < 0 ? styles.above : styles.below;
+  return x < 0 ? styles.left : styles.right;
+}
 
 interface StopLabelProps {
   label: string;
@@ -12,7 +24,7 @@ interface StopLabelProps {
 export function StopLabel({ label, side }: StopLabelProps) {
   const { colors } = useTheme();
   return (
-    <View aria-hidden style={styles[side]}>
+    <View aria-hidden style={getOffsetStyle(side)}>
       <View style={[styles.label, { backgroundColor: colors.raised }]}>
         <AppText variant="captionStrong" allowFontScaling={false} numberOfLines={1}>
           {label}

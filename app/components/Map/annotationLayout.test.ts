@@ -43,6 +43,11 @@ test("labels face away from the line between two stops", () => {
   expect(pins.map((pin) => pin.labelSide)).toEqual(["left", "right"]);
 });
 
+test("a label stays out of the insets", () => {
+  const { pins } = layOut({ stops: [createStop(1, -25, 133)], insets: { right: 170 } });
+  expect(pins[0].labelSide).toBe("left");
+});
+
 test("a place under a pin has no marker", () => {
   const place = { id: "place", name: "Marla Roadhouse", category: "roadhouse", lat: -25, lng: 133 };
   expect(layOut({ stops: [createStop(1, -25, 133)], places: [place] }).places).toEqual([]);

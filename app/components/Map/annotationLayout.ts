@@ -1,5 +1,5 @@
 import type { Point } from "../../../domain/geo/mercator";
-import type { MapPlace, MapStop } from "../../services/MapView";
+import type { MapInsets, MapPlace, MapStop } from "../../services/MapView";
 import { createScreenProjection, type MapViewport, type Size } from "./mapViewport";
 
 export const PIN_SIZE = 28;
@@ -21,11 +21,24 @@ export const LABEL_DIRECTIONS = {
   left: { x: -1, y: 0 },
   above: { x: 0, y: -1 },
   below: { x: 0, y: 1 },
+  aboveRight: { x: 1, y: -1 },
+  aboveLeft: { x: -1, y: -1 },
+  belowRight: { x: 1, y: 1 },
+  belowLeft: { x: -1, y: 1 },
 } as const;
 
 export type LabelSide = keyof typeof LABEL_DIRECTIONS;
 
-const LABEL_SIDES: LabelSide[] = ["right", "left", "above", "below"];
+const LABEL_SIDES: LabelSide[] = [
+  "right",
+  "left",
+  "above",
+  "below",
+  "aboveRight",
+  "aboveLeft",
+  "belowRight",
+  "belowLeft",
+];
 
 /** A rectangle, by its centre and size. */
 type Box = Point & Size;
@@ -42,6 +55,7 @@ interface AnnotationInput {
   selectedStopId?: string | null;
   viewport: MapViewport;
   size: Size;
+  insets?: MapInsets;
 }
 
 function overlapsAny(box: Box, others: readonly Box[]): boolean {
@@ -52,18 +66,25 @@ function overlapsAny(box: Box, others: readonly Box[]): boolean {
   );
 }
 
-function isInside(box: Box, size: Size): boolean {
+function isUncovered(
+  box: Box,
+  size: Size,
+  { top = 0, right = 0, bottom = 0, left = 0 }: MapInsets,
+) {
   return (
-    Math.abs(2 * box.x - size.width) + box.width <= size.width &&
-    Math.abs(2 * box.y - size.height) + box.height <= size.height
+    box.x - box.width / 2 >= left &&
+    box.x + box.width / 2 <= size.width - right &&
+    box.y - box.height / 2 >= top &&
+    box.y + box.height / 2 <= size.height - bottom
   );
 }
 
 function computeLabelBox(pin: Point, label: string, side: LabelSide): Box {
   const width = Math.min(MAX_LABEL_WIDTH, label.length * LABEL_CHARACTER_WIDTH + LABEL_PADDING);
+  const direction = LABEL_DIRECTIONS[side];
   return {
-    x: pin.x + LABEL_DIRECTIONS[side].x * (LABEL_OFFSET + width / 2),
-    y: pin.y + LABEL_DIRECTIONS[side].y * (LABEL_OFFSET + LABEL_HEIGHT / 2),
+    x: pin.x + direction.x * (width / 2 + (direction.y === 0 ? LABEL_OFFSET : 0)),
+    y: pin.y + direction.y * (LABEL_OFFSET + LABEL_HEIGHT / 2),
     width,
     height: LABEL_HEIGHT,
   };
@@ -75,7 +96,10 @@ function rankLabelSides(pin: Point, neighbours: readonly Point[]): LabelSide[] {
     neighbours.some(({ x, y }) => {
       const direction = LABEL_DIRECTIONS[side];
       const projectedLength = (x - pin.x) * direction.x + (y - pin.y) * direction.y;
-      return projectedLength > 0.8 * Math.hypot(x - pin.x, y - pin.y);
+      return (
+        projectedLength >
+        0.8 * Math.hypot(direction.x, direction.y) * Math.hypot(x - pin.x, y - pin.y)
+      );
     });
   return [
     ...LABEL_SIDES.filter((side) => !facesNeighbour(side)),
@@ -88,7 +112,7 @@ function rankLabelSides(pin: Point, neighbours: readonly Point[]): LabelSide[] {
  * Priority: the selected stop, the first and last stops, the other stops, labels, then places.
  */
 export function layOutAnnotations(input: AnnotationInput): AnnotationLayout {
-  const { stops, places, selectedStopId, viewport, size } = input;
+  const { stops, places, selectedStopId, viewport, size, insets = {} } = input;
   const projectToScreen = createScreenProjection(viewport, size);
   const screenBox = { x: size.width / 2, y: size.height / 2, ...size };
   const occupiedBoxes: Box[] = [];
@@ -105,8 +129,14 @@ export function layOutAnnotations(input: AnnotationInput): AnnotationLayout {
   for (const index of new Set([selectedIndex, 0, stops.length - 1, ...stops.keys()])) {
     if (pinIndexes.length === MAX_PIN_COUNT) break;
     if (!stops[index]) continue;
-    if (tryOccupy({ ...stopPoints[index], width: PIN_SIZE, height: PIN_SIZE }))
-      pinIndexes.push(index);
+    const box = { ...stopPoints[index], width: PIN_SIZE, height: PIN_SIZE };
+    // Pins are circles, so two diagonal neighbours fit although their boxes overlap.
+    const touchesPin = occupiedBoxes.some(
+      ({ x, y }) => Math.hypot(x - box.x, y - box.y) < PIN_SIZE,
+    );
+    if (touchesPin || !overlapsAny(box, [screenBox])) continue;
+    occupiedBoxes.push(box);
+    pinIndexes.push(index);
   }
 
   const pins = pinIndexes.map((index) => {
@@ -114,7 +144,7 @@ export function layOutAnnotations(input: AnnotationInput): AnnotationLayout {
     const neighbours = [stopPoints[index - 1], stopPoints[index + 1]].filter(Boolean);
     const labelSide = rankLabelSides(stopPoints[index], neighbours).find((side) => {
       const box = computeLabelBox(stopPoints[index], stop.label, side);
-      return isInside(box, size) && tryOccupy(box);
+      return isUncovered(box, size, insets) && tryOccupy(box);
     });
     return { stop, labelSide: labelSide ?? null };
   });

@@ -10,7 +10,7 @@ const UNSELECTED_OPACITY = 0.4;
 /** Dash and gap lengths in line widths, so that kinds differ by pattern as well as by colour. */
 const DASH_PATTERNS: Record<SpanKind, number[] | undefined> = {
   sealed: undefined,
-  gravel: [2.2, 0.9],
+  gravel: [2, 0.7],
   "4wd_only": [0.9, 0.7],
   unknown: [2.2, 0.7, 0.6, 0.7],
   ferry: [3, 2],

@@ -1,4 +1,5 @@
 import { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { useMemo } from "react";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -7,11 +8,11 @@ import { SCREEN_MARGIN, SPACING, TOUCH_TARGET } from "../../constants/layout";
 import { useServices } from "../../contexts/RuntimeContext";
 import { useRouteCopy } from "../../hooks/Explore/useRouteCopy";
 import { useRouteDetail } from "../../hooks/Explore/useRouteDetail";
-import { useRouteMapContent } from "../../hooks/Explore/useRouteMapContent";
 import { Button } from "../Common/Button";
 import { IconButton } from "../Common/IconButton";
 import { Screen } from "../Common/Screen";
 import { MapSheetLayout } from "../Explore/MapSheetLayout";
+import { buildRouteMapContent } from "../Explore/routeMapContent";
 import { RouteContacts } from "./RouteContacts";
 import { RouteGuide } from "./RouteGuide";
 import { RouteOverview } from "./RouteOverview";
@@ -29,7 +30,10 @@ export function RouteDetailContent({ route, onBack }: RouteDetailContentProps) {
   const detailState = useRouteDetail(route);
   const isLocked = detailState.status === "locked";
   const stops = detailState.status === "ready" ? detailState.detail.stops : null;
-  const { line, lines, pins, bounds } = useRouteMapContent(route, stops);
+  const { line, lines, pins, bounds } = useMemo(
+    () => buildRouteMapContent(route, stops),
+    [route, stops],
+  );
   const { copyRoute, isCopying } = useRouteCopy(route, detailState);
 
   const renderMap = (bottomInset: number) => (

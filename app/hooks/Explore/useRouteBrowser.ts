@@ -8,6 +8,7 @@ import {
 import { AUSTRALIA_BOUNDS } from "../../../domain/geo/bounds";
 import { buildTripLine } from "../../../domain/geo/tripLine";
 import type { CuratedRoute } from "../../../domain/schemas/curatedRoute";
+import { buildRouteMapContent } from "../../components/Explore/routeMapContent";
 import type { MapLine } from "../../services/MapView";
 
 /** The filter and selection that Explore's map and list share. The selected route is listed first. */
@@ -24,21 +25,24 @@ export function useRouteBrowser(routes: readonly CuratedRoute[]) {
       })),
     [matchingRoutes],
   );
-  const bounds = useMemo(() => {
-    const focusedLines = selectedRouteId ? lines.filter(({ id }) => id === selectedRouteId) : lines;
-    const isFocused = selectedRouteId !== null || filter.state !== null;
-    return buildTripLine(isFocused ? focusedLines.flatMap(({ paths }) => paths) : []).bounds;
-  }, [lines, selectedRouteId, filter.state]);
+  const regionBounds = useMemo(
+    () => filter.state && buildTripLine(lines.flatMap(({ paths }) => paths)).bounds,
+    [lines, filter.state],
+  );
+  const selectedRoute = matchingRoutes.find(({ id }) => id === selectedRouteId);
+  const selection = useMemo(
+    () => selectedRoute && buildRouteMapContent(selectedRoute, null),
+    [selectedRoute],
+  );
+  const otherRoutes = matchingRoutes.filter((route) => route !== selectedRoute);
 
   return {
     filter,
     lines,
-    bounds: bounds ?? AUSTRALIA_BOUNDS,
+    pins: selection?.pins,
+    bounds: selection?.bounds ?? regionBounds ?? AUSTRALIA_BOUNDS,
     selectedRouteId,
-    listedRoutes: [
-      ...matchingRoutes.filter(({ id }) => id === selectedRouteId),
-      ...matchingRoutes.filter(({ id }) => id !== selectedRouteId),
-    ],
+    listedRoutes: selectedRoute ? [selectedRoute, ...otherRoutes] : otherRoutes,
     selectRoute,
     changeFilter(nextFilter: RouteFilter) {
       setFilter(nextFilter);

@@ -14,7 +14,9 @@ type MoveCamera = (viewport: MapViewport, durationMs: number) => void;
 
 /** Everything that a MapView draws, independent of the map library. */
 export function useMapScene(props: MapViewProps, size: Size, moveCamera: MoveCamera) {
-  const { camera, insets, lines, selectedLineId, stops, selectedStopId, places } = props;
+  const { camera, lines, selectedLineId, stops, selectedStopId, places } = props;
+  const { top, right, bottom, left } = props.insets ?? {};
+  const insets = useMemo(() => ({ top, right, bottom, left }), [top, right, bottom, left]);
   const { colors } = useTheme();
   const durationMs = useReducedMotion() ? 0 : MAP_CAMERA_DURATION_MS;
   const [viewport, setViewport] = useState(() =>
@@ -48,8 +50,9 @@ export function useMapScene(props: MapViewProps, size: Size, moveCamera: MoveCam
           selectedStopId,
           viewport,
           size,
+          insets,
         }),
-      [stops, places, selectedStopId, viewport, size],
+      [stops, places, selectedStopId, viewport, size, insets],
     ),
     handleGesture() {
       isMovedByUser.current = true;

@@ -6,10 +6,15 @@ import type { MarkerProps, PinMarkerProps } from "../../../app/components/Map/Ma
 
 export const MapLibreContext = createContext<MapLibreMap | null>(null);
 
+const POSITION_ANCHORS: PositionAnchor[][] = [
+  ["top-left", "top", "top-right"],
+  ["left", "center", "right"],
+  ["bottom-left", "bottom", "bottom-right"],
+];
+
+/** `x` and `y` are each 0, 0.5 or 1. */
 function toPositionAnchor({ x, y } = { x: 0.5, y: 0.5 }): PositionAnchor {
-  if (x !== 0.5) return x === 0 ? "left" : "right";
-  if (y !== 0.5) return y === 0 ? "top" : "bottom";
-  return "center";
+  return POSITION_ANCHORS[2 * y][2 * x];
 }
 
 type MapLibreMarkerProps = MarkerProps & Pick<PinMarkerProps, "onPress" | "onDragEnd">;

@@ -2,6 +2,7 @@ import type { Page } from "playwright-core";
 import type { Scenario } from "../Scenario";
 
 const ROUTE_QUERY_URL = /:runQuery/;
+const SCROLL_OPTIONS = { block: "start", container: "nearest" } as const;
 
 function pressButton(page: Page, name: string | RegExp) {
   return page.getByRole("button", { name, exact: true }).click();
@@ -32,7 +33,7 @@ function scrollToText(page: Page, text: string | RegExp) {
   return page
     .getByText(text, { exact: true })
     .last()
-    .evaluate((element) => element.scrollIntoView({ block: "start" }));
+    .evaluate((element, options) => element.scrollIntoView(options), SCROLL_OPTIONS);
 }
 
 export const scenarios: Scenario[] = [
