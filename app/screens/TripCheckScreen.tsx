@@ -1,3 +1,4 @@
+import { MissingTrip } from "../components/Itinerary/MissingTrip";
 import { NoRouteScreen } from "../components/TripCheck/NoRouteScreen";
 import { TripCheckContent } from "../components/TripCheck/TripCheckContent";
 import { useTrip } from "../hooks/Itinerary/useTrip";
@@ -5,6 +6,7 @@ import type { RootScreenProps } from "../navigation/routes";
 
 export function TripCheckScreen({ route }: RootScreenProps<"TripCheck">) {
   const trip = useTrip(route.params.tripId);
-  if (!trip || trip.stops.length < 2) return <NoRouteScreen title="Trip check" trip={trip} />;
+  if (!trip) return <MissingTrip />;
+  if (trip.stops.length < 2) return <NoRouteScreen title="Trip check" trip={trip} />;
   return <TripCheckContent trip={trip} />;
 }

@@ -27,7 +27,9 @@ export function createGapMeasure(line: TripLine): GapMeasure {
   return (from, to) => {
     const startKm = from?.km ?? 0;
     const endKm = to?.km ?? line.lengthKm;
-    const detourKm = (from?.detourKm ?? 0) + (to?.detourKm ?? 0);
+    // A detour longer than the drive from the start, or on to the end, would be skipped.
+    const detourKm =
+      Math.min(from?.detourKm ?? 0, startKm) + Math.min(to?.detourKm ?? 0, line.lengthKm - endKm);
     const lineKm = toSealedEquivalentKm(endKm) - toSealedEquivalentKm(startKm);
     return {
       from,

@@ -1,4 +1,5 @@
 import type { LegLine } from "../geo/legLine";
+import type { LinePass } from "../geo/lineIndex";
 import { isEstimatedLeg } from "../geo/lineScale";
 import { memoizeByLeg } from "../geo/memoizeByLeg";
 import { buildTripLine, type TripLine } from "../geo/tripLine";
@@ -20,6 +21,8 @@ type DetourExtent = Pick<Detour, "km" | "detourKm">;
 const SEARCH_RADIUS_KM = 5;
 /** An outlet further than this by road is only suggested: the traveller must choose to go there. */
 const MAX_DETOUR_KM = 10;
+/** An outlet adds nothing when there is another this close before it and after it. */
+const NEARBY_KM = 8;
 
 /** Whether `first` is no further than `second` from both directions, with the detours counted. */
 function isAtLeastAsUseful(first: DetourExtent, second: DetourExtent): boolean {
@@ -36,15 +39,24 @@ export function selectUsefulStops(fuelStops: readonly FuelStop[]): FuelStop[] {
   return usefulStops;
 }
 
+/** Spares the routing of the hundreds of outlets in a city. */
+function isRedundant({ km, offsetKm }: LinePass, fuelStops: readonly FuelStop[]): boolean {
+  // No road is shorter than the straight line.
+  const bestCase = { km, detourKm: offsetKm };
+  const nearbyStops = fuelStops.filter((stop) => Math.abs(stop.km - km) <= NEARBY_KM);
+  return (
+    nearbyStops.some((stop) => isAtLeastAsUseful(stop, bestCase)) ||
+    (nearbyStops.some((stop) => stop.km < km) && nearbyStops.some((stop) => stop.km > km))
+  );
+}
+
 export const findLegFuelStops = memoizeByLeg(
   (leg: LegLine, index: PlaceIndex, graph: RoadGraph | null, fuelType: FuelType | null) => {
     if (isEstimatedLeg(leg)) return [];
     const line = buildTripLine([leg.path]);
     const fuelStops: FuelStop[] = [];
     for (const pass of findOutletPasses(index, line, SEARCH_RADIUS_KM, fuelType)) {
-      // No road is shorter than the straight line, so most outlets of a town need no routing.
-      const bestCase = { km: pass.km, detourKm: pass.offsetKm };
-      if (fuelStops.some((stop) => isAtLeastAsUseful(stop, bestCase))) continue;
+      if (isRedundant(pass, fuelStops)) continue;
       const detour = measureDetour(graph, line, pass, pass.place);
       if (detour && detour.detourKm <= MAX_DETOUR_KM) {
         fuelStops.push({ ...detour, place: pass.place, legIndex: 0 });

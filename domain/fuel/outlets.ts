@@ -56,5 +56,5 @@ export function findOutletsWithin(
 export function getOutletName({ name, locality, category }: Place): string {
   if (!locality) return name;
   if (category !== "roadhouse") return locality;
-  return name.includes(locality) ? name : `${name} (${locality})`;
+  return name.includes(locality.split(" ")[0]) ? name : `${name} (${locality})`;
 }

@@ -10,11 +10,15 @@ import {
   type Fix,
 } from "./findings";
 
-export const MAX_DAILY_DRIVE_MIN = 10 * 60;
+const MAX_DAILY_DRIVE_MIN = 10 * 60;
 /** 15 minutes of rest for every 2 hours. */
 const REST_RATIO = 15 / 120;
 const DEPARTURE_STEP_MIN = 5;
 const SPLIT_DAYS: Fix = { kind: "split_days", label: "Split into days" };
+
+function isTooLong(day: DrivingDay): boolean {
+  return day.durationMin > MAX_DAILY_DRIVE_MIN;
+}
 
 function endsAfterSunset({ arrivalAt, sunsetAt, durationMin }: DrivingDay): boolean {
   return durationMin > 0 && sunsetAt !== null && arrivalAt > sunsetAt;
@@ -84,7 +88,7 @@ function reportLateDays(context: CheckContext, lateDays: readonly DrivingDay[]):
   };
 }
 
-function checkSunset(context: CheckContext): Finding {
+function checkSunset(context: CheckContext): Finding | null {
   const { trip, schedule } = context;
   const daylight = { id: "daylight", topic: "daylight" } as const;
   const unchecked = { ...daylight, severity: "unknown", title: "Can't check daylight" } as const;
@@ -93,7 +97,12 @@ function checkSunset(context: CheckContext): Finding {
     return { ...unchecked, message: "Set a start date to see each day's sunset.", fixes };
   }
   const lateDays = schedule.days.filter(endsAfterSunset);
-  if (lateDays.length > 0) return reportLateDays(context, lateDays);
+  // A day that is too long, and fits no departure time, is reported once, for its length.
+  const reportedDays = lateDays.filter(
+    (day) => !isTooLong(day) || findDepartureMin(day, trip.departureTime) !== null,
+  );
+  if (lateDays.length > 0)
+    return reportedDays.length > 0 ? reportLateDays(context, reportedDays) : null;
   if (hasEstimatedLeg(trip)) return { ...unchecked, message: ESTIMATED_LEG_MESSAGE };
   return {
     ...daylight,
@@ -104,7 +113,7 @@ function checkSunset(context: CheckContext): Finding {
 }
 
 function checkDayLength(context: CheckContext): Finding[] {
-  const longDays = context.schedule.days.filter((day) => day.durationMin > MAX_DAILY_DRIVE_MIN);
+  const longDays = context.schedule.days.filter(isTooLong);
   if (longDays.length === 0) return [];
   const longestMin = Math.max(...longDays.map((day) => day.durationMin));
   return [
@@ -131,5 +140,5 @@ function checkDayLength(context: CheckContext): Finding[] {
 }
 
 export function checkDaylight(context: CheckContext): Finding[] {
-  return [checkSunset(context), ...checkDayLength(context)];
+  return [...checkDayLength(context), checkSunset(context)].filter((finding) => finding !== null);
 }

@@ -1,14 +1,11 @@
 import { formatCount, formatInteger, formatKm } from "../format/quantities";
 import type { LegLine } from "../geo/legLine";
 import { memoizeByLeg } from "../geo/memoizeByLeg";
-import { buildTripLine, findIntervalIndex } from "../geo/tripLine";
-import { countCalendarDays, MS_PER_MINUTE } from "../schedule/calendar";
+import { buildTripLine } from "../geo/tripLine";
 import { createDriveTimeScale } from "../schedule/driveTime";
-import { getZonedDate } from "../schedule/zonedTime";
 import type { Locality } from "../schemas/place";
 import { findSettlementsAlongLine } from "../search/alongLine";
 import type { PlaceIndex } from "../search/placeIndex";
-import { MAX_DAILY_DRIVE_MIN } from "./checkDaylight";
 import {
   ESTIMATED_LEG_MESSAGE,
   hasEstimatedLeg,
@@ -19,6 +16,7 @@ import {
 
 const LITRES_PER_PERSON_PER_DAY = 10;
 const RESERVE_DAY_COUNT = 3;
+const DAILY_DRIVE_MIN = 8 * 60;
 const MIN_TOWN_POPULATION = 100;
 /** A night spent this close to a town is not part of the stretch beside it. */
 const TOWN_EXTENT_KM = 5;
@@ -45,15 +43,8 @@ export const findLegTowns = memoizeByLeg((leg: LegLine, index: PlaceIndex): Wate
 );
 
 function findLongestStretch(context: CheckContext, placeIndex: PlaceIndex): DryStretch {
-  const { trip, line, schedule } = context;
+  const { trip, line } = context;
   const toDriveMin = createDriveTimeScale(trip, line);
-  const getDateAtKm = (km: number) => {
-    const legIndex = findIntervalIndex(line.stopKms, km);
-    const legMin = toDriveMin(km) - toDriveMin(line.stopKms[legIndex]);
-    const timestamp = (schedule.stops[legIndex].departureAt ?? 0) + legMin * MS_PER_MINUTE;
-    return getZonedDate(timestamp, trip.stops[legIndex].timeZone);
-  };
-
   const start = { name: trip.stops[0].label, km: 0 };
   const finish = { name: trip.stops[trip.stops.length - 1].label, km: line.lengthKm };
   const towns = line.legs.flatMap((leg, legIndex) =>
@@ -62,31 +53,25 @@ function findLongestStretch(context: CheckContext, placeIndex: PlaceIndex): DryS
       km: line.stopKms[legIndex] + km,
     })),
   );
-  const sources = [start, ...towns, finish];
 
-  const countDays = (from: WaterSource, to: WaterSource) => {
-    const startDate = from === start ? schedule.startDate : getDateAtKm(from.km + TOWN_EXTENT_KM);
-    const endDate = to === finish ? schedule.endDate : getDateAtKm(to.km - TOWN_EXTENT_KM);
+  let stopIndex = 0;
+  const stretches = [...towns, finish].map((to, index): DryStretch => {
+    const from = towns[index - 1] ?? start;
+    let nightCount = 0;
+    for (; line.stopKms[stopIndex] <= to.km; stopIndex++) {
+      const km = line.stopKms[stopIndex];
+      const isInTown = [towns[index - 1], towns[index]].some(
+        (town) => town && Math.abs(town.km - km) <= TOWN_EXTENT_KM,
+      );
+      if (!isInTown) nightCount += trip.stops[stopIndex].nights;
+    }
     // A plan without nights still takes days to drive.
-    const driveDayCount = Math.ceil(
-      (toDriveMin(to.km) - toDriveMin(from.km)) / MAX_DAILY_DRIVE_MIN,
-    );
-    return Math.max(1, countCalendarDays(startDate, endDate) + 1, driveDayCount);
-  };
+    const driveDayCount = Math.ceil((toDriveMin(to.km) - toDriveMin(from.km)) / DAILY_DRIVE_MIN);
+    return { from, to, dayCount: Math.max(nightCount + 1, driveDayCount) };
+  });
 
-  let longest: DryStretch | null = null;
-  for (let index = 1; index < sources.length; index++) {
-    const from = sources[index - 1];
-    const to = sources[index];
-    if (to.km - from.km <= TOWN_EXTENT_KM) continue;
-    const dayCount = countDays(from, to);
-    const isLonger =
-      !longest ||
-      dayCount > longest.dayCount ||
-      (dayCount === longest.dayCount && to.km - from.km > longest.to.km - longest.from.km);
-    if (isLonger) longest = { from, to, dayCount };
-  }
-  return longest ?? { from: start, to: finish, dayCount: 1 };
+  const getKm = ({ from, to }: DryStretch) => to.km - from.km;
+  return stretches.reduce((a, b) => ((b.dayCount - a.dayCount || getKm(b) - getKm(a)) > 0 ? b : a));
 }
 
 /** The water for the most days between two towns, with reserve days. */

@@ -6,32 +6,23 @@ import { Screen } from "../Common/Screen";
 
 interface NoRouteScreenProps {
   title: string;
-  /** Undefined when the trip has been deleted. */
-  trip: Itinerary | undefined;
+  trip: Itinerary;
 }
 
 /** Stands in for a screen that needs a trip with at least two stops. */
 export function NoRouteScreen({ title, trip }: NoRouteScreenProps) {
   const navigation = useAppNavigation();
-  const header = <Header title={title} subtitle={trip?.title} onBack={navigation.goBack} />;
+  const openSearch = () => navigation.navigate("StopSearch", { tripId: trip.id });
   return (
-    <Screen scroll header={header}>
-      {trip ? (
-        <EmptyState
-          title="No route yet"
-          message="A trip needs at least two stops."
-          action={{
-            label: "Add a stop",
-            icon: "add",
-            onPress: () => navigation.navigate("StopSearch", { tripId: trip.id }),
-          }}
-        />
-      ) : (
-        <EmptyState
-          title="This trip has been deleted"
-          action={{ label: "Back to trips", onPress: () => navigation.popTo("Home") }}
-        />
-      )}
+    <Screen
+      scroll
+      header={<Header title={title} subtitle={trip.title} onBack={navigation.goBack} />}
+    >
+      <EmptyState
+        title="No route yet"
+        message="A trip needs at least two stops."
+        action={{ label: "Add a stop", icon: "add", onPress: openSearch }}
+      />
     </Screen>
   );
 }

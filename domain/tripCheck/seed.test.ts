@@ -1,0 +1,4 @@
+import { describeTripCheck } from "../../tests/support/describeTripCheck";
+import { seedCatalog } from "../../tests/support/seedCatalog";
+
+describeTripCheck(seedCatalog);
