@@ -34,6 +34,6 @@ export async function assembleChunks(
     if (!chunk) throw new SnapshotError(`Snapshot chunk ${part.hash}-${chunkIndex} is missing.`);
     inflateChunk(chunk, bytes, chunkIndex);
   }
-  verifySnapshot(bytes);
+  await verifySnapshot(bytes);
   return bytes;
 }

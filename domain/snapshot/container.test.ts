@@ -40,11 +40,16 @@ test("rejects every truncation at open", () => {
   }
 });
 
-test("verification rejects any changed byte", () => {
-  fc.assert(
-    fc.property(byteIndexArbitrary, fc.integer({ min: 1, max: 255 }), (byteIndex, mask) => {
-      expect(() => verifySnapshot(flipBits(byteIndex, mask))).toThrow(SnapshotError);
-    }),
+test("verification accepts a snapshot of several slices", async () => {
+  const largeBytes = packSections({ values: new Int32Array(1_200_000).fill(7) });
+  await expect(verifySnapshot(largeBytes)).resolves.toBeUndefined();
+});
+
+test("verification rejects any changed byte", async () => {
+  await fc.assert(
+    fc.asyncProperty(byteIndexArbitrary, fc.integer({ min: 1, max: 255 }), (byteIndex, mask) =>
+      expect(verifySnapshot(flipBits(byteIndex, mask))).rejects.toThrow(SnapshotError),
+    ),
     { seed: 1, numRuns: 1000 },
   );
 });

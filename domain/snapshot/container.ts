@@ -11,6 +11,9 @@ const MAGIC = 0x31425353;
 const HEADER_BYTES = 16;
 const CHECKSUM_WORD_INDEX = 2;
 const ALIGNMENT_BYTES = 8;
+const CHECKSUM_SEED = 0x1c9dc5;
+/** Takes about 25 ms without a JIT. */
+const WORDS_PER_SLICE = 500_000;
 
 export type Section =
   | Uint8Array
@@ -53,11 +56,11 @@ function alignOffset(byteOffset: number): number {
 }
 
 /** FNV-1a over 32-bit words, with a rotation so that high bits reach the low bits. */
-function computeChecksum(words: Int32Array): number {
+function computeChecksum(words: Int32Array, seed: number): number {
   const { imul } = Math;
   const wordCount = words.length;
-  let hash = 0x1c9dc5;
-  for (let index = CHECKSUM_WORD_INDEX + 1; index < wordCount; index++) {
+  let hash = seed;
+  for (let index = 0; index < wordCount; index++) {
     hash = imul(((hash << 5) | (hash >>> 27)) ^ words[index], 0x01000193);
   }
   return hash;
@@ -80,7 +83,10 @@ export function packSections(sections: Record<string, Section>): Uint8Array<Arra
   }
   const words = new Int32Array(bytes.buffer);
   words.set([MAGIC, bytes.length, 0, directoryBytes.length]);
-  words[CHECKSUM_WORD_INDEX] = computeChecksum(words);
+  words[CHECKSUM_WORD_INDEX] = computeChecksum(
+    words.subarray(CHECKSUM_WORD_INDEX + 1),
+    CHECKSUM_SEED,
+  );
   return bytes;
 }
 
@@ -139,10 +145,19 @@ export function openSections<Layout extends SectionLayout>(
   return sections as Sections<Layout>;
 }
 
-/** Reads every byte, and throws a `SnapshotError` when the checksum does not match. */
-export function verifySnapshot(bytes: Uint8Array): void {
+/**
+ * Reads every byte, yielding to the event loop between slices. Rejects with a `SnapshotError`
+ * when the checksum does not match.
+ */
+export async function verifySnapshot(bytes: Uint8Array): Promise<void> {
   const words = openWords(bytes);
-  if (computeChecksum(words) !== words[CHECKSUM_WORD_INDEX]) {
+  const content = words.subarray(CHECKSUM_WORD_INDEX + 1);
+  let checksum = CHECKSUM_SEED;
+  for (let offset = 0; offset < content.length; offset += WORDS_PER_SLICE) {
+    if (offset > 0) await new Promise((resolve) => setTimeout(resolve, 0));
+    checksum = computeChecksum(content.subarray(offset, offset + WORDS_PER_SLICE), checksum);
+  }
+  if (checksum !== words[CHECKSUM_WORD_INDEX]) {
     throw new SnapshotError("Snapshot checksum does not match its content.");
   }
 }

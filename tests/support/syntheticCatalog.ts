@@ -1,33 +1,19 @@
 import type { Dataset } from "../../domain/catalog/packedDataset";
 import { curatedRouteSourceSchema } from "../../domain/schemas/curatedRoute";
 import type { Place } from "../../domain/schemas/place";
+import { createPlace } from "./placeFixtures";
 import { createRoad } from "./syntheticRoads";
 
 export const TOWN = { label: "Town", lat: -25, lng: 133 };
 export const TURNOFF = { label: "Turnoff", lat: -25, lng: 133.5 };
 export const STATION = { label: "Station", lat: -25, lng: 135 };
 
-export function createPlace(id: string, fields: Partial<Place> = {}): Place {
-  return {
-    id,
-    category: "roadhouse",
-    name: `Roadhouse ${id}`,
-    lat: TURNOFF.lat,
-    lng: TURNOFF.lng,
-    state: "NT",
-    locality: null,
-    free: null,
-    facilities: ["fuel"],
-    phone: null,
-    emergencyDepartment: null,
-    notes: "",
-    source: "test",
-    ...fields,
-  };
+export function createRoadhouse(id: string, name = `Roadhouse ${id}`): Place {
+  return createPlace({ id, name, category: "roadhouse", lat: TURNOFF.lat, lng: TURNOFF.lng });
 }
 
 /** A sealed highway from Town to Turnoff, then "Station Road", of unknown surface. */
-export function createDataset(places: Place[] = [createPlace("node/1")]): Dataset {
+export function createDataset(places: Place[] = [createRoadhouse("node/1")]): Dataset {
   return {
     roads: [
       createRoad([TOWN, TURNOFF], { name: "Main Highway", roadClass: "trunk" }),

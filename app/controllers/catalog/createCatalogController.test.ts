@@ -6,7 +6,7 @@ import { SNAPSHOT_FORMAT_VERSION } from "../../../domain/schemas/catalog";
 import { listPlaceRecords } from "../../../domain/search/placeIndex";
 import { compressChunks } from "../../../domain/snapshot/chunks";
 import { SnapshotError } from "../../../domain/snapshot/container";
-import { createDataset, createPlace } from "../../../tests/support/syntheticCatalog";
+import { createDataset, createRoadhouse } from "../../../tests/support/syntheticCatalog";
 import { SYNTHETIC_COASTLINES } from "../../../tests/support/syntheticRoads";
 import { BackendError } from "../../services/runRequest";
 import { createStorage } from "../../stores/recordStorage";
@@ -17,7 +17,7 @@ let source, fileStore, keyValueStore, reportError, stopCatalog;
 
 /** Version `n` has one place, named "Version n". */
 function publishVersion(version) {
-  const dataset = createDataset([createPlace("a", { name: `Version ${version}` })]);
+  const dataset = createDataset([createRoadhouse("a", `Version ${version}`)]);
   const content = { routeSources: [], roadOverrides: [] };
   const { parts } = buildCatalog(openDataset(packDataset(dataset, SYNTHETIC_COASTLINES)), content);
   const bytesByHash = { [`a${version}`]: parts.places, [`b${version}`]: parts.roads };

@@ -90,7 +90,7 @@ export function createLocalPart<Value>(
     try {
       const bytes = await fileStore.readBytes(getFileKey(storedPart));
       if (!bytes) throw new SnapshotError(`Snapshot file ${getFileKey(storedPart)} is missing.`);
-      verifySnapshot(bytes);
+      await verifySnapshot(bytes);
       setState({ status: "ready", value: openPart(bytes) });
     } catch (error) {
       setState({ status: "absent", value: null });

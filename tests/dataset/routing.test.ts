@@ -1,0 +1,94 @@
+import fc from "fast-check";
+import path from "node:path";
+import { z } from "zod";
+import { readPairs } from "../../catalog/commands/route";
+import { readCatalog } from "../../catalog/dataset/readCatalog";
+import { readCsv } from "../../catalog/dataset/readCsv";
+import { routeLeg } from "../../domain/routing/routeLeg";
+import { vehicleClassSchema } from "../../domain/schemas/common";
+import { compressChunks } from "../../domain/snapshot/chunks";
+import { DATASET_DIRECTORY, REFERENCE_DIRECTORY } from "../support/dataset";
+import { computePathCost, createReferenceRouter } from "../support/referenceRouter";
+
+const DISTANCES_PATH = path.join(REFERENCE_DIRECTORY, "distances.csv");
+const { graph, parts } = readCatalog(DATASET_DIRECTORY);
+
+function route([fromLat, fromLng], [toLat, toLng], vehicleClass) {
+  const request = { from: { lat: fromLat, lng: fromLng }, to: { lat: toLat, lng: toLng }, via: [] };
+  return routeLeg(graph, request, vehicleClass).leg;
+}
+
+test("a 4WD's median distance error is at most 2%", () => {
+  const rows = readCsv(DISTANCES_PATH, z.object({ km: z.coerce.number() }));
+  const errors = readPairs(DISTANCES_PATH)
+    .map((request) => routeLeg(graph, request, "4wd").leg.distanceKm)
+    .map((distanceKm, index) => Math.abs(distanceKm / rows[index].value.km - 1))
+    .sort((a, b) => a - b);
+  expect(errors[errors.length >> 1]).toBeLessThanOrEqual(0.02);
+});
+
+test("a caravan from Derby to Kununurra takes the highway", () => {
+  const leg = route([-17.303, 123.629], [-15.774, 128.739], "caravan");
+  expect(Math.abs(leg.distanceKm - 905)).toBeLessThan(15);
+  expect(leg.surfaceKm.sealed).toBeGreaterThan(890);
+});
+
+test.each(vehicleClassSchema.options)(
+  "a %s goes from Oodnadatta to Birdsville by Marree, not across the Simpson Desert",
+  (vehicleClass) => {
+    const leg = route([-27.546, 135.446], [-25.899, 139.352], vehicleClass);
+    expect(Math.abs(leg.distanceKm - 920)).toBeLessThan(20);
+    expect(leg.surfaceKm["4wd_only"]).toBeLessThan(1);
+  },
+);
+
+test.each(vehicleClassSchema.options)(
+  "86 km of Kimberley gravel takes a %s 75 to 121 min",
+  (vehicleClass) => {
+    const { durationMin } = route([-16.6575, 125.9282], [-17.1497, 125.4567], vehicleClass);
+    expect(durationMin).toBeGreaterThanOrEqual(75);
+    expect(durationMin).toBeLessThanOrEqual(121);
+  },
+);
+
+test("a 2WD from Marree to William Creek gets a road route that names its gravel", () => {
+  const leg = route([-29.6456, 138.0636], [-28.907, 136.34], "2wd");
+  expect(leg).toMatchObject({ isEstimate: false, surfaceKm: { gravel: expect.closeTo(204, -1) } });
+});
+
+test("the Anne Beadell Highway is 4WD only throughout", () => {
+  const [emuJunction, ilkurlka] = [
+    [-28.635, 132.204],
+    [-28.35, 127.517],
+  ];
+  const leg = route(emuJunction, ilkurlka, "4wd");
+  expect(leg.surfaceKm["4wd_only"]).toBeCloseTo(leg.distanceKm - leg.offRoadKm, 1);
+});
+
+test("Melbourne to Hobart takes the ferry", () => {
+  expect(route([-37.814, 144.963], [-42.881, 147.325], "2wd").ferryKm).toBe(448);
+});
+
+test("Kangaroo Island has roads, but none from the mainland", () => {
+  const kingscote = [-35.655, 137.639];
+  expect(route(kingscote, [-35.72, 137.94], "2wd").isEstimate).toBe(false);
+  expect(route([-34.928, 138.6], kingscote, "2wd").problem).toBe("no_road");
+});
+
+test.each(["fastest", "sealed"])("%s path costs equal ngraph.path's", (profile) => {
+  const computeReferenceCost = createReferenceRouter(graph, profile);
+  const nodeArbitrary = fc.noBias(fc.nat(graph.network.nodeLats.length - 1));
+  fc.assert(
+    fc.property(nodeArbitrary, nodeArbitrary, (from, to) => {
+      const expectedCost = computeReferenceCost(from, to);
+      fc.pre(expectedCost !== null);
+      expect(computePathCost(graph, profile, [from, to])).toBe(expectedCost);
+    }),
+    { seed: 11, numRuns: 100, endOnFailure: true },
+  );
+});
+
+test("the whole snapshot is at most 10 MB compressed", () => {
+  const chunks = Object.values(parts).flatMap(compressChunks);
+  expect(chunks.reduce((sum, chunk) => sum + chunk.length, 0)).toBeLessThanOrEqual(10_000_000);
+});
