@@ -5,11 +5,12 @@ import { createFakeBilling } from "./fakes/createFakeBilling";
 import { createFakeWeather } from "./fakes/createFakeWeather";
 import { PROJECT_ID } from "./ports";
 import { createSimulatedDrive } from "./simulatedDrive/createSimulatedDrive";
+import { withTripCapture } from "./simulatedDrive/withTripCapture";
 
 /** What each entry supplies, and the fakes are built on. */
 export type BaseServices = Pick<
   AppServices,
-  "keyValueStore" | "fileStore" | "subscribeToNetwork" | "location"
+  "keyValueStore" | "fileStore" | "subscribeToNetwork" | "location" | "MapView"
 > & { firebase: EmulatorConnection };
 
 /** Adds the services that dev/phone, dev/preview and the acceptance tests share. */
@@ -21,6 +22,7 @@ export function createDevServices<Base extends BaseServices>(base: Base) {
     billing: createFakeBilling(base.firebase),
     linkOrigin: `http://${host}:${ports.functions}/${PROJECT_ID}/${FUNCTIONS_REGION}/links`,
     simulatedDrive,
+    MapView: withTripCapture(base.MapView, simulatedDrive),
     location: simulatedDrive.location,
     weather: createFakeWeather(),
     reportError: (error: unknown) => console.error(error),

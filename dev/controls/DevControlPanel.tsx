@@ -6,6 +6,7 @@ import { Sheet } from "../../app/components/Common/Sheet";
 import { OVERLAY_COLORS } from "../../app/constants/colors";
 import type { createDevServices } from "../createDevServices";
 import { BillingControls } from "./BillingControls";
+import { DriveControls } from "./DriveControls";
 
 interface DevControlPanelProps {
   services: ReturnType<typeof createDevServices>;
@@ -30,6 +31,7 @@ export function DevControlPanel({ services, children }: DevControlPanelProps) {
         <Icon name="construct" size={10} tone="onDark" />
       </Pressable>
       <Sheet visible={isOpen} title="Developer controls" onClose={() => setIsOpen(false)}>
+        <DriveControls drive={services.simulatedDrive} />
         <BillingControls billing={services.billing} />
       </Sheet>
     </SafeAreaProvider>

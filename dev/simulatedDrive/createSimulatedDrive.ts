@@ -1,30 +1,52 @@
 import { createStore } from "zustand/vanilla";
 import type { FixListener, LocationService } from "../../app/services/LocationService";
-import { getBearingAtKm, getPointAtKm, type TripLine } from "../../domain/geo/tripLine";
+import {
+  buildTripLine,
+  getBearingAtKm,
+  getPointAtKm,
+  type TripLine,
+} from "../../domain/geo/tripLine";
+import type { LegPath } from "../../domain/schemas/leg";
 import { createFakeLocation } from "../fakes/createFakeLocation";
 
 const FIX_INTERVAL_MS = 1_000;
+const OFF_ROUTE_DEGREES = 0.05;
 
 interface SimulatedDriveState {
+  /** The legs of the trip that a map drew last. */
+  offeredPaths: readonly LegPath[] | null;
   /** Null while the position of the device is in use. */
   line: TripLine | null;
   km: number;
   /** Distance between consecutive fixes. 0 is parked. */
   kmPerFix: number;
+  isOffRoute: boolean;
 }
 
 /** Drives along a line. While it runs, `location` delivers its fixes instead of the device's. */
 export function createSimulatedDrive<Device extends LocationService>(deviceLocation: Device) {
-  const store = createStore<SimulatedDriveState>(() => ({ line: null, km: 0, kmPerFix: 1 }));
+  const store = createStore<SimulatedDriveState>(() => ({
+    offeredPaths: null,
+    line: null,
+    km: 0,
+    kmPerFix: 1,
+    isOffRoute: false,
+  }));
   const simulatedLocation = createFakeLocation();
   let timer: ReturnType<typeof setInterval> | undefined;
 
   function moveToKm(targetKm: number) {
-    const { line } = store.getState();
+    const { line, isOffRoute } = store.getState();
     if (!line) return;
     const km = Math.min(line.lengthKm, Math.max(0, targetKm));
     store.setState({ km });
-    simulatedLocation.emitFix({ ...getPointAtKm(line, km), heading: getBearingAtKm(line, km) });
+    const { lat, lng } = getPointAtKm(line, km);
+    const offset = isOffRoute ? OFF_ROUTE_DEGREES : 0;
+    simulatedLocation.emitFix({
+      lat: lat + offset,
+      lng: lng + offset,
+      heading: getBearingAtKm(line, km),
+    });
   }
 
   function filterFixes(listener: FixListener, isSimulated: boolean): FixListener {
@@ -56,11 +78,13 @@ export function createSimulatedDrive<Device extends LocationService>(deviceLocat
     store,
     location,
     moveToKm,
-    setKmPerFix: (kmPerFix: number) => store.setState({ kmPerFix }),
-    startDrive(line: TripLine, startKm: number) {
+    offerPaths: (offeredPaths: readonly LegPath[]) => store.setState({ offeredPaths }),
+    startDrive() {
+      const { offeredPaths } = store.getState();
+      if (!offeredPaths) return;
       clearInterval(timer);
-      store.setState({ line });
-      moveToKm(startKm);
+      store.setState({ line: buildTripLine(offeredPaths) });
+      moveToKm(0);
       timer = setInterval(() => {
         const { km, kmPerFix } = store.getState();
         moveToKm(km + kmPerFix);

@@ -12,8 +12,8 @@ import type { Span } from "../schemas/leg";
 import type { FollowRoute } from "./followRoute";
 import { getNextStopIndex } from "./progress";
 
-/** A pump this far behind still counts as the next fuel, because the traveller is at it. */
-const FUEL_PASSED_KM = 0.3;
+/** Within this distance the traveller is at a pump, and the next fuel is the one after it. */
+const AT_PUMP_KM = 0.1;
 
 export type NextFuel =
   { status: "unknown" | "none" } | { status: "ahead"; name: string; distanceKm: number };
@@ -61,13 +61,13 @@ function computeRemainingMin({ trip, line }: FollowRoute, legIndex: number, km: 
 
 function findNextFuel({ fuelStops, line }: FollowRoute, { km, offsetKm }: Progress): NextFuel {
   if (!fuelStops) return { status: "unknown" };
-  const fuelStop = fuelStops.find((candidate) => candidate.km >= km - FUEL_PASSED_KM);
+  const fuelStop = fuelStops.find((candidate) => candidate.km > km + AT_PUMP_KM);
   if (hasEstimateBetween(line, km, fuelStop?.km ?? line.lengthKm)) return { status: "unknown" };
   if (!fuelStop) return { status: "none" };
   return {
     status: "ahead",
     name: getOutletName(fuelStop.place),
-    distanceKm: Math.max(0, fuelStop.km - km) + fuelStop.detourKm + offsetKm,
+    distanceKm: fuelStop.km - km + fuelStop.detourKm + offsetKm,
   };
 }
 

@@ -49,12 +49,12 @@ export function CarNavigationButton({
   const sections = splitIntoSections(stops);
   const notes = [
     isIos && stops.length > 1 && `Apple Maps gets only the last stop, ${destination.label}.`,
-    mayIncludeUnsealedRoad(stops) && `${appName} picks its own roads, which may not be this track.`,
+    mayIncludeUnsealedRoad(stops) && `${appName} picks its own roads.`,
   ].filter(Boolean);
 
   function openUrl(url: string) {
     Linking.openURL(url).catch(() =>
-      showToast({ message: `Couldn’t open ${appName}. Check that it is installed.` }),
+      showToast({ message: `Couldn't open ${appName}. Check that it is installed.` }),
     );
   }
 

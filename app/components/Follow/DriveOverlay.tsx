@@ -30,7 +30,7 @@ export function DriveOverlay({ route, session, mapButtons, onCardsLayout }: Driv
   const now = useNow();
   const summary = summarizeProgress(route, session.progress, now);
   return (
-    <View style={[styles.overlay, { top, right, bottom, left }]}>
+    <View testID="drive-overlay" style={[styles.overlay, { top, right, bottom, left }]}>
       <View style={[styles.column, isLandscape ? { width: panelWidth } : styles.fill]}>
         <ScrollView
           alwaysBounceVertical={false}

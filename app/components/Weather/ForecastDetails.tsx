@@ -1,14 +1,13 @@
-import { openURL } from "expo-linking";
 import { StyleSheet, View } from "react-native";
 import { computeSunTimesAt } from "../../../domain/follow/summary";
 import { formatTime } from "../../../domain/format/dates";
 import { findDailyWeather, type TripDay } from "../../../domain/weather/tripForecast";
 import { SPACING } from "../../constants/layout";
-import { useServices } from "../../contexts/RuntimeContext";
 import type {
   ForecastStatus,
   TripForecast,
 } from "../../controllers/weather/createWeatherController";
+import { useExternalLink } from "../../hooks/Common/useExternalLink";
 import { AppText } from "../Common/AppText";
 import { Button } from "../Common/Button";
 import { Skeleton } from "../Common/Skeleton";
@@ -30,7 +29,7 @@ interface ForecastDetailsProps extends TripForecast {
 }
 
 export function ForecastDetails({ status, forecast, days, now, onRetry }: ForecastDetailsProps) {
-  const { reportError } = useServices();
+  const { openUrl } = useExternalLink();
   const [{ stop, date: today }] = days;
   const sun = computeSunTimesAt(stop, now);
   const attributionUrl = forecast?.attribution.url;
@@ -67,7 +66,7 @@ export function ForecastDetails({ status, forecast, days, now, onRetry }: Foreca
           variant="caption"
           tone="muted"
           accessibilityRole={attributionUrl ? "link" : undefined}
-          onPress={attributionUrl ? () => openURL(attributionUrl).catch(reportError) : undefined}
+          onPress={attributionUrl ? () => openUrl(attributionUrl) : undefined}
           style={attributionUrl ? styles.link : undefined}
         >
           {forecast.attribution.text}

@@ -1,0 +1,141 @@
+import type { Page } from "playwright-core";
+import type { StopDraft } from "../../../domain/itinerary/createItinerary";
+import { storeTrip, TOWNS } from "../../stack/trips";
+import type { Scenario, ScenarioContext } from "../Scenario";
+
+const TITLE = "Tanami crossing";
+const YUENDUMU = { label: "Yuendumu", lat: -22.255, lng: 131.797, nights: 1 };
+const TANAMI_STOPS = [TOWNS.aliceSprings, YUENDUMU, TOWNS.hallsCreek];
+
+function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole("button", { name, exact: true }).last().click();
+}
+
+async function openEditor(
+  { page, account }: ScenarioContext,
+  stops: StopDraft[],
+  isOlderRoute = false,
+) {
+  await storeTrip(account?.userId ?? "", {
+    title: TITLE,
+    stops,
+    ...(isOlderRoute && { geometry: null }),
+  });
+  await page.reload();
+  await page.getByText(TITLE).waitFor();
+  await page.context().setOffline(isOlderRoute);
+  await page.getByText(TITLE).click();
+}
+
+async function openRoutedFollow(context: ScenarioContext) {
+  const { page } = context;
+  await openEditor(context, TANAMI_STOPS);
+  await page
+    .getByTestId("trip-totals")
+    .getByText(/^1,\d{3} km$/)
+    .waitFor();
+  await pressButton(page, "Follow");
+  await page.getByLabel(/^Next fuel: \d/).waitFor();
+}
+
+/** Parks the simulated vehicle at `km`. */
+function moveToKm(page: Page, km: number, isOffRoute = false) {
+  return page.evaluate(
+    (state) => {
+      const drive = window.preview.services.simulatedDrive;
+      if (!drive.store.getState().line) drive.startDrive();
+      drive.store.setState({ kmPerFix: 0, isOffRoute: state.isOffRoute });
+      drive.moveToKm(state.km);
+    },
+    { km, isOffRoute },
+  );
+}
+
+export const scenarios: Scenario[] = [
+  {
+    name: "follow-drive",
+    async run(context) {
+      const { page, capture } = context;
+      await openRoutedFollow(context);
+      await capture("before-start");
+      await pressButton(page, /^Weather/);
+      await capture("weather");
+      await pressButton(page, /^Weather/);
+      await pressButton(page, "Start");
+      await capture("no-fix");
+      await moveToKm(page, 274);
+      await capture("last-fuel");
+      await moveToKm(page, 230);
+      await moveToKm(page, 231);
+      await page.getByTestId("next-stop-card").click();
+      await capture("expanded");
+      await page.getByTestId("next-stop-card").click();
+      await pressButton(page, "Skip stop");
+      await capture("skip");
+      await pressButton(page, "Cancel");
+      await moveToKm(page, 400, true);
+      await capture("off-route");
+      await moveToKm(page, 420);
+      await pressButton(page, "More options");
+      await capture("options");
+      await pressButton(page, "Close");
+      await pressButton(page, "Pause");
+      await capture("paused");
+      await pressButton(page, "Finish");
+      await capture("finished");
+      await pressButton(page, "Done");
+      await pressButton(page, "Follow");
+      await capture("next-day");
+      await pressButton(page, "Start");
+      await moveToKm(page, 2_000);
+      await capture("arrived");
+    },
+  },
+  {
+    name: "follow-landscape",
+    async run(context) {
+      const { page, capture } = context;
+      await openRoutedFollow(context);
+      const { width = 0, height = 0 } = page.viewportSize() ?? {};
+      await page.setViewportSize({ width: height, height: width });
+      const sideInset = width > 320 ? 47 : 0;
+      const insets = { top: 0, left: sideInset, right: sideInset, bottom: sideInset && 21 };
+      const devTools = await page.context().newCDPSession(page);
+      await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets });
+      await capture("before-start");
+      await pressButton(page, /^Weather/);
+      await capture("weather");
+      await pressButton(page, "Start");
+      await moveToKm(page, 274);
+      await capture("last-fuel");
+    },
+  },
+  {
+    name: "follow-degraded",
+    async run(context) {
+      const { page, capture } = context;
+      await openEditor(context, [TOWNS.marree, TOWNS.williamCreek], true);
+      await page.evaluate(() => window.preview.services.location.setAccess("denied"));
+      await pressButton(page, "Follow");
+      await capture("denied");
+      await pressButton(page, /^Weather/);
+      await capture("weather-offline");
+      await pressButton(page, /^Weather/);
+      await pressButton(page, "Start");
+      await capture("denied-under-way");
+      await page.evaluate(() => window.preview.services.location.setAccess("granted"));
+      await page.evaluate(() =>
+        window.preview.services.location.emitFix({
+          lat: -29.4,
+          lng: 137.4,
+          timestamp: Date.now() - 600_000,
+        }),
+      );
+      await capture("old-position");
+      await pressButton(page, "More options");
+      await pressButton(page, "Leave the map");
+      await pressButton(page, "Back");
+      await capture("resume-banner");
+    },
+  },
+];
