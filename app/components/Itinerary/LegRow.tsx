@@ -77,7 +77,7 @@ export function LegRow({ leg, guide, vehicleClass, tags, children }: LegRowProps
 }
 
 const styles = StyleSheet.create({
-  row: { gap: SPACING.xs, paddingLeft: 2 * CONNECTOR_X, paddingVertical: SPACING.sm },
+  row: { paddingLeft: 2 * CONNECTOR_X, paddingVertical: SPACING.sm },
   connector: { position: "absolute", top: 0, bottom: 0, left: 0, width: 2 * CONNECTOR_X },
   summary: {
     flexDirection: "row",

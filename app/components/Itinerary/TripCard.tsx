@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { formatDate } from "../../../domain/format/dates";
 import { formatCount, formatKm } from "../../../domain/format/quantities";
-import { landscapeSchema, type LandscapeKind } from "../../../domain/schemas/curatedRoute";
+import type { LandscapeKind } from "../../../domain/schemas/curatedRoute";
 import type { Itinerary } from "../../../domain/schemas/itinerary";
 import { PictureCard, type PicturePill } from "../Common/PictureCard";
 
@@ -12,10 +12,18 @@ interface TripCardProps {
   onPress(): void;
 }
 
-/** Depends on the id alone, so that a trip keeps its picture. */
-function selectLandscape(tripId: string): LandscapeKind {
-  const checksum = [...tripId].reduce((sum, character) => sum + character.charCodeAt(0), 0);
-  return landscapeSchema.options[checksum % landscapeSchema.options.length];
+const TROPICS_LAT = -20;
+const SOUTHERN_COAST_LAT = -34;
+
+function listLandscapes(lat: number): LandscapeKind[] {
+  if (lat > TROPICS_LAT) return ["savannah", "gorge"];
+  return lat > SOUTHERN_COAST_LAT ? ["ranges", "dunes", "plain"] : ["coast", "forest"];
+}
+
+/** Suits the latitude of the middle stop. The id picks among those, so that trips differ. */
+function selectLandscape({ id, stops }: Itinerary): LandscapeKind {
+  const landscapes = listLandscapes(stops[stops.length >> 1]?.lat ?? TROPICS_LAT);
+  return landscapes[id.charCodeAt(0) % landscapes.length];
 }
 
 function describeEnds({ stops }: Itinerary): string {
@@ -39,7 +47,7 @@ function listPills({ stops, totalKm, startDate }: Itinerary): PicturePill[] {
 export function TripCard({ trip, extraPill, accessory, onPress }: TripCardProps) {
   return (
     <PictureCard
-      landscape={selectLandscape(trip.id)}
+      landscape={selectLandscape(trip)}
       title={trip.title}
       subtitle={describeEnds(trip)}
       pills={listPills(trip).concat(extraPill ?? [])}

@@ -1,13 +1,31 @@
 import * as Haptics from "expo-haptics";
 import { formatCoordinates } from "../../../domain/format/coordinates";
 import { createStop } from "../../../domain/itinerary/createItinerary";
-import { insertStop, relocateStop, updateStop } from "../../../domain/itinerary/editItinerary";
+import {
+  insertStop,
+  relocateStop,
+  removeStop,
+  updateStop,
+} from "../../../domain/itinerary/editItinerary";
+import { findInsertionIndex } from "../../../domain/itinerary/findInsertionIndex";
 import type { LatLng } from "../../../domain/schemas/common";
+import type { Itinerary } from "../../../domain/schemas/itinerary";
+import { useAccount } from "../../contexts/RuntimeContext";
+import { useToast } from "../../contexts/ToastContext";
 import { useDescribePosition } from "../Search/useDescribePosition";
 import { useTripEditor } from "./useTripEditor";
 
+function moveToShortestIndex(trip: Itinerary, stopId: string): Itinerary {
+  const stop = trip.stops.find(({ id }) => id === stopId);
+  if (!stop) return trip;
+  const remainingTrip = removeStop(trip, stopId);
+  return insertStop(remainingTrip, stop, findInsertionIndex(remainingTrip, stop));
+}
+
 /** A pin is saved at once under its coordinates, and named when the nearest locality is known. */
 export function usePinActions(tripId: string) {
+  const { itineraries } = useAccount();
+  const { showToast } = useToast();
   const editTrip = useTripEditor();
   const describePosition = useDescribePosition();
 
@@ -24,7 +42,16 @@ export function usePinActions(tripId: string) {
     async dropPin(point: LatLng) {
       void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium);
       const stop = createStop({ ...point, label: formatCoordinates(point) });
-      if (await editTrip(tripId, (trip) => insertStop(trip, stop))) await nameStop(stop.id, point);
+      const previous = itineraries.getTrip(tripId);
+      if (!previous || !(await editTrip(tripId, (trip) => insertStop(trip, stop)))) return;
+      if (findInsertionIndex(previous, point) < previous.stops.length) {
+        const onPress = () => editTrip(tripId, (trip) => moveToShortestIndex(trip, stop.id));
+        showToast({
+          message: "Added as the last stop",
+          action: { label: "Put on the way", onPress },
+        });
+      }
+      await nameStop(stop.id, point);
     },
     async movePin(stopId: string, point: LatLng) {
       const pin = { ...point, label: formatCoordinates(point) };

@@ -1,0 +1,67 @@
+import type { Page } from "playwright-core";
+import { dragElement } from "../../browser/dragElement";
+import { storeTrip, TOWNS } from "../../stack/trips";
+import type { Scenario } from "../Scenario";
+
+const WINTER_STOPS = [
+  TOWNS.hawker,
+  TOWNS.marree,
+  { ...TOWNS.williamCreek, nights: 1 },
+  { ...TOWNS.oodnadatta, nights: 2 },
+  { ...TOWNS.marla, nights: 1 },
+  TOWNS.yulara,
+];
+
+function pressButton(page: Page, name: string) {
+  return page.getByRole("button", { name, exact: true }).click();
+}
+
+export const scenarios: Scenario[] = [
+  {
+    name: "trips-first",
+    async run({ page, capture }) {
+      await page.getByText("No trips yet").waitFor();
+      await capture("empty");
+      await pressButton(page, "New trip");
+      await page.getByLabel("Trip name").fill("Up the Oodnadatta");
+      await capture("new-trip");
+      await pressButton(page, "Start planning");
+      await page.getByText("Where are you starting?").waitFor();
+      await capture("editor-empty");
+    },
+  },
+  {
+    name: "trips",
+    async run({ page, account, capture }) {
+      const userId = account?.userId ?? "";
+      await storeTrip(userId, { title: "The Kimberley", stops: [TOWNS.derby, TOWNS.kununurra] });
+      await storeTrip(userId, { stops: WINTER_STOPS, startDate: "2027-06-07" });
+      await page.reload();
+      await page.getByText(/^1,\d{3} km$/).waitFor();
+      await capture("filled");
+
+      await page.getByText("Winter run north").click();
+      await page.getByTestId("trip-totals").waitFor();
+      await capture("editor");
+      await page.getByRole("button", { name: "Stop 4, Oodnadatta" }).scrollIntoViewIfNeeded();
+      await capture("editor-scrolled");
+      await pressButton(page, "Stop 4, Oodnadatta");
+      await capture("stop");
+      await pressButton(page, "Done");
+      await pressButton(page, "Jump to a day");
+      await capture("days");
+      await pressButton(page, "Close");
+      await pressButton(page, "More for Winter run north");
+      await capture("menu");
+      await pressButton(page, "Delete");
+      await page.getByText("Keep it").waitFor();
+      await capture("delete");
+      await pressButton(page, "Keep it");
+
+      await page.context().setOffline(true);
+      await dragElement(page.getByTestId("map"), { holdMs: 900 });
+      await page.getByText("1 leg is an estimate").scrollIntoViewIfNeeded();
+      await capture("editor-offline");
+    },
+  },
+];
