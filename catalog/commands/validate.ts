@@ -23,7 +23,13 @@ export function runValidate(args: string[]): void {
 
   console.log(`Routing ${content.routeSources.length} curated routes`);
   const catalog = buildCatalog(openDataset(packDataset(dataset, readCoastlines())), content);
-  throwIfAny([...catalog.routeErrors].map(([id, error]) => `${getRoutePath(id)}, ${error}`));
+  const problems: string[] = [];
+  for (const [id, { message, isMissingRoads }] of catalog.routeErrors) {
+    const problem = `${getRoutePath(id)}, ${message}`;
+    if (isMissingRoads) console.log(`Warning: ${problem}; publish skips this route`);
+    else problems.push(problem);
+  }
+  throwIfAny(problems);
 
   for (const { id, distanceKm } of catalog.routes.map(({ route }) => route)) {
     const publishedKm = content.routeSources.find((source) => source.id === id)?.publishedKm;

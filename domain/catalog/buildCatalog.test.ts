@@ -57,7 +57,12 @@ test("a route with a stop at sea is skipped with the reason", () => {
   const stops = [TOWN, { label: "Reef", lat: -35, lng: 130 }];
   const catalog = build([createRouteSource("a", { stops })]);
   expect(catalog.routes).toEqual([]);
-  expect(catalog.routeErrors.get("a")).toMatch(/Town to Reef.*at sea/);
+  expect(catalog.routeErrors.get("a").message).toMatch(/Town to Reef.*at sea/);
+});
+
+test("a route with a stop far from every road is skipped as missing roads", () => {
+  const stops = [TOWN, { label: "Dune", lat: -27, lng: 135 }];
+  expect(build([createRouteSource("a", { stops })]).routeErrors.get("a").isMissingRoads).toBe(true);
 });
 
 test("the same inputs give the same bytes", () => {

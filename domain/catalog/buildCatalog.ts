@@ -5,7 +5,13 @@ import type { SnapshotPartName } from "../schemas/catalog";
 import type { CuratedRouteSource, RoadSurfaceOverride } from "../schemas/curatedRoute";
 import { buildPlaceSnapshot, openPlaceIndex, type PlaceIndex } from "../search/placeIndex";
 import { applySurfaces } from "./applySurfaces";
-import { computeRoute, traceRoute, type ComputedRoute, type TracedRoute } from "./curatedRoutes";
+import {
+  computeRoute,
+  traceRoute,
+  type ComputedRoute,
+  type RouteError,
+  type TracedRoute,
+} from "./curatedRoutes";
 import type { CompiledDataset } from "./packedDataset";
 
 /** What the editor writes on top of a dataset. */
@@ -20,16 +26,16 @@ export interface Catalog {
   placeIndex: PlaceIndex;
   routes: ComputedRoute[];
   /** The reason why each skipped route is not in `routes`, by id. */
-  routeErrors: Map<string, string>;
+  routeErrors: Map<string, RouteError>;
 }
 
 /** Deterministic: the same inputs give the same bytes. */
 export function buildCatalog(dataset: CompiledDataset, content: CuratedContent): Catalog {
-  const routeErrors = new Map<string, string>();
+  const routeErrors = new Map<string, RouteError>();
   const tracedRoutes: TracedRoute[] = [];
   for (const source of content.routeSources) {
     const result = traceRoute(dataset.graph, source);
-    if (typeof result === "string") routeErrors.set(source.id, result);
+    if ("message" in result) routeErrors.set(source.id, result);
     else tracedRoutes.push(result);
   }
 
@@ -50,7 +56,7 @@ export function buildCatalog(dataset: CompiledDataset, content: CuratedContent):
     if (byteCount <= MAX_CURATED_ROUTE_BYTES) routes.push(computedRoute);
     else {
       const message = `the route needs ${byteCount} bytes; the limit is ${MAX_CURATED_ROUTE_BYTES}`;
-      routeErrors.set(tracedRoute.source.id, message);
+      routeErrors.set(tracedRoute.source.id, { message, isMissingRoads: false });
     }
   }
   return { parts, graph, placeIndex, routes, routeErrors };

@@ -1,5 +1,6 @@
 import { computeLongestFuelGapKm } from "../fuel/fuelGaps";
 import { findFuelStops } from "../fuel/fuelStops";
+import { computeDistanceKm } from "../geo/sphere";
 import { buildTripLine } from "../geo/tripLine";
 import { describeLeg, roundKm } from "../routing/describeLeg";
 import { findRoadPath } from "../routing/findRoadPath";
@@ -19,23 +20,35 @@ export interface ComputedRoute {
   detail: CuratedRouteDetail;
 }
 
+export interface RouteError {
+  message: string;
+  /** The route can be valid: a dataset of one region lacks the roads of other regions. */
+  isMissingRoads: boolean;
+}
+
+const MAX_STOP_OFFSET_KM = 20;
+
 const PROBLEM_DESCRIPTIONS: Record<LegProblem, string> = {
   at_sea: "a stop or via point is at sea",
   outside_australia: "a stop or via point is outside Australia",
-  no_road: "no road connects the stops",
+  no_road: `no road connects the stops, to within ${MAX_STOP_OFFSET_KM} km of each`,
 };
 
 /** Finds the roads of each segment, or returns the reason why one has none. */
-export function traceRoute(graph: RoadGraph, source: CuratedRouteSource): TracedRoute | string {
+export function traceRoute(graph: RoadGraph, source: CuratedRouteSource): TracedRoute | RouteError {
   const segments: GradedPath[] = [];
   for (const [index, { grading, via }] of source.segments.entries()) {
     const [from, to] = [source.stops[index], source.stops[index + 1]];
     // A sealed segment must not take a gravel shortcut, which its grading would then mark sealed.
     const profile = grading === "sealed" ? "sealed" : "fastest";
     const path = findRoadPath(graph, [from, ...via, to], profile);
-    if (typeof path === "string") {
-      return `segments.${index} (${from.label} to ${to.label}): ${PROBLEM_DESCRIPTIONS[path]}`;
-    }
+    const createError = (problem: LegProblem) => ({
+      message: `segments.${index} (${from.label} to ${to.label}): ${PROBLEM_DESCRIPTIONS[problem]}`,
+      isMissingRoads: problem === "no_road",
+    });
+    if (typeof path === "string") return createError(path);
+    const offsetKm = Math.max(computeDistanceKm(from, path.start), computeDistanceKm(to, path.end));
+    if (offsetKm > MAX_STOP_OFFSET_KM) return createError("no_road");
     segments.push({ grading, path });
   }
   return { source, segments };

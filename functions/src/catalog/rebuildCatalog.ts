@@ -41,8 +41,8 @@ async function prepareVersion(
   const baseDataset = await loadDataset(firestore, release.dataset);
   const { dataset, content, errors } = applyEditorDocuments(baseDataset, documents);
   const catalog = buildCatalog(dataset, content);
-  catalog.routeErrors.forEach((error, id) =>
-    errors.set(`${COLLECTIONS.routeSources}/${id}`, error),
+  catalog.routeErrors.forEach(({ message }, id) =>
+    errors.set(`${COLLECTIONS.routeSources}/${id}`, message),
   );
   const parts = {
     places: await writePart(firestore, catalog.parts.places, previous?.parts.places),
