@@ -7,7 +7,7 @@ const SHARED_SOURCE_DIRECTORIES = ["app", "dev", "domain"];
 module.exports = function createMetroConfig(projectDirectory) {
   const config = getDefaultConfig(projectDirectory);
   const sourceDirectories = SHARED_SOURCE_DIRECTORIES.map((name) =>
-    path.join(__dirname, "..", name),
+    path.join(projectDirectory, "../..", name),
   );
   return { ...config, watchFolders: [...config.watchFolders, ...sourceDirectories] };
 };
