@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { StopRange } from "../../domain/itinerary/findInsertionIndex";
 import type { SearchResult } from "../../domain/schemas/search";
 import type { PaywallReason } from "../../domain/entitlements/entitlements";
 
@@ -15,8 +16,8 @@ export type RootStackParams = {
   ItineraryEditor: { tripId: string };
   RouteDetail: { routeId: string };
   StopSearch: { tripId?: string } | undefined;
-  PlaceDetail: { result: SearchResult; tripId?: string; legIndex?: number };
-  LegPlaces: { tripId: string; fromStopId: string; toStopId: string };
+  PlaceDetail: { result: SearchResult; tripId?: string; range?: StopRange };
+  LegPlaces: { tripId: string } & StopRange;
   TripCheck: { tripId: string };
   SplitDays: { tripId: string };
   Vehicle: undefined;

@@ -14,6 +14,7 @@ import { SPACING } from "../constants/layout";
 import { usePlaceIndex } from "../hooks/Catalog/usePlaceIndex";
 import { useTrip, useTripLine } from "../hooks/Itinerary/useTrip";
 import { countHighlights } from "../hooks/Search/useAlongTheWay";
+import { useLastRoutedTrip } from "../hooks/Search/useLastRoutedTrip";
 import { useTargetTrip } from "../hooks/Search/useTargetTrip";
 import type { RootScreenProps } from "../navigation/routes";
 
@@ -21,7 +22,8 @@ import type { RootScreenProps } from "../navigation/routes";
 export function LegPlacesScreen({ navigation, route }: RootScreenProps<"LegPlaces">) {
   const { tripId, fromStopId, toStopId } = route.params;
   const index = usePlaceIndex();
-  const trip = useTrip(tripId);
+  const currentTrip = useTrip(tripId);
+  const trip = useLastRoutedTrip(currentTrip);
   const isOwnTrip = useTargetTrip(tripId)?.id === tripId;
   const line = useTripLine(trip);
   const [selectedKind, setSelectedKind] = useState<HighlightKind | null>(null);
@@ -36,11 +38,12 @@ export function LegPlacesScreen({ navigation, route }: RootScreenProps<"LegPlace
   }, [index, line, from, to]);
   const counts = countHighlights(highlights);
   const sections = useMemo(() => {
+    if (!trip) return [];
     const data = highlights
       .filter(({ kind }) => selectedKind === null || kind === selectedKind)
-      .map(createPassItem);
+      .map((highlight) => createPassItem(highlight, trip));
     return data.length > 0 ? [{ key: "leg", title: "In driving order", data }] : [];
-  }, [highlights, selectedKind]);
+  }, [highlights, selectedKind, trip]);
 
   return (
     <Screen
@@ -56,7 +59,8 @@ export function LegPlacesScreen({ navigation, route }: RootScreenProps<"LegPlace
     >
       <ResultList
         sections={sections}
-        trip={isOwnTrip ? trip : undefined}
+        trip={isOwnTrip ? currentTrip : undefined}
+        scrollKey={selectedKind}
         header={
           <View style={styles.chips}>
             <ChipRow>

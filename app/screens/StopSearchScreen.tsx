@@ -16,6 +16,7 @@ import { SCREEN_MARGIN, SPACING } from "../constants/layout";
 import { useRuntime } from "../contexts/RuntimeContext";
 import type { PartStatus } from "../controllers/catalog/createLocalPart";
 import { useAlongTripSections } from "../hooks/Search/useAlongTripSections";
+import { useLastRoutedTrip } from "../hooks/Search/useLastRoutedTrip";
 import { useNearbySections } from "../hooks/Search/useNearbySections";
 import { useSearchForm } from "../hooks/Search/useSearchForm";
 import { useTargetTrip } from "../hooks/Search/useTargetTrip";
@@ -36,12 +37,12 @@ export function StopSearchScreen({ navigation, route }: RootScreenProps<"StopSea
 
   const trip = useTargetTrip(route.params?.tripId);
   const editedTrip = trip?.id === route.params?.tripId ? trip : undefined;
-  const routedTrip = trip && trip.stops.length > 1 ? trip : undefined;
+  const routedTrip = useLastRoutedTrip(trip && trip.stops.length > 1 ? trip : undefined);
   const isAlongTrip = isAlongTripSelected && routedTrip !== undefined;
   // Read once: the results would otherwise reorder around each stop that is added.
   const [lastStop] = useState(editedTrip?.stops.at(-1));
   const nearby = useNearbySections(form.query, lastStop, !isAlongTrip);
-  const alongSections = useAlongTripSections(isAlongTrip ? trip : undefined, form.query);
+  const alongSections = useAlongTripSections(isAlongTrip ? routedTrip : undefined, form.query);
   const sections = isAlongTrip ? alongSections : nearby.sections;
 
   function renderPlaceholder() {
@@ -102,6 +103,7 @@ export function StopSearchScreen({ navigation, route }: RootScreenProps<"StopSea
       <ResultList
         sections={sections ?? []}
         trip={isAlongTrip ? trip : editedTrip}
+        scrollKey={form.query}
         placeholder={renderPlaceholder()}
         header={
           <SearchControls

@@ -52,8 +52,15 @@ test("a stop that is passed twice goes into the first pass", () => {
   expect(findInsertionIndex(createTrip(ERLDUNDA, YULARA, ERLDUNDA), CURTIN_SPRINGS)).toBe(1);
 });
 
-test("legIndex selects the second pass", () => {
-  expect(findInsertionIndex(createTrip(ERLDUNDA, YULARA, ERLDUNDA), CURTIN_SPRINGS, 1)).toBe(2);
+test("a range selects the second pass", () => {
+  const trip = createTrip(ERLDUNDA, YULARA, ERLDUNDA);
+  const range = { fromStopId: trip.stops[1].id, toStopId: trip.stops[2].id };
+  expect(findInsertionIndex(trip, CURTIN_SPRINGS, range)).toBe(2);
+});
+
+test("another place at the position of a stop goes beside that stop", () => {
+  const fuel = { ...ADELAIDE, placeId: "fuel" };
+  expect(findInsertionIndex(createTrip(ADELAIDE, COOBER_PEDY), fuel)).toBe(1);
 });
 
 test("a leg's road decides, not the straight line between its stops", () => {

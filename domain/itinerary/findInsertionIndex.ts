@@ -2,7 +2,7 @@ import { findNearestOnLine } from "../geo/lineIndex";
 import { computeDistanceKm } from "../geo/sphere";
 import { buildTripLine } from "../geo/tripLine";
 import type { LatLng } from "../schemas/common";
-import type { Itinerary } from "../schemas/itinerary";
+import type { Itinerary, ItineraryStop } from "../schemas/itinerary";
 import { rebuildIfNeeded } from "./legs";
 
 const SAME_STOP_KM = 0.02;
@@ -11,11 +11,34 @@ const LOOP_GAP_KM = 5;
 /** Appending wins a tie, then the earliest leg; rounding must not decide it. */
 const TIE_ALLOWANCE_KM = 0.005;
 
-/** The indexes of the stops at `point`, ascending. */
-export function findStopIndexesAt({ stops }: Itinerary, point: LatLng): number[] {
-  return stops
-    .filter((stop) => computeDistanceKm(stop, point) < SAME_STOP_KM)
-    .map((stop) => stop.order);
+/** A point, and the catalog place at it, if any. */
+export interface StopCandidate extends LatLng {
+  placeId?: string | null;
+}
+
+/** The part of a trip between two stops. It still applies after stops are added between them. */
+export interface StopRange {
+  fromStopId: string;
+  toStopId: string;
+}
+
+/** The stops of `range`, with both ends. All stops without a range, or if it no longer exists. */
+export function listStopsInRange({ stops }: Itinerary, range?: StopRange): ItineraryStop[] {
+  const fromIndex = stops.findIndex(({ id }) => id === range?.fromStopId);
+  const toIndex = stops.findIndex(({ id }) => id === range?.toStopId);
+  return fromIndex >= 0 && fromIndex < toIndex ? stops.slice(fromIndex, toIndex + 1) : stops;
+}
+
+export function findMatchingStop(
+  itinerary: Itinerary,
+  candidate: StopCandidate,
+  range?: StopRange,
+) {
+  return listStopsInRange(itinerary, range).find((stop) =>
+    candidate.placeId
+      ? stop.placeId === candidate.placeId
+      : computeDistanceKm(stop, candidate) < SAME_STOP_KM,
+  );
 }
 
 function isLoop({ stops }: Itinerary): boolean {
@@ -42,24 +65,26 @@ function estimateDetourKm({ stops, geometry }: Itinerary, legIndex: number, poin
  * The index at which a stop at `point` lengthens the trip least. The first stop stays first, and a
  * loop keeps its last stop. A point that is already a stop is a return to it, so it is appended.
  *
- * @param legIndex Considers only this leg, for a point that the trip passes more than once.
+ * @param range Considers only these legs, for a point that the trip passes more than once.
  */
-export function findInsertionIndex(itinerary: Itinerary, point: LatLng, legIndex?: number): number {
+export function findInsertionIndex(
+  itinerary: Itinerary,
+  point: StopCandidate,
+  range?: StopRange,
+): number {
   const stopCount = itinerary.stops.length;
-  if (stopCount < 2) return stopCount;
-  if (legIndex === undefined && findStopIndexesAt(itinerary, point).length > 0) return stopCount;
+  if (stopCount < 2 || findMatchingStop(itinerary, point, range)) return stopCount;
 
   const trip = rebuildIfNeeded(itinerary);
-  const lastLegIndex = stopCount - 2;
-  const endLegIndex = Math.min(legIndex ?? lastLegIndex, lastLegIndex);
-  const canAppend = endLegIndex === lastLegIndex && !isLoop(trip);
-  const appendKm = computeDistanceKm(trip.stops[stopCount - 1], point);
+  const stops = listStopsInRange(trip, range);
+  const endStop = stops[stops.length - 1];
+  const canAppend = endStop.order === stopCount - 1 && !isLoop(trip);
   let bestIndex = stopCount;
-  let bestKm = canAppend ? appendKm : Infinity;
-  for (let index = legIndex === undefined ? 0 : endLegIndex; index <= endLegIndex; index++) {
-    const detourKm = estimateDetourKm(trip, index, point);
+  let bestKm = canAppend ? computeDistanceKm(endStop, point) : Infinity;
+  for (let legIndex = stops[0].order; legIndex < endStop.order; legIndex++) {
+    const detourKm = estimateDetourKm(trip, legIndex, point);
     if (detourKm < bestKm - TIE_ALLOWANCE_KM) {
-      bestIndex = index + 1;
+      bestIndex = legIndex + 1;
       bestKm = detourKm;
     }
   }

@@ -2,7 +2,7 @@ import { computeDistanceKm } from "../geo/sphere";
 import type { Locality, Place, PlaceCategory } from "../schemas/place";
 import { splitWords } from "./words";
 
-/** Importance is a score from 0 to about 120: how likely a traveller is to know the name. */
+/** Importance is a score from 0 to about 100: how likely a traveller is to know the name. */
 
 const IMPORTANCE_BY_KIND: ReadonlyMap<string, number> = new Map(
   Object.entries({
@@ -92,11 +92,10 @@ export function computeLocalityImportances(
   places: readonly Place[],
 ): number[] {
   const namesakeCounts = countNamesakes(localities, places);
-  return localities.map(({ kind, population }, index) =>
-    Math.round(
-      (IMPORTANCE_BY_KIND.get(kind) ?? DEFAULT_KIND_IMPORTANCE) +
-        POPULATION_WEIGHT * Math.log10(1 + (population ?? 0)) +
-        Math.min(MAX_NAMESAKE_BONUS, NAMESAKE_WEIGHT * Math.log2(1 + namesakeCounts[index])),
-    ),
-  );
+  return localities.map(({ kind, population }, index) => {
+    const populationBonus = POPULATION_WEIGHT * Math.log10(1 + (population ?? 0));
+    const namesakeBonus = NAMESAKE_WEIGHT * Math.log2(1 + namesakeCounts[index]);
+    const bonus = Math.max(populationBonus, Math.min(MAX_NAMESAKE_BONUS, namesakeBonus));
+    return Math.round((IMPORTANCE_BY_KIND.get(kind) ?? DEFAULT_KIND_IMPORTANCE) + bonus);
+  });
 }

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import type { StopRange } from "../../../domain/itinerary/findInsertionIndex";
 import type { Itinerary } from "../../../domain/schemas/itinerary";
 import type { SearchResult } from "../../../domain/schemas/search";
 import { SPACING } from "../../constants/layout";
@@ -20,13 +21,13 @@ interface AddToTripFooterProps {
   result: SearchResult;
   /** Undefined when the traveller has no trips. */
   trip: Itinerary | undefined;
-  legIndex: number | undefined;
+  range: StopRange | undefined;
   insertionIndex: number;
   isInTrip: boolean;
 }
 
 export function AddToTripFooter(props: AddToTripFooterProps) {
-  const { result, trip, legIndex, insertionIndex, isInTrip } = props;
+  const { result, trip, range, insertionIndex, isInTrip } = props;
   const navigation = useAppNavigation();
   const addStop = useStopAddition();
   const [sheet, setSheet] = useState<"options" | "trips" | null>(null);
@@ -56,7 +57,7 @@ export function AddToTripFooter(props: AddToTripFooterProps) {
           label={isInTrip ? "Add again" : "Add to trip"}
           icon="add"
           loading={isAdding}
-          onPress={() => (trip ? addAndReturn(trip.id, { legIndex }) : setSheet("trips"))}
+          onPress={() => (trip ? addAndReturn(trip.id, { range }) : setSheet("trips"))}
           style={styles.mainAction}
         />
         {trip && (

@@ -27,6 +27,7 @@ function listTags({ category, free, emergencyDepartment, facilities }: Place): T
 
 export function PlaceFacilities({ place }: PlaceFacilitiesProps) {
   const tags = listTags(place);
+  if (tags.length === 0 && place.category !== "rest_area") return null;
   return (
     <View style={styles.section}>
       <SectionHeader title="Facilities" />
@@ -40,7 +41,7 @@ export function PlaceFacilities({ place }: PlaceFacilitiesProps) {
       <AppText variant="label" tone="muted">
         {place.facilities.length > 0
           ? "These are the ones listed. There may be others."
-          : "No toilets, water or showers are listed. Don't count on any."}
+          : "Toilets, water and showers aren't listed."}
       </AppText>
     </View>
   );

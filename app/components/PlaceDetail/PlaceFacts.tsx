@@ -2,6 +2,7 @@ import { View } from "react-native";
 import { formatCoordinates } from "../../../domain/format/coordinates";
 import { formatInteger } from "../../../domain/format/quantities";
 import { findLinePasses } from "../../../domain/geo/lineIndex";
+import { listStopsInRange, type StopRange } from "../../../domain/itinerary/findInsertionIndex";
 import type { Itinerary } from "../../../domain/schemas/itinerary";
 import type { SearchResult } from "../../../domain/schemas/search";
 import { ALONG_TRIP_RADIUS_KM } from "../../../domain/search/alongTrip";
@@ -16,16 +17,17 @@ interface PlaceFactsProps {
   result: SearchResult;
   trip: Itinerary | undefined;
   /** Selects the pass of a place that the trip passes more than once. */
-  legIndex: number | undefined;
+  range: StopRange | undefined;
 }
 
-export function PlaceFacts({ result, trip, legIndex }: PlaceFactsProps) {
+export function PlaceFacts({ result, trip, range }: PlaceFactsProps) {
   const index = usePlaceIndex();
   const { callPhone } = useExternalLink();
-  const passes = findLinePasses(useTripLine(trip), result, ALONG_TRIP_RADIUS_KM).sort(
-    (a, b) => a.offsetKm - b.offsetKm,
-  );
-  const pass = passes.find((candidate) => candidate.legIndex === legIndex) ?? passes.at(0);
+  const legStarts = trip ? listStopsInRange(trip, range).slice(0, -1) : [];
+  const pass = findLinePasses(useTripLine(trip), result, ALONG_TRIP_RADIUS_KM)
+    .filter(({ legIndex }) => legStarts.some(({ order }) => order === legIndex))
+    .sort((a, b) => a.offsetKm - b.offsetKm)
+    .at(0);
   const coordinates = formatCoordinates(result);
   const position = index ? describePosition(index, result) : coordinates;
   const hasPosition = position !== coordinates && position !== result.name;

@@ -1,11 +1,11 @@
-import { useCallback, useRef, useState, type ReactElement } from "react";
+import { useCallback, useEffect, useRef, useState, type ReactElement } from "react";
 import { Keyboard, SectionList, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { findStopIndexesAt } from "../../../domain/itinerary/findInsertionIndex";
+import { findMatchingStop } from "../../../domain/itinerary/findInsertionIndex";
 import type { Itinerary } from "../../../domain/schemas/itinerary";
 import type { SearchResult } from "../../../domain/schemas/search";
 import { SCREEN_MARGIN, SPACING } from "../../constants/layout";
-import { useStopAddition } from "../../hooks/Search/useStopAddition";
+import { createStopDraft, useStopAddition } from "../../hooks/Search/useStopAddition";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
 import { AppText } from "../Common/AppText";
 import { SectionHeader } from "../Common/SectionHeader";
@@ -18,40 +18,44 @@ interface ResultListProps {
   sections: readonly ResultSection[];
   /** The trip that rows are added to. Without one, adding asks which trip. */
   trip: Itinerary | undefined;
+  /** The list returns to its top when this changes. */
+  scrollKey: unknown;
   /** Scrolls with the rows, and applies its own margin. */
   header: ReactElement;
   /** Shown when there are no sections. */
   placeholder: ReactElement;
 }
 
-/** In a list along a trip, only the ends of the row's own leg count: a place can be passed twice. */
-function isInTrip(trip: Itinerary, { result, legIndex }: ResultItem): boolean {
-  return findStopIndexesAt(trip, result).some(
-    (index) => legIndex === undefined || index === legIndex || index === legIndex + 1,
-  );
+function isInTrip(trip: Itinerary, { result, range }: ResultItem): boolean {
+  return findMatchingStop(trip, createStopDraft(result), range) !== undefined;
 }
 
-export function ResultList({ sections, trip, header, placeholder }: ResultListProps) {
+export function ResultList({ sections, trip, scrollKey, header, placeholder }: ResultListProps) {
   const navigation = useAppNavigation();
   const { bottom } = useSafeAreaInsets();
   const addStop = useStopAddition();
   const [pickerResult, setPickerResult] = useState<SearchResult | null>(null);
   const isAdding = useRef(false);
+  const list = useRef<SectionList<ResultItem, ResultSection>>(null);
   const tripId = trip?.id;
 
+  useEffect(() => {
+    list.current?.getScrollResponder()?.scrollTo({ y: 0, animated: false });
+  }, [scrollKey]);
+
   const openItem = useCallback(
-    ({ result, legIndex }: ResultItem) =>
-      navigation.navigate("PlaceDetail", { result, tripId, legIndex }),
+    ({ result, range }: ResultItem) =>
+      navigation.navigate("PlaceDetail", { result, tripId, range }),
     [navigation, tripId],
   );
   const addItem = useCallback(
-    async ({ result, legIndex }: ResultItem) => {
+    async ({ result, range }: ResultItem) => {
       // The keyboard would cover the toast or the sheet.
       Keyboard.dismiss();
       if (!tripId) return setPickerResult(result);
       if (isAdding.current) return;
       isAdding.current = true;
-      await addStop(tripId, result, { legIndex });
+      await addStop(tripId, result, { range });
       isAdding.current = false;
     },
     [addStop, tripId],
@@ -60,6 +64,7 @@ export function ResultList({ sections, trip, header, placeholder }: ResultListPr
   return (
     <>
       <SectionList
+        ref={list}
         sections={sections}
         extraData={trip}
         keyboardShouldPersistTaps="handled"

@@ -50,17 +50,19 @@ export function SearchControls({
         ))}
       </ChipRow>
       <View style={styles.panels}>
-        <ToggleRow
-          title="Along my trip"
-          subtitle={
-            routedTrip
-              ? `Within ${ALONG_TRIP_RADIUS_KM} km of ${routedTrip.title}`
-              : "Needs a trip with two stops"
-          }
-          value={isAlongTrip}
-          onValueChange={onAlongTripChange}
-          disabled={!routedTrip}
-        />
+        {(routedTrip || form.text === "") && (
+          <ToggleRow
+            title="Along my trip"
+            subtitle={
+              routedTrip
+                ? `Within ${ALONG_TRIP_RADIUS_KM} km of ${routedTrip.title}`
+                : "Needs a trip with two stops"
+            }
+            value={isAlongTrip}
+            onValueChange={onAlongTripChange}
+            disabled={!routedTrip}
+          />
+        )}
         {isAlongTrip && hasEstimate && (
           <Notice
             tone="warning"

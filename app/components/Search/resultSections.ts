@@ -1,8 +1,10 @@
 import { formatDate } from "../../../domain/format/dates";
 import { formatKm } from "../../../domain/format/quantities";
 import { computeDistanceKm } from "../../../domain/geo/sphere";
+import type { StopRange } from "../../../domain/itinerary/findInsertionIndex";
 import type { Schedule } from "../../../domain/schedule/buildSchedule";
 import type { LatLng } from "../../../domain/schemas/common";
+import type { Itinerary } from "../../../domain/schemas/itinerary";
 import type { SearchResult } from "../../../domain/schemas/search";
 import type { PlacePass } from "../../../domain/search/alongLine";
 import type { ButtonAction } from "../Common/Button";
@@ -14,7 +16,7 @@ export interface ResultItem {
   subtitle: string;
   caption?: string;
   /** The leg that passes the result, in a list along a trip. */
-  legIndex?: number;
+  range?: StopRange;
 }
 
 export interface ResultSection {
@@ -35,20 +37,21 @@ export function createResultItem(result: SearchResult, origin: LatLng | null): R
   };
 }
 
-export function createPassItem(pass: PlacePass): ResultItem {
+export function createPassItem(pass: PlacePass, { stops }: Itinerary): ResultItem {
   const result = { type: "place" as const, ...pass.place };
   return {
     key: `${result.id}@${pass.km}`,
     result,
     subtitle: describePass(pass),
     caption: describeResult(result),
-    legIndex: pass.legIndex,
+    range: { fromStopId: stops[pass.legIndex].id, toStopId: stops[pass.legIndex + 1].id },
   };
 }
 
 /** One section for each driving day that has a pass. `passes` must be in driving order. */
 export function groupPassesByDay(
   passes: readonly PlacePass[],
+  trip: Itinerary,
   schedule: Schedule,
 ): ResultSection[] {
   const sections: ResultSection[] = [];
@@ -62,7 +65,7 @@ export function groupPassesByDay(
         data: [],
       });
     }
-    sections[sections.length - 1].data.push(createPassItem(pass));
+    sections[sections.length - 1].data.push(createPassItem(pass, trip));
   }
   return sections;
 }

@@ -17,9 +17,8 @@ export function useAlongTripSections(
   const line = useTripLine(trip);
   const [today] = useState(() => getDeviceDate(Date.now()));
   const schedule = useMemo(() => trip && buildSchedule(trip, today), [trip, today]);
-  return useMemo(
-    () =>
-      index && schedule ? groupPassesByDay(searchAlongTrip(index, line, query), schedule) : null,
-    [index, line, query, schedule],
-  );
+  return useMemo(() => {
+    if (!index || !trip || !schedule) return null;
+    return groupPassesByDay(searchAlongTrip(index, line, query), trip, schedule);
+  }, [index, trip, line, query, schedule]);
 }

@@ -2,7 +2,7 @@ import * as Haptics from "expo-haptics";
 import { useCallback } from "react";
 import { createStop, type StopDraft } from "../../../domain/itinerary/createItinerary";
 import { insertStop } from "../../../domain/itinerary/editItinerary";
-import { findInsertionIndex } from "../../../domain/itinerary/findInsertionIndex";
+import { findInsertionIndex, type StopRange } from "../../../domain/itinerary/findInsertionIndex";
 import { undoInsertion } from "../../../domain/itinerary/undoInsertion";
 import type { Itinerary } from "../../../domain/schemas/itinerary";
 import type { SearchResult } from "../../../domain/schemas/search";
@@ -10,8 +10,8 @@ import { useToast } from "../../contexts/ToastContext";
 import { useTripEditor } from "../Itinerary/useTripEditor";
 
 export interface Placement {
-  /** Limits the insertion to this leg. */
-  legIndex?: number;
+  /** Limits the insertion to this part of the trip. */
+  range?: StopRange;
   isAtEnd?: boolean;
 }
 
@@ -32,13 +32,11 @@ export function useStopAddition() {
   const editTrip = useTripEditor();
   const { showToast } = useToast();
   return useCallback(
-    async (tripId: string, result: SearchResult, { legIndex, isAtEnd }: Placement = {}) => {
+    async (tripId: string, result: SearchResult, { range, isAtEnd }: Placement = {}) => {
       const stop = createStop(createStopDraft(result));
       let insertion = null as { previous: Itinerary; index: number } | null;
       const isSaved = await editTrip(tripId, (previous) => {
-        const index = isAtEnd
-          ? previous.stops.length
-          : findInsertionIndex(previous, stop, legIndex);
+        const index = isAtEnd ? previous.stops.length : findInsertionIndex(previous, stop, range);
         insertion = { previous, index };
         return insertStop(previous, stop, index);
       });

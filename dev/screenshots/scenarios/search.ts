@@ -1,0 +1,144 @@
+import type { Page, Route } from "playwright-core";
+import { storeTrip, TOWNS } from "../../stack/trips";
+import type { Scenario, ScenarioContext } from "../Scenario";
+
+const TRIP_TITLE = "Winter run north";
+
+function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole("button", { name, exact: true }).last().click();
+}
+
+function typeQuery(page: Page, text: string) {
+  return page.getByLabel("Search for a stop").fill(text);
+}
+
+async function openFromExplore(page: Page) {
+  await page.getByRole("tab", { name: "Explore" }).click();
+  await pressButton(page, "Find a stop");
+}
+
+async function openEditor({ page, account }: ScenarioContext) {
+  if (!account) throw new Error("The scenario requires an account.");
+  const stops = [TOWNS.hawker, { ...TOWNS.williamCreek, nights: 1 }, TOWNS.oodnadatta];
+  await storeTrip(account.userId, { title: TRIP_TITLE, stops });
+  await page.reload();
+  await page.getByRole("tab", { name: "Trips" }).click();
+  await page.getByText(TRIP_TITLE).click();
+  await page
+    .getByTestId("trip-totals")
+    .filter({ hasText: /^[1-9]/ })
+    .waitFor();
+}
+
+async function openResult(page: Page, text: string) {
+  await typeQuery(page, text);
+  await page.getByTestId("search-result").getByText(text, { exact: true }).first().click();
+  await page.getByTestId("place-detail").locator('[data-map-idle="true"]').waitFor();
+}
+
+/** Relaunches without the places snapshot, and passes its download and the search to `handle`. */
+async function relaunchWithoutPlaces(page: Page, handle: (route: Route) => unknown) {
+  await page.route(/searchPlaces/, handle);
+  await page.route(/:batchGet/, (route) =>
+    route.request().postData()?.includes("snapshotChunks") ? handle(route) : route.continue(),
+  );
+  await page.evaluate(() => {
+    const { fileStore } = window.preview.services;
+    return fileStore
+      .list("catalog")
+      .then((files) => Promise.all(files.map(({ key }) => fileStore.remove(key))));
+  });
+  await page.reload();
+  await openFromExplore(page);
+  await typeQuery(page, "marree");
+}
+
+export const scenarios: Scenario[] = [
+  {
+    name: "search-anywhere",
+    async run({ page, capture }) {
+      await openFromExplore(page);
+      await page.getByText("Works without signal").waitFor();
+      await capture("idle");
+      await typeQuery(page, "kings c");
+      await capture("results");
+      await pressButton(page, /^Add Kings Canyon$/);
+      await capture("no-trip");
+      await pressButton(page, "Close");
+      await typeQuery(page, "29.2° S, 137.4° E");
+      await capture("coordinates");
+      await typeQuery(page, "zzzq");
+      await capture("no-match");
+      await typeQuery(page, "katherine");
+      await pressButton(page, "Free camp");
+      await capture("around-town");
+      await pressButton(page, "Filters");
+      await page.getByRole("radio", { name: "Caravan" }).click();
+      await pressButton(page, "Toilets");
+      await capture("filters");
+      await pressButton(page, "Show stops");
+      await typeQuery(page, "");
+      await pressButton(page, "Near me");
+      await capture("location-prompt");
+    },
+  },
+  {
+    name: "search-trip",
+    async run(context) {
+      const { page, capture } = context;
+      await openEditor(context);
+      await page
+        .getByRole("button", { name: /^Along the way/ })
+        .first()
+        .scrollIntoViewIfNeeded();
+      await capture("editor");
+      await pressButton(page, /^Along the way/);
+      await capture("leg");
+      await pressButton(page, "Back");
+      await pressButton(page, "Add a stop");
+      await capture("near-last-stop");
+      await pressButton(page, "Fuel");
+      await page.getByRole("switch", { name: "Along my trip" }).first().click();
+      await capture("along");
+      await pressButton(page, "Add Marree Roadhouse");
+      await capture("added");
+      await pressButton(page, "Undo");
+      await typeQuery(page, "uluru");
+      await capture("along-no-match");
+      await openResult(page, "Pink Roadhouse");
+      await capture("detail");
+      await pressButton(page, "More ways to add");
+      await capture("detail-options");
+    },
+  },
+  {
+    name: "search-detail",
+    async run({ page, capture }) {
+      await openFromExplore(page);
+      await openResult(page, "Buley Rockhole");
+      await capture("swimming");
+      await page.getByText("Source", { exact: true }).scrollIntoViewIfNeeded();
+      await capture("source");
+      await pressButton(page, "Back");
+      await openResult(page, "Hawker Memorial Hospital");
+      await capture("hospital");
+      await pressButton(page, "Back");
+      await openResult(page, "Birdsville");
+      await capture("town");
+    },
+  },
+  {
+    name: "search-uncached",
+    async run({ page, capture }) {
+      await openFromExplore(page);
+      await page.getByText("Works without signal").waitFor();
+      await relaunchWithoutPlaces(page, () => {});
+      await capture("loading");
+      await relaunchWithoutPlaces(page, (route) => route.abort());
+      await page.getByText("Couldn't load places").waitFor();
+      await capture("error");
+      await page.context().setOffline(true);
+      await capture("offline");
+    },
+  },
+];
