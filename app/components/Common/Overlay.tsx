@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
 import { OVERLAY_COLORS } from "../../constants/colors";
+import { ModalToastOutlet } from "../../contexts/ToastContext";
 import { useEntranceProgress } from "../../hooks/Common/useEntranceProgress";
 
 interface OverlayProps {
@@ -34,6 +35,7 @@ export function Overlay({ align, onClose, children }: OverlayProps) {
         >
           {children}
         </KeyboardAvoidingView>
+        <ModalToastOutlet />
       </GestureHandlerRootView>
     </Modal>
   );

@@ -17,12 +17,15 @@ export interface ToastContent {
 }
 
 interface ToastProps extends ToastContent {
+  edge: "top" | "bottom";
   onDismiss: () => void;
 }
 
-export function Toast({ message, action, onDismiss }: ToastProps) {
+export function Toast({ message, action, edge, onDismiss }: ToastProps) {
   const { toast } = useTheme().colors;
-  const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
+  const insets = useSafeAreaInsets();
+  const position =
+    edge === "top" ? { top: insets.top + SPACING.sm } : { bottom: insets.bottom + BOTTOM_OFFSET };
   const progress = useEntranceProgress();
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: (1 - progress.get()) * SPACING.lg }],
@@ -30,7 +33,7 @@ export function Toast({ message, action, onDismiss }: ToastProps) {
 
   return (
     <Animated.View
-      style={[styles.toast, { backgroundColor: toast.background, bottom }, slideStyle]}
+      style={[styles.toast, { backgroundColor: toast.background }, position, slideStyle]}
     >
       <AppText variant="label" color={toast.foreground} style={styles.message}>
         {message}

@@ -1,10 +1,14 @@
-import { StyleSheet, Switch, View } from "react-native";
+import { StyleSheet, View } from "react-native";
+import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 
 import { OVERLAY_COLORS } from "../../constants/colors";
-import { RADIUS, SPACING } from "../../constants/layout";
+import { DISABLED_OPACITY, DURATION_MS, RADIUS, SPACING } from "../../constants/layout";
 import { useTheme } from "../../contexts/ThemeContext";
 import { AppText } from "./AppText";
 import { PressableScale } from "./PressableScale";
+
+const THUMB_SIZE = 26;
+const THUMB_TRAVEL = 20;
 
 interface ToggleRowProps {
   title: string;
@@ -17,6 +21,11 @@ interface ToggleRowProps {
 /** The whole row is one switch for touch and for screen readers. */
 export function ToggleRow({ title, subtitle, value, onValueChange, disabled }: ToggleRowProps) {
   const { colors } = useTheme();
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: DURATION_MS.press }) },
+    ],
+  }));
   return (
     <PressableScale
       accessibilityRole="switch"
@@ -24,23 +33,28 @@ export function ToggleRow({ title, subtitle, value, onValueChange, disabled }: T
       accessibilityHint={subtitle}
       aria-checked={value}
       disabled={disabled}
+      dimmed={false}
       onPress={() => onValueChange(!value)}
       style={[styles.row, { backgroundColor: colors.surface }]}
     >
       <View style={styles.text}>
-        <AppText variant="bodyStrong">{title}</AppText>
+        <AppText variant="bodyStrong" tone={disabled ? "muted" : "default"}>
+          {title}
+        </AppText>
         {subtitle ? (
           <AppText variant="label" tone="muted">
             {subtitle}
           </AppText>
         ) : null}
       </View>
-      <View aria-hidden style={styles.indicator}>
-        <Switch
-          value={value}
-          trackColor={{ false: colors.control, true: colors.primary }}
-          thumbColor={OVERLAY_COLORS.text}
-        />
+      <View
+        style={[
+          styles.track,
+          { backgroundColor: value ? colors.primary : colors.control },
+          disabled && styles.disabled,
+        ]}
+      >
+        <Animated.View style={[styles.thumb, thumbStyle]} />
       </View>
     </PressableScale>
   );
@@ -57,5 +71,12 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
   },
   text: { flex: 1 },
-  indicator: { pointerEvents: "none" },
+  track: { paddingRight: THUMB_TRAVEL + 2, padding: 2, borderRadius: RADIUS.pill },
+  disabled: { opacity: DISABLED_OPACITY },
+  thumb: {
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    borderRadius: RADIUS.pill,
+    backgroundColor: OVERLAY_COLORS.text,
+  },
 });

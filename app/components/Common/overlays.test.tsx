@@ -1,4 +1,4 @@
-import { fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, render, screen, waitFor, within } from "@testing-library/react-native";
 import { loadAsync } from "expo-font";
 import { Modal } from "react-native";
 
@@ -60,4 +60,15 @@ test("a toast's action runs and dismisses the toast", () => {
   fireEvent.press(screen.getByRole("button", { name: "Undo" }));
   expect(onUndo).toHaveBeenCalledTimes(1);
   expect(screen.queryByText("Stop deleted")).toBeNull();
+});
+
+test("a toast shows inside an open sheet, which would otherwise cover it", () => {
+  render(
+    <Sheet visible title="Stop" onClose={jest.fn()}>
+      <ToastTrigger onUndo={jest.fn()} />
+    </Sheet>,
+    { wrapper: ToastProvider },
+  );
+  fireEvent.press(screen.getByRole("button", { name: "Delete" }));
+  expect(within(screen.UNSAFE_getByType(Modal)).getByText("Stop deleted")).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import BottomSheet, { useBottomSheet, type BottomSheetBackgroundProps } from "@gorhom/bottom-sheet";
 import { useMemo, useState, type ReactNode, type Ref } from "react";
-import { Pressable, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { Pressable } from "react-native-gesture-handler";
 
 import { RADIUS, SHADOWS, SPACING } from "../../constants/layout";
 import { useTheme } from "../../contexts/ThemeContext";
@@ -8,7 +9,7 @@ import { SheetHandle } from "../Common/SheetHandle";
 
 export const SHEET_INDEX = { collapsed: 0, resting: 1, expanded: 2 } as const;
 
-const COLLAPSED_HEIGHT = 84;
+const COLLAPSED_HEIGHT = 76;
 
 /** Replaces the library's background, which screen readers announce as a control. */
 function SheetBackground({ style }: BottomSheetBackgroundProps) {

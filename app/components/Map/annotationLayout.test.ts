@@ -1,3 +1,5 @@
+import { buildTripLine } from "../../../domain/geo/tripLine";
+import { createLegPath } from "../../../tests/support/placeFixtures";
 import { layOutAnnotations, MAX_PIN_COUNT, PIN_SIZE } from "./annotationLayout";
 import { createScreenProjection } from "./mapViewport";
 
@@ -39,7 +41,8 @@ test("a stop outside the viewport has no pin", () => {
 });
 
 test("labels face away from the line between two stops", () => {
-  const { pins } = layOut({ stops: [createStop(1, -25, 131.5), createStop(2, -25, 134.5)] });
+  const stops = [createStop(1, -25, 131.5), createStop(2, -25, 134.5)];
+  const { pins } = layOut({ stops, line: buildTripLine([createLegPath(stops)]) });
   expect(pins.map((pin) => pin.labelSide)).toEqual(["left", "right"]);
 });
 

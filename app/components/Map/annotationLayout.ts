@@ -1,6 +1,13 @@
 import type { Point } from "../../../domain/geo/mercator";
+import { getPointAtKm, type TripLine } from "../../../domain/geo/tripLine";
+import type { LatLng } from "../../../domain/schemas/common";
 import type { MapInsets, MapPlace, MapStop } from "../../services/MapView";
-import { createScreenProjection, type MapViewport, type Size } from "./mapViewport";
+import {
+  computeKmPerPoint,
+  createScreenProjection,
+  type MapViewport,
+  type Size,
+} from "./mapViewport";
 
 export const PIN_SIZE = 28;
 export const PLACE_MARKER_SIZE = 26;
@@ -15,6 +22,8 @@ const MAX_PLACE_MARKER_COUNT = 30;
 const PLACE_MARKER_SPACING = 40;
 const LABEL_CHARACTER_WIDTH = 6.8;
 const LABEL_PADDING = 10;
+/** Distances along the line from a pin, in points. */
+const LINE_SAMPLE_OFFSETS = [-65, -50, -35, -22, 22, 35, 50, 65];
 
 export const LABEL_DIRECTIONS = {
   right: { x: 1, y: 0 },
@@ -51,6 +60,8 @@ export interface AnnotationLayout {
 
 interface AnnotationInput {
   stops: readonly MapStop[];
+  /** The line through `stops`. */
+  line?: TripLine;
   places: readonly MapPlace[];
   selectedStopId?: string | null;
   viewport: MapViewport;
@@ -90,21 +101,16 @@ function computeLabelBox(pin: Point, label: string, side: LabelSide): Box {
   };
 }
 
-/** Orders last the sides that face a neighbouring stop, because the line runs there. */
-function rankLabelSides(pin: Point, neighbours: readonly Point[]): LabelSide[] {
-  const facesNeighbour = (side: LabelSide) =>
-    neighbours.some(({ x, y }) => {
-      const direction = LABEL_DIRECTIONS[side];
-      const projectedLength = (x - pin.x) * direction.x + (y - pin.y) * direction.y;
-      return (
-        projectedLength >
-        0.8 * Math.hypot(direction.x, direction.y) * Math.hypot(x - pin.x, y - pin.y)
-      );
-    });
-  return [
-    ...LABEL_SIDES.filter((side) => !facesNeighbour(side)),
-    ...LABEL_SIDES.filter(facesNeighbour),
-  ];
+/** Points of `line` just before and after a stop, which its label should not cover. */
+function sampleLineNearStop(
+  line: TripLine | undefined,
+  stop: MapStop,
+  viewport: MapViewport,
+): LatLng[] {
+  const stopKm = line?.stopKms[stop.number - 1];
+  if (!line?.bounds || stopKm === undefined) return [];
+  const kmPerPoint = computeKmPerPoint(viewport);
+  return LINE_SAMPLE_OFFSETS.map((offset) => getPointAtKm(line, stopKm + offset * kmPerPoint));
 }
 
 /**
@@ -112,7 +118,7 @@ function rankLabelSides(pin: Point, neighbours: readonly Point[]): LabelSide[] {
  * Priority: the selected stop, the first and last stops, the other stops, labels, then places.
  */
 export function layOutAnnotations(input: AnnotationInput): AnnotationLayout {
-  const { stops, places, selectedStopId, viewport, size, insets = {} } = input;
+  const { stops, line, places, selectedStopId, viewport, size, insets = {} } = input;
   const projectToScreen = createScreenProjection(viewport, size);
   const screenBox = { x: size.width / 2, y: size.height / 2, ...size };
   const occupiedBoxes: Box[] = [];
@@ -141,12 +147,19 @@ export function layOutAnnotations(input: AnnotationInput): AnnotationLayout {
 
   const pins = pinIndexes.map((index) => {
     const stop = stops[index];
-    const neighbours = [stopPoints[index - 1], stopPoints[index + 1]].filter(Boolean);
-    const labelSide = rankLabelSides(stopPoints[index], neighbours).find((side) => {
+    const lineBoxes = sampleLineNearStop(line, stop, viewport).map((point) => ({
+      ...projectToScreen(point),
+      width: 0,
+      height: 0,
+    }));
+    const candidates = LABEL_SIDES.map((side) => {
       const box = computeLabelBox(stopPoints[index], stop.label, side);
-      return isUncovered(box, size, insets) && tryOccupy(box);
+      return { side, box, coversLine: overlapsAny(box, lineBoxes) };
     });
-    return { stop, labelSide: labelSide ?? null };
+    const label = candidates
+      .sort((first, second) => Number(first.coversLine) - Number(second.coversLine))
+      .find(({ box }) => isUncovered(box, size, insets) && tryOccupy(box));
+    return { stop, labelSide: label?.side ?? null };
   });
 
   const visiblePlaces: MapPlace[] = [];

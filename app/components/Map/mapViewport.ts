@@ -1,4 +1,5 @@
 import { projectMercator, unprojectMercator, type Point } from "../../../domain/geo/mercator";
+import { KM_PER_DEGREE, RADIANS_PER_DEGREE } from "../../../domain/geo/sphere";
 import type { LatLng } from "../../../domain/schemas/common";
 import type { MapCamera, MapInsets } from "../../services/MapView";
 
@@ -56,6 +57,13 @@ export function computeViewport(
     y: point.y + (bottom - top) / 2 / scale,
   });
   return { center, zoom };
+}
+
+/** The ground distance that one point covers at the viewport's centre. */
+export function computeKmPerPoint({ center, zoom }: MapViewport): number {
+  return (
+    (360 * KM_PER_DEGREE * Math.cos(center.lat * RADIANS_PER_DEGREE)) / (WORLD_SIZE * 2 ** zoom)
+  );
 }
 
 /** Returns a function from a coordinate to points from the map's top-left corner. */

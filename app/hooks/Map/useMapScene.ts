@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 
 import { AUSTRALIA_BOUNDS } from "../../../domain/geo/bounds";
+import { buildTripLine } from "../../../domain/geo/tripLine";
 import { layOutAnnotations } from "../../components/Map/annotationLayout";
 import { buildLineFeatures, buildPointFeatures } from "../../components/Map/mapFeatures";
 import { buildLineLayers } from "../../components/Map/mapLayers";
@@ -22,6 +23,12 @@ export function useMapScene(props: MapViewProps, size: Size, moveCamera: MoveCam
   const [viewport, setViewport] = useState(() =>
     computeViewport(camera ?? { bounds: AUSTRALIA_BOUNDS }, size, insets),
   );
+  const line = useMemo(() => {
+    const stopLine = lines?.find(
+      ({ id, variant }) => variant === "surface" || id === selectedLineId,
+    );
+    return stopLine && buildTripLine(stopLine.paths);
+  }, [lines, selectedLineId]);
   const isGestureActive = useRef(false);
   const isMovedByUser = useRef(false);
 
@@ -46,13 +53,14 @@ export function useMapScene(props: MapViewProps, size: Size, moveCamera: MoveCam
       () =>
         layOutAnnotations({
           stops: stops ?? [],
+          line,
           places: places ?? [],
           selectedStopId,
           viewport,
           size,
           insets,
         }),
-      [stops, places, selectedStopId, viewport, size, insets],
+      [stops, line, places, selectedStopId, viewport, size, insets],
     ),
     handleGesture() {
       isMovedByUser.current = true;
