@@ -1,5 +1,7 @@
 import { useEffect, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import { Header } from "../components/Common/Header";
+import { IconButton } from "../components/Common/IconButton";
 import { PolicyLinks } from "../components/Common/PolicyLinks";
 import { Screen } from "../components/Common/Screen";
 import { CheckoutActions } from "../components/Paywall/CheckoutActions";
@@ -7,7 +9,7 @@ import { PaywallHero } from "../components/Paywall/PaywallHero";
 import { PlanSection } from "../components/Paywall/PlanSection";
 import { PremiumBenefits } from "../components/Paywall/PremiumBenefits";
 import { PremiumWelcome } from "../components/Paywall/PremiumWelcome";
-import { SCREEN_MARGIN, SPACING } from "../constants/layout";
+import { SPACING } from "../constants/layout";
 import { useAccount } from "../contexts/RuntimeContext";
 import { useTheme } from "../contexts/ThemeContext";
 import { useCheckout } from "../hooks/Paywall/useCheckout";
@@ -33,21 +35,24 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<"Paywall">)
   return (
     <Screen
       scroll
-      padded={false}
-      edges={["bottom"]}
       testID="paywall"
+      header={
+        <Header
+          title="Premium"
+          right={<IconButton icon="close" label="Close" onPress={navigation.goBack} />}
+        />
+      }
       footer={<CheckoutActions checkout={checkout} selectedPlan={selectedPlan} />}
+      contentStyle={styles.content}
     >
-      <PaywallHero reason={route.params.reason} onClose={navigation.goBack} />
-      <View style={styles.content}>
-        <PremiumBenefits />
-        <PlanSection plans={checkout.plans} selectedPlan={selectedPlan} onSelect={setChosenPlan} />
-        <PolicyLinks color={colors.muted} />
-      </View>
+      <PaywallHero reason={route.params.reason} />
+      <PremiumBenefits />
+      <PlanSection plans={checkout.plans} selectedPlan={selectedPlan} onSelect={setChosenPlan} />
+      <PolicyLinks color={colors.muted} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.md },
+  content: { gap: SPACING.sm },
 });

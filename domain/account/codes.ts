@@ -1,7 +1,7 @@
 import { z } from "zod";
 
-/** Omits the look-alikes 0/O, 1/I/L, 2/Z, 5/S, 8/B and V. */
-export const CODE_ALPHABET = "34679ACDEFGHJKMNPQRTUWXY";
+/** Omits the look-alikes 0/O, 1/I/L, 2/Z, 5/S, 8/B, and the 6 and V that resemble G and U. */
+export const CODE_ALPHABET = "3479ACDEFGHJKMNPQRTUWXY";
 export const CODE_LENGTH = 8;
 
 /** Removes the spaces and dashes that people type or paste, and converts to upper case. */

@@ -1,4 +1,5 @@
 import { createHash, randomUUID } from "node:crypto";
+import { setImmediate } from "node:timers/promises";
 import {
   completeAuthorization,
   type ConsentAnswer,
@@ -63,7 +64,14 @@ export async function authorize(
 
 /** Runs the body of `recordActiveDay` with an injected clock. */
 export function recordActiveDayAt(userId: string, now: number) {
-  return handleActiveDay({ firestore: getEmulatorAdmin().firestore, userId, now });
+  const adminFirestore = getEmulatorAdmin().firestore;
+  // The phone projects load the Admin SDK outside Jest's sandbox, and it accepts only a promise of
+  // its own realm. A core module returns one.
+  const firestore = Object.assign(Object.create(adminFirestore), {
+    runTransaction: (update) =>
+      adminFirestore.runTransaction((transaction) => setImmediate(transaction).then(update)),
+  });
+  return handleActiveDay({ firestore, userId, now });
 }
 
 /** Records the days numbered `firstDay` to `lastDay`, where day 1 is 1 June 2030. */

@@ -49,8 +49,11 @@ export async function confirmSignOut(): Promise<void> {
   await screen.findByTestId("sign-in");
 }
 
-/** Delivers `url` to the most recently launched app, as a tapped link does. */
+/** Delivers `url` to every running app, as a tapped link does. */
 export async function openLink(url: string): Promise<void> {
-  const [, listener] = jest.mocked(Linking.addEventListener).mock.lastCall;
-  await act(async () => listener({ url }));
+  const { calls, results } = jest.mocked(Linking.addEventListener).mock;
+  const activeCalls = calls.filter(
+    (_, index) => results[index].value.remove.mock.calls.length === 0,
+  );
+  await act(async () => activeCalls.forEach(([, listener]) => listener({ url })));
 }

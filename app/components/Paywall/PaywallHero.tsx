@@ -1,15 +1,13 @@
 import { LinearGradient } from "expo-linear-gradient";
 import { StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import {
   FREE_ITINERARY_LIMIT,
   FREE_OFFLINE_REGION_LIMIT,
   type PaywallReason,
 } from "../../../domain/entitlements/entitlements";
 import { OVERLAY_COLORS } from "../../constants/colors";
-import { SCREEN_MARGIN, SPACING } from "../../constants/layout";
+import { RADIUS, SPACING } from "../../constants/layout";
 import { AppText } from "../Common/AppText";
-import { IconButton } from "../Common/IconButton";
 import { Landscape } from "../Common/Landscape";
 
 const HEADLINES: Record<PaywallReason, string> = {
@@ -20,34 +18,25 @@ const HEADLINES: Record<PaywallReason, string> = {
 
 interface PaywallHeroProps {
   reason: PaywallReason | null;
-  onClose: () => void;
 }
 
-export function PaywallHero({ reason, onClose }: PaywallHeroProps) {
-  const paddingTop = useSafeAreaInsets().top + SPACING.sm;
+export function PaywallHero({ reason }: PaywallHeroProps) {
   return (
-    <View style={[styles.hero, { paddingTop }]}>
+    <View style={styles.hero}>
       <Landscape kind="ranges" />
       <LinearGradient
-        colors={["transparent", OVERLAY_COLORS.darkFill, OVERLAY_COLORS.darkFill]}
-        locations={[0.2, 0.6, 1]}
+        colors={["transparent", OVERLAY_COLORS.darkFill]}
+        locations={[0.3, 0.75]}
         style={styles.shade}
       />
-      <IconButton icon="close" label="Close" variant="light" onPress={onClose} />
-      <View style={styles.titles}>
-        <AppText variant="labelStrong" tone="onDark">
-          Saltbush Premium
-        </AppText>
-        <AppText accessibilityRole="header" variant="largeTitle" tone="onDark">
-          {reason ? HEADLINES[reason] : "Go further, more often"}
-        </AppText>
-      </View>
+      <AppText accessibilityRole="header" variant="title" tone="onDark">
+        {reason ? HEADLINES[reason] : "Go further, more often"}
+      </AppText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  hero: { gap: SPACING.xxxl, paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.lg },
+  hero: { padding: SPACING.lg, paddingTop: 80, borderRadius: RADIUS.picture, overflow: "hidden" },
   shade: { position: "absolute", inset: 0 },
-  titles: { gap: SPACING.xs },
 });

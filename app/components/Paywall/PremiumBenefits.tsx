@@ -6,11 +6,15 @@ import {
 import { ListRow } from "../Common/ListRow";
 
 const BENEFITS = [
-  { icon: "map", title: "Unlimited trips", subtitle: `Free keeps ${FREE_ITINERARY_LIMIT}` },
+  {
+    icon: "map",
+    title: "Unlimited trips",
+    subtitle: `The free plan holds ${FREE_ITINERARY_LIMIT}`,
+  },
   {
     icon: "cloud-download",
     title: "Download every trip",
-    subtitle: `Free keeps ${FREE_OFFLINE_REGION_LIMIT} for when there's no signal`,
+    subtitle: `The free plan downloads ${FREE_OFFLINE_REGION_LIMIT}`,
   },
   { icon: "trail-sign", title: "Premium route packs", subtitle: "Every track in Explore" },
 ] as const;

@@ -39,7 +39,7 @@ export function DeviceSections() {
         />
         <ListRow
           title="Downloads"
-          subtitle="Maps and trips for when there's no signal"
+          subtitle="Trips saved for no signal"
           icon="cloud-download"
           tone="success"
           divider={false}

@@ -49,8 +49,11 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps) {
         <AppText accessibilityRole="header" variant="title" tone="onDark" align="center">
           Check your e-mail
         </AppText>
+        <AppText variant="labelStrong" tone="onDark" align="center">
+          {email}
+        </AppText>
         <AppText variant="label" tone="onDarkMuted" align="center">
-          Tap the link we sent to {email}, or type its code here.
+          Tap the link, or type the code here.
         </AppText>
       </View>
       {failure && !isCodeFailure && <Notice tone="danger" message={FAILURE_MESSAGES[failure]} />}

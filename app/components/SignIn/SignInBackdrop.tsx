@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { OVERLAY_COLORS } from "../../constants/colors";
@@ -8,6 +8,9 @@ import { RADIUS, SCREEN_MARGIN, SPACING } from "../../constants/layout";
 import { AppText } from "../Common/AppText";
 import { BrandMark } from "../Common/BrandMark";
 import { Landscape } from "../Common/Landscape";
+
+/** In a shorter viewport, such as with the keyboard open, the text overlaps the bright sun. */
+const MIN_SPACIOUS_HEIGHT = 620;
 
 interface SignInBackdropProps {
   topBar: ReactNode;
@@ -18,14 +21,19 @@ interface SignInBackdropProps {
 export function SignInBackdrop({ topBar, children }: SignInBackdropProps) {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const [isCompact, setIsCompact] = useState(false);
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]} testID="sign-in">
       {isFocused && <StatusBar style="light" />}
       <Landscape kind="night" />
+      {isCompact && <View style={styles.shade} />}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <ScrollView
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
+          onLayout={({ nativeEvent }) =>
+            setIsCompact(nativeEvent.layout.height < MIN_SPACIOUS_HEIGHT)
+          }
           contentContainerStyle={[
             styles.content,
             { paddingBottom: Math.max(insets.bottom, SPACING.sm) },
@@ -34,9 +42,11 @@ export function SignInBackdrop({ topBar, children }: SignInBackdropProps) {
           <View style={styles.topBar}>{topBar}</View>
           <View style={styles.spaceAboveBrand} />
           <View style={styles.brand}>
-            <View style={styles.mark}>
-              <BrandMark size={48} />
-            </View>
+            {!isCompact && (
+              <View style={styles.mark}>
+                <BrandMark size={48} />
+              </View>
+            )}
             <AppText
               accessibilityRole="header"
               variant="largeTitle"
@@ -59,6 +69,7 @@ export function SignInBackdrop({ topBar, children }: SignInBackdropProps) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: OVERLAY_COLORS.night },
+  shade: { position: "absolute", inset: 0, backgroundColor: OVERLAY_COLORS.darkFill },
   fill: { flex: 1 },
   content: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.sm },
   topBar: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between" },

@@ -4,7 +4,7 @@ import type { SignInFailure } from "../../controllers/session/createSignInContro
 export const FAILURE_MESSAGES: Record<SignInFailure, string> = {
   unreachable:
     "Couldn't reach Saltbush. Check your signal and try again. You can still plan trips.",
-  code_invalid: "That code isn't right. Use the one in the newest e-mail.",
+  code_invalid: "That code isn't right. Use the newest one.",
   code_expired: "That code has expired or been used up. Ask for a new one.",
   referral_code_unknown:
     "We don't know that referral code. Correct it or remove it, then try again.",

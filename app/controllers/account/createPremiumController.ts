@@ -11,7 +11,7 @@ const MAX_EXPIRY_DELAY_MS = 24 * 3_600_000;
 
 interface PremiumDependencies extends NetworkTaskDependencies {
   accountId: string | null;
-  billing: Billing;
+  billing: Pick<Billing, "getStatus" | "subscribeToStatus">;
   storage: Storage;
   syncQueue: { retryRejected(): Promise<void> };
 }

@@ -10,7 +10,7 @@ import { createRefusal, type SignInContext } from "./signInGuards";
 
 const HASH_BYTE_COUNT = 32;
 
-/** A code has about 37 bits, so a fast hash of it could be reversed within its lifetime. */
+/** A code has about 36 bits, so a fast hash of it could be reversed within its lifetime. */
 function hashCode(code: string, salt: string): Promise<Buffer> {
   return promisify<string, string, number, Buffer>(scrypt)(code, salt, HASH_BYTE_COUNT);
 }

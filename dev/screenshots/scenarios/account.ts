@@ -1,0 +1,129 @@
+import type { Page } from "playwright-core";
+import { getFunctionUrl } from "../../../tests/support/callFunction";
+import { waitForMail } from "../../inbox/readInbox";
+import { requestSignInMail } from "../../../tests/support/signInThroughInbox";
+import type { FakeBillingSettings } from "../../fakes/createFakeBilling";
+import { createUniqueEmail } from "../../stack/accounts";
+import { getEmulatorAdmin } from "../../stack/admin";
+import type { Scenario } from "../Scenario";
+
+function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole("button", { name, exact: true }).last().click();
+}
+
+async function openProfile(page: Page) {
+  await page.getByRole("tab", { name: "Profile" }).click();
+  await page.getByTestId("referral-code").waitFor();
+}
+
+function setBilling(page: Page, settings: FakeBillingSettings) {
+  return page.evaluate(
+    (value) => window.preview.services.billing.settings.setState(value),
+    settings,
+  );
+}
+
+async function seedReferrals(userId: string | undefined) {
+  const { firestore } = getEmulatorAdmin();
+  for (const activeDays of [30, 18, 4]) {
+    const referral = { referrerId: userId, activeDays, qualified: activeDays === 30 };
+    await firestore.collection("referrals").add(referral);
+  }
+  const user = { displayName: "Sample Traveller", badges: ["founding_referrer"] };
+  await firestore.doc(`users/${userId}`).update(user);
+}
+
+export const scenarios: Scenario[] = [
+  {
+    name: "account-sign-in",
+    account: null,
+    async run({ page, capture }) {
+      await page.getByLabel("Your e-mail").waitFor();
+      await capture("start");
+      await pressButton(page, "Have a referral code?");
+      await page.getByLabel("Referral code", { exact: true }).fill("ACDE FGHJ");
+      await capture("referral");
+      await pressButton(page, "Use this code");
+      const email = createUniqueEmail();
+      await page.getByLabel("Your e-mail").fill(email);
+      await pressButton(page, "E-mail me a sign-in link");
+      await page.getByText("We don't know that referral code").waitFor();
+      await capture("refused");
+      await pressButton(page, /^Referral code/);
+      await pressButton(page, "Remove code");
+      const { link } = await requestSignInMail(page, email);
+      await page.getByLabel("Sign-in code").fill("0000 0000");
+      await pressButton(page, "Sign in");
+      await page.getByText("That code isn't right").waitFor();
+      await capture("wrong-code");
+      await page.goto(link);
+      await capture("web-landing");
+      await page.goto(`${getFunctionUrl("links")}/privacy`);
+      await capture("web-privacy");
+      await page.goto("about:blank");
+      await page.setContent((await waitForMail(email)).html ?? "");
+      await capture("mail");
+    },
+  },
+  {
+    name: "account-guest",
+    account: null,
+    async run({ page, capture }) {
+      await pressButton(page, "Not now");
+      await page.getByRole("tab", { name: "Profile" }).click();
+      await capture("profile");
+    },
+  },
+  {
+    name: "account-profile",
+    async run({ page, account, capture }) {
+      await openProfile(page);
+      await capture("new");
+      await seedReferrals(account?.userId);
+      await page.evaluate(() =>
+        window.preview.services.billing.setPremium(true, Date.UTC(2030, 5, 7)),
+      );
+      await page.getByRole("tab", { name: "Trips" }).click();
+      await openProfile(page);
+      await page.getByText("Founding Referrer", { exact: true }).waitFor();
+      await capture("referrer");
+      await page.context().setOffline(true);
+      await pressButton(page, "Edit name");
+      await capture("name");
+      await pressButton(page, "Save");
+      await page.getByText("Delete account").scrollIntoViewIfNeeded();
+      await capture("settings");
+      await page.getByText("Data credits").click();
+      await capture("credits");
+      await pressButton(page, "Close");
+      await page.getByText("Sign out").click();
+      await capture("sign-out");
+      await pressButton(page, "Stay signed in");
+      await page.getByText("Delete account").click();
+      await page.getByRole("checkbox").click();
+      await pressButton(page, "Delete for good");
+      await page.getByText("Couldn't finish deleting").waitFor();
+      await capture("delete");
+    },
+  },
+  {
+    name: "account-paywall",
+    async run({ page, capture }) {
+      await openProfile(page);
+      await setBilling(page, { outcome: "unavailable", delayMs: 0 });
+      await pressButton(page, "See Premium");
+      await capture("not-on-sale");
+      await pressButton(page, "Close");
+      await setBilling(page, { outcome: "failed", delayMs: 0 });
+      await pressButton(page, "See Premium");
+      await capture("plans");
+      await pressButton(page, /^Subscribe/);
+      await capture("failed");
+      await setBilling(page, { outcome: "purchased", delayMs: 3_000 });
+      await pressButton(page, /^Subscribe/);
+      await capture("purchasing");
+      await page.getByText("Welcome to Premium").waitFor();
+      await capture("success");
+    },
+  },
+];
