@@ -59,6 +59,69 @@ service cloud.firestore {
         && (request.resource.data.isDeleted || isValidVehicle(request.resource.data.record));
     }
 
+    function isText(value, minLength, maxLength) {
+      return value is string && value.size() >= minLength && value.size() <= maxLength;
+    }
+
+    function isId(value) {
+      return value is string && value.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,127}');
+    }
+
+    // Rules have no loops, so one pattern checks the joined elements.
+    function isIdList(value, maxCount) {
+      return value is list && value.size() <= maxCount
+        && (value.size() == 0 || (value.join(' ') + ' ').matches('([A-Za-z0-9][A-Za-z0-9_-]* )+'));
+    }
+
+    function isTimestamp(value) {
+      return value is int && value >= 0;
+    }
+
+    // Mirrors domain/schemas/checklist.ts. Rules have no loops, so the reader validates each item.
+    function isValidChecklist(checklist, checklistId) {
+      return checklist.keys().hasOnly(['id', 'itineraryId', 'category', 'title', 'previousTitle',
+          'items', 'removedItemIds', 'quantityText', 'createdAt'])
+        && checklist.id == checklistId && isId(checklistId)
+        && (checklist.itineraryId == null || isId(checklist.itineraryId))
+        && checklist.category in ['water', 'fuel', 'comms', 'spares', 'other']
+        && isText(checklist.title, 1, 120)
+        && (checklist.previousTitle == null || isText(checklist.previousTitle, 1, 120))
+        && checklist.items is list && checklist.items.size() <= 200
+        && isIdList(checklist.removedItemIds, 200)
+        && (checklist.quantityText == null || isText(checklist.quantityText, 1, 500))
+        && isTimestamp(checklist.createdAt);
+    }
+
+    match /users/{userId}/checklists/{checklistId} {
+      allow read: if isUser(userId);
+      allow create, update: if isValidSyncedWrite(userId)
+        && (request.resource.data.isDeleted
+          || isValidChecklist(request.resource.data.record, checklistId));
+    }
+
+    // Mirrors domain/schemas/journal.ts.
+    function isValidJournalEntry(entry, entryId) {
+      return entry.keys().hasOnly(['id', 'itineraryId', 'tripTitle', 'date', 'note', 'km',
+          'photoKeys', 'createdAt', 'updatedAt'])
+        && entry.id == entryId && isId(entryId)
+        && isId(entry.itineraryId)
+        && isText(entry.tripTitle, 0, 120)
+        && entry.date is string
+        && entry.date.matches('[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])')
+        && isText(entry.note, 0, 20000)
+        && (entry.km == null || isNumberBetween(entry.km, 0, 20000))
+        && isIdList(entry.photoKeys, 20)
+        && isTimestamp(entry.createdAt)
+        && isTimestamp(entry.updatedAt);
+    }
+
+    match /users/{userId}/journalEntries/{entryId} {
+      allow read: if isUser(userId);
+      allow create, update: if isValidSyncedWrite(userId)
+        && (request.resource.data.isDeleted
+          || isValidJournalEntry(request.resource.data.record, entryId));
+    }
+
     // The catalog is public, because Explore and Safety work signed out. Only the server writes it.
     match /catalog/manifest {
       allow get: if true;
@@ -82,6 +145,11 @@ service cloud.firestore {
       allow read: if resource.data.premiumPack == null
         || (request.auth != null
           && hasPremium(get(/databases/$(database)/documents/users/$(request.auth.uid)).data));
+    }
+
+    // Written only by the functions. The owner lists them to see which trips are shared.
+    match /shareTokens/{itineraryId} {
+      allow read: if isUser(resource.data.ownerId);
     }
 
     // Written only through saveItinerary and deleteItinerary.

@@ -17,4 +17,6 @@ export {
   onRouteSourceWritten,
 } from "./catalog/catalogTriggers";
 export { computeLegs } from "./catalog/computeLegs";
+export { getSharedTrip } from "./sharing/getSharedTrip";
+export { createShareToken, revokeShareToken } from "./sharing/shareTokens";
 export { searchPlaces } from "./search/searchPlaces";

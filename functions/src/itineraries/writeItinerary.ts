@@ -10,6 +10,7 @@ import { decideWrite } from "../../../domain/sync/decideWrite";
 import { assertAccountNotDeleted } from "../accounts/deletedAccounts";
 import type { CallContext } from "../common/defineCallable";
 import { readIsPremium } from "../common/readIsPremium";
+import { getShareTokenReference } from "../sharing/shareTokens";
 
 export interface ItineraryWrite {
   /** The account that queued the write. A queue must not drain into the next account. */
@@ -69,6 +70,7 @@ export async function writeItinerary(
 
     const isCreation = itinerary !== null && (!stored || stored.isDeleted);
     if (isCreation) await assertBelowItineraryLimit(transaction, context);
+    if (itinerary === null) transaction.delete(getShareTokenReference(firestore, itineraryId));
     transaction.set(reference, {
       ...decision.metadata,
       record: itinerary,

@@ -4,6 +4,7 @@ import { onRequest } from "firebase-functions/https";
 import { codeSchema } from "../../../domain/account/codes";
 import { LINK_SEGMENTS, PAGE_PATHS } from "../../../domain/account/links";
 import { FUNCTION_OPTIONS } from "../common/defineCallable";
+import { handleSharedTripPage } from "../sharing/sharedTripPage";
 import { OAUTH_RETURN_PATH } from "../signIn/openIdClient";
 import { buildAndroidAssociation, buildAppleAssociation } from "./appAssociation";
 import { handleOAuthReturn } from "./handleOAuthReturn";
@@ -43,6 +44,7 @@ const app = express()
   .disable("x-powered-by")
   .get(`/${LINK_SEGMENTS.signIn}/:code`, serveCodePage(renderSignInPage))
   .get(`/${LINK_SEGMENTS.referral}/:code`, serveCodePage(renderReferralPage))
+  .get(`/${LINK_SEGMENTS.sharedTrip}/:token`, handleSharedTripPage)
   .get(OAUTH_RETURN_PATH, handleOAuthReturn)
   .post(OAUTH_RETURN_PATH, handleOAuthReturn)
   .get(PAGE_PATHS.privacy, servePage(renderPrivacyPage))

@@ -30,6 +30,16 @@ a { color: var(--primary) }
 .button { display: block; margin: 16px 0; padding: 14px; border-radius: 12px;
   background: var(--primary); color: var(--on-primary); font-weight: 600; text-align: center;
   text-decoration: none }
+.route { display: block; box-sizing: border-box; width: 100%; margin: 16px 0; padding: 16px;
+  border-radius: 16px; background: var(--tint); fill: var(--primary) }
+.route polyline { fill: none; stroke: var(--primary); stroke-width: 3; stroke-linejoin: round }
+.stops { padding: 0; list-style: none; counter-reset: stop }
+.stops li { position: relative; margin: 0; padding: 10px 0 10px 40px;
+  border-bottom: 1px solid var(--border) }
+.stops li::before { content: counter(stop); counter-increment: stop; position: absolute; top: 8px;
+  left: 0; width: 28px; border-radius: 50%; background: var(--primary); color: var(--on-primary);
+  font-size: 12px; font-weight: 700; line-height: 28px; text-align: center }
+.stops span { white-space: nowrap }
 footer { padding: 12px; text-align: center; font-size: 14px }
 footer a { display: inline-block; padding: 12px 8px; color: var(--muted) }
 `);
