@@ -2,11 +2,11 @@ import { useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { MAX_SEARCH_TEXT_LENGTH } from "../../domain/limits";
-import { Chip } from "../components/Common/Chip";
 import { EmptyState } from "../components/Common/EmptyState";
 import { Header } from "../components/Common/Header";
 import { Screen } from "../components/Common/Screen";
 import { SearchField } from "../components/Common/SearchField";
+import { FilterButton } from "../components/Search/FilterButton";
 import { FilterSheet } from "../components/Search/FilterSheet";
 import { NoMatches } from "../components/Search/NoMatches";
 import { PlacesUnavailable } from "../components/Search/PlacesUnavailable";
@@ -76,17 +76,7 @@ export function StopSearchScreen({ navigation, route }: RootScreenProps<"StopSea
           title="Find a stop"
           subtitle={SUBTITLES[placesStatus]}
           onBack={navigation.goBack}
-          right={
-            <Chip
-              icon="options-outline"
-              label={form.filterCount > 0 ? String(form.filterCount) : "Filters"}
-              accessibilityLabel={
-                form.filterCount > 0 ? `Filters, ${form.filterCount} on` : "Filters"
-              }
-              selected={form.filterCount > 0}
-              onPress={openFilters}
-            />
-          }
+          right={<FilterButton activeCount={form.filterCount} onPress={openFilters} />}
         />
       }
     >

@@ -7,7 +7,7 @@ import { usePlaceIndex } from "../../hooks/Catalog/usePlaceIndex";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
 import { ListRow } from "../Common/ListRow";
 import { SectionHeader } from "../Common/SectionHeader";
-import { getResultStyle } from "../Search/describeResult";
+import { describeResult, getResultStyle } from "../Search/describeResult";
 import { createResultItem } from "../Search/resultSections";
 
 const MAX_DISTANCE_KM = 100;
@@ -45,7 +45,7 @@ export function NearbyServices({ result, tripId }: NearbyServicesProps) {
         <ListRow
           key={item.key}
           title={item.result.name}
-          subtitle={item.subtitle}
+          subtitle={describeResult(item.result, result)}
           icon={getResultStyle(item.result).icon}
           tone={getResultStyle(item.result).tone}
           divider={itemIndex < items.length - 1}

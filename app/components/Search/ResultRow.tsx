@@ -6,7 +6,7 @@ import { AppText } from "../Common/AppText";
 import { Icon } from "../Common/Icon";
 import { IconButton } from "../Common/IconButton";
 import { ListRow } from "../Common/ListRow";
-import { getResultStyle } from "./describeResult";
+import { describePass, describeResult, getResultStyle } from "./describeResult";
 import type { ResultItem } from "./resultSections";
 import { ResultTags } from "./ResultTags";
 
@@ -23,7 +23,8 @@ export const ResultRow = memo(function ResultRow({
   onOpen,
   onAdd,
 }: ResultRowProps) {
-  const { result, subtitle, caption } = item;
+  const { result, origin, pass } = item;
+  const description = describeResult(result, origin);
   const { icon, tone } = getResultStyle(result);
   const place = result.type === "place" ? result : null;
   const facilities = FILTER_FACILITIES.filter((facility) => place?.facilities.includes(facility));
@@ -33,7 +34,7 @@ export const ResultRow = memo(function ResultRow({
     <ListRow
       testID="search-result"
       title={result.name}
-      subtitle={subtitle}
+      subtitle={pass ? describePass(pass) : description}
       icon={icon}
       tone={tone}
       onPress={() => onOpen(item)}
@@ -52,7 +53,7 @@ export const ResultRow = memo(function ResultRow({
         )
       }
     >
-      {[caption, facilityText].filter(Boolean).map((line) => (
+      {[pass && description, facilityText].filter(Boolean).map((line) => (
         <AppText key={line} variant="caption" tone="muted">
           {line}
         </AppText>

@@ -1,6 +1,8 @@
 import { formatCoordinates } from "../../../domain/format/coordinates";
 import { formatInteger, formatKm } from "../../../domain/format/quantities";
 import type { LinePass } from "../../../domain/geo/lineIndex";
+import { computeDistanceKm } from "../../../domain/geo/sphere";
+import type { LatLng } from "../../../domain/schemas/common";
 import type { SearchResult } from "../../../domain/schemas/search";
 import type { AccessRestriction } from "../../../domain/search/placeAccess";
 import type { Tone } from "../../constants/colors";
@@ -58,13 +60,20 @@ export function getResultStyle(result: SearchResult): {
   };
 }
 
-/** "Roadhouse · Marree, SA", "Town · SA", or the coordinates of a position. */
-export function describeResult(result: SearchResult): string {
-  if (result.type === "coordinates") return formatCoordinates(result);
+function describeArea(result: Exclude<SearchResult, { type: "coordinates" }>): string {
   const locality = result.type === "place" ? result.locality : null;
-  const isNamed = locality !== null && result.name.includes(locality);
-  const area = [isNamed ? null : locality, result.state].filter(Boolean).join(", ");
-  return [getResultStyle(result).label, area].filter(Boolean).join(" · ");
+  const isInName = locality !== null && result.name.includes(locality);
+  return [isInName ? null : locality, result.state].filter(Boolean).join(", ");
+}
+
+/** "Roadhouse · Marree, SA", "Town · SA · 212 km" from an `origin`, or a position's coordinates. */
+export function describeResult(result: SearchResult, origin?: LatLng | null): string {
+  const parts =
+    result.type === "coordinates"
+      ? [formatCoordinates(result)]
+      : [getResultStyle(result).label, describeArea(result)];
+  if (origin) parts.push(formatKm(computeDistanceKm(origin, result)));
+  return parts.filter(Boolean).join(" · ");
 }
 
 /** "At km 155 · on the route", "At km 851 · 0.3 km off" */

@@ -1,6 +1,5 @@
 import { formatDate } from "../../../domain/format/dates";
-import { formatKm } from "../../../domain/format/quantities";
-import { computeDistanceKm } from "../../../domain/geo/sphere";
+import type { LinePass } from "../../../domain/geo/lineIndex";
 import type { StopRange } from "../../../domain/itinerary/findInsertionIndex";
 import type { Schedule } from "../../../domain/schedule/buildSchedule";
 import type { LatLng } from "../../../domain/schemas/common";
@@ -8,14 +7,15 @@ import type { Itinerary } from "../../../domain/schemas/itinerary";
 import type { SearchResult } from "../../../domain/schemas/search";
 import type { PlacePass } from "../../../domain/search/alongLine";
 import type { ButtonAction } from "../Common/Button";
-import { describePass, describeResult } from "./describeResult";
 
+/** A row formats its own text, because a list along a long trip has thousands of items. */
 export interface ResultItem {
   key: string;
   result: SearchResult;
-  subtitle: string;
-  caption?: string;
-  /** The leg that passes the result, in a list along a trip. */
+  /** The point that the row's distance is measured from. */
+  origin?: LatLng | null;
+  /** In a list along a trip: where the trip passes the result, and the ends of that leg. */
+  pass?: LinePass;
   range?: StopRange;
 }
 
@@ -28,22 +28,20 @@ export interface ResultSection {
 }
 
 export function createResultItem(result: SearchResult, origin: LatLng | null): ResultItem {
-  const distance = origin ? ` · ${formatKm(computeDistanceKm(origin, result))}` : "";
   const kind = result.type === "locality" ? result.kind : result.type;
   return {
     key: result.type === "place" ? result.id : [kind, result.name, result.lat, result.lng].join(),
     result,
-    subtitle: describeResult(result) + distance,
+    origin,
   };
 }
 
 export function createPassItem(pass: PlacePass, { stops }: Itinerary): ResultItem {
   const result = { type: "place" as const, ...pass.place };
   return {
-    key: `${result.id}@${pass.km}`,
+    key: `${result.id}@${pass.legIndex}:${Math.round(pass.km * 100)}`,
     result,
-    subtitle: describePass(pass),
-    caption: describeResult(result),
+    pass,
     range: { fromStopId: stops[pass.legIndex].id, toStopId: stops[pass.legIndex + 1].id },
   };
 }
