@@ -40,3 +40,21 @@ export const MAX_SEARCH_TEXT_LENGTH = 1_000;
 /** Later words of a query are ignored. */
 export const MAX_SEARCH_WORD_COUNT = 12;
 export const MAX_SEARCH_RESULT_COUNT = 100;
+
+export const MAX_CHECKLIST_ITEM_COUNT = 200;
+export const MAX_CHECKLIST_ITEM_LENGTH = 500;
+/** A checklist keeps this many ids of removed items, so that a merge does not restore them. */
+export const MAX_REMOVED_ITEM_COUNT = 200;
+
+export const MAX_JOURNAL_NOTE_LENGTH = 20_000;
+export const MAX_JOURNAL_ENTRY_KM = 20_000;
+export const MAX_PHOTOS_PER_ENTRY = 20;
+export const MAX_PHOTO_BYTES = 10_000_000;
+
+/** Mapbox's limit on unique tile packs, summed over every region on a device. */
+export const MAX_TILE_PACKS_PER_DEVICE = 750;
+export const MAX_TILE_PACKS_PER_TRIP = 180;
+/** A download that would leave less free space than this shows a warning first. */
+export const LOW_STORAGE_BYTES = 500_000_000;
+/** A download fails when it makes no progress for this long. */
+export const DOWNLOAD_STALL_TIMEOUT_MS = 60_000;

@@ -1,5 +1,7 @@
 import { createPremiumController } from "../controllers/account/createPremiumController";
 import { createProfileController } from "../controllers/account/createProfileController";
+import { createChecklistController } from "../controllers/checklist/createChecklistController";
+import { createDownloadController } from "../controllers/download/createDownloadController";
 import { createFollowController } from "../controllers/follow/createFollowController";
 import { createItineraryController } from "../controllers/itinerary/createItineraryController";
 import { createLegController } from "../controllers/itinerary/createLegController";
@@ -41,6 +43,7 @@ export function createAccountRuntime(runtime: AppRuntime, accountId: string | nu
   });
   const trips = createTripDirectory([itineraries.store]);
   const vehicle = createVehicleController(sync);
+  const checklists = createChecklistController(sync);
   const follow = createFollowController({
     services,
     storage,
@@ -55,6 +58,22 @@ export function createAccountRuntime(runtime: AppRuntime, accountId: string | nu
     isOnline: runtime.connectivity.isOnline,
     reportError: services.reportError,
   });
+  const downloads = createDownloadController({
+    ...services,
+    accountId,
+    registry: runtime.downloadRegistry,
+    connectivity: runtime.connectivity,
+    catalog: runtime.catalog,
+    trips,
+    isPremium: () => premium.store.getState().isPremium,
+    isTripUnreadable: (tripId) => itineraries.store.getState().unreadableIds.includes(tripId),
+    async routeTrip(tripId) {
+      await itineraries.rebuildTrip(tripId);
+      const trip = itineraries.getTrip(tripId);
+      if (trip) await legs.routeOnPhone(trip);
+    },
+    prefetchForecast: (trip) => void weather.refreshForecast(trip),
+  });
 
   return {
     accountId,
@@ -67,7 +86,9 @@ export function createAccountRuntime(runtime: AppRuntime, accountId: string | nu
     trips,
     vehicle,
     follow,
+    checklists,
     weather,
+    downloads,
     /** Sends pending writes, then fetches what changed elsewhere. Never rejects. */
     async refresh() {
       void premium.refreshStatus();
@@ -75,13 +96,25 @@ export function createAccountRuntime(runtime: AppRuntime, accountId: string | nu
       await syncQueue.flush();
       await itineraries.pull();
       await vehicle.pull();
+      await checklists.pull();
     },
     /** Removes this account's records and files from the phone. */
     async eraseLocalData() {
+      await downloads.eraseDownloads();
       await itineraries.eraseFiles();
       await storage.clear();
     },
-    ...combineLifecycles([sync, premium, profile, vehicle, itineraries, legs, follow]),
+    ...combineLifecycles([
+      sync,
+      premium,
+      profile,
+      vehicle,
+      checklists,
+      itineraries,
+      legs,
+      follow,
+      downloads,
+    ]),
   };
 }
 

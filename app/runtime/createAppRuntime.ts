@@ -1,6 +1,7 @@
 import { createCatalogController } from "../controllers/catalog/createCatalogController";
 import { createConnectivity } from "../controllers/common/createConnectivity";
 import { createCuratedRouteController } from "../controllers/curatedRoutes/createCuratedRouteController";
+import { createDownloadRegistry } from "../controllers/download/createDownloadRegistry";
 import { createLinkController } from "../controllers/session/createLinkController";
 import { createSessionController } from "../controllers/session/createSessionController";
 import { createSignInController } from "../controllers/session/createSignInController";
@@ -28,6 +29,7 @@ export function createAppRuntime(services: AppServices) {
     connectivity,
     reportError: services.reportError,
   });
+  const downloadRegistry = createDownloadRegistry({ ...services, storage });
 
   return {
     services,
@@ -40,7 +42,17 @@ export function createAppRuntime(services: AppServices) {
     links,
     curatedRoutes,
     catalog,
-    ...combineLifecycles([connectivity, settings, session, signIn, links, curatedRoutes, catalog]),
+    downloadRegistry,
+    ...combineLifecycles([
+      connectivity,
+      settings,
+      session,
+      signIn,
+      links,
+      curatedRoutes,
+      catalog,
+      downloadRegistry,
+    ]),
   };
 }
 

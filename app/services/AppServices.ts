@@ -8,6 +8,7 @@ import type { FirebaseConnection } from "./FirebaseConnection";
 import type { KeyValueStore } from "./KeyValueStore";
 import type { LocationService } from "./LocationService";
 import type { MapViewComponent } from "./MapView";
+import type { OfflineMaps } from "./OfflineMaps";
 import type { ProviderAuthorizer } from "./ProviderAuthorizer";
 import type { Sharing } from "./Sharing";
 import type { WeatherProvider } from "./WeatherProvider";
@@ -18,6 +19,7 @@ export interface AppServices extends Sharing {
   keyValueStore: KeyValueStore;
   fileStore: FileStore;
   MapView: MapViewComponent;
+  offlineMaps: OfflineMaps;
   location: LocationService;
   drivingAlerts: DrivingAlerts;
   weather: WeatherProvider;

@@ -3,6 +3,7 @@ import { openAuthSessionAsync } from "expo-web-browser";
 import { MapboxMapView } from "../components/Map/MapboxMapView";
 import type { AppServices } from "./AppServices";
 import { createDocumentFileStore } from "./createDocumentFileStore";
+import { createMapboxOfflineMaps } from "./createMapboxOfflineMaps";
 import { createNativeSharing } from "./createNativeSharing";
 import { createProviderAuthorizer } from "./createProviderAuthorizer";
 import { NativeDateTimePicker } from "./NativeDateTimePicker";
@@ -18,6 +19,7 @@ export function createPhoneServices() {
     subscribeToLinks,
     authorizeWithProvider: createProviderAuthorizer(openAuthSessionAsync),
     MapView: MapboxMapView,
+    offlineMaps: createMapboxOfflineMaps(),
     DateTimePicker: NativeDateTimePicker,
     ...createNativeSharing(),
   } satisfies Partial<AppServices>;

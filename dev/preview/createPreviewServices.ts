@@ -7,12 +7,15 @@ import { connectEmulators } from "../connectEmulators";
 import { createDevServices } from "../createDevServices";
 import { createBrowserFileStore } from "../fakes/createBrowserFileStore";
 import { createFakeDrivingAlerts } from "../fakes/createFakeDrivingAlerts";
+import { createFakeOfflineMaps } from "../fakes/createFakeOfflineMaps";
 import { getPorts, LOOPBACK_HOST } from "../ports";
 import { MapLibreMapView } from "./map/MapLibreMapView";
 import { BrowserDateTimePicker } from "./BrowserDateTimePicker";
 import { createBrowserSharing } from "./createBrowserSharing";
 import { createBrowserLocation } from "./createBrowserLocation";
 import { openPromptAuthSession } from "./openPromptAuthSession";
+
+const REGION_DELAY_MS = 120;
 
 export function createPreviewServices() {
   return createDevServices({
@@ -27,6 +30,7 @@ export function createPreviewServices() {
     subscribeToLinks,
     authorizeWithProvider: createProviderAuthorizer(openPromptAuthSession),
     MapView: MapLibreMapView,
+    offlineMaps: createFakeOfflineMaps(AsyncStorage, REGION_DELAY_MS),
     DateTimePicker: BrowserDateTimePicker,
     ...createBrowserSharing(),
     location: createBrowserLocation(),

@@ -26,3 +26,11 @@ export function formatDuration(durationMin: number): string {
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
 }
+
+/** "Under 1 MB", "86 MB", "12.4 GB". Decimal units, as a phone's own settings use. */
+export function formatBytes(byteCount: number): string {
+  const megabytes = byteCount / 1_000_000;
+  if (megabytes < 1) return "Under 1 MB";
+  if (Math.round(megabytes) < 1_000) return `${Math.round(megabytes)} MB`;
+  return `${Math.round(megabytes / 100) / 10} GB`;
+}

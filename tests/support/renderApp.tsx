@@ -11,6 +11,7 @@ import { connectEmulators } from "../../dev/connectEmulators";
 import { createDevServices } from "../../dev/createDevServices";
 import { createFakeDrivingAlerts } from "../../dev/fakes/createFakeDrivingAlerts";
 import { createFakeLocation } from "../../dev/fakes/createFakeLocation";
+import { createFakeOfflineMaps } from "../../dev/fakes/createFakeOfflineMaps";
 import { createFakeSharing } from "../../dev/fakes/createFakeSharing";
 import { createMemoryFileStore } from "../../dev/fakes/createMemoryFileStore";
 import { createMemoryKeyValueStore } from "../../dev/fakes/createMemoryKeyValueStore";
@@ -140,6 +141,7 @@ export class TestDevice {
       fileStore: bindToProcess(this.fileStore, this.process.signal),
       subscribeToNetwork: this.network.subscribe,
       ...createFakeSharing(),
+      offlineMaps: createFakeOfflineMaps(keyValueStore),
       location: this.location,
       drivingAlerts: this.drivingAlerts,
     });

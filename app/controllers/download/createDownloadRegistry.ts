@@ -1,0 +1,101 @@
+import { createStore } from "zustand/vanilla";
+import { getRegionName } from "../../../domain/download/tileBoxes";
+import {
+  downloadRecordSchema,
+  type DownloadRecord,
+  type TileBox,
+} from "../../../domain/schemas/download";
+import type { OfflineMaps } from "../../services/OfflineMaps";
+import type { Storage } from "../../stores/recordStorage";
+import { createMutex } from "../common/createMutex";
+
+export interface RegistryState {
+  records: DownloadRecord[];
+  /** The regions of finished downloads that the map provider no longer holds in full. */
+  missingRegionNames: ReadonlySet<string>;
+}
+
+export interface RegistryDependencies {
+  storage: Storage;
+  offlineMaps: OfflineMaps;
+  reportError(error: unknown): void;
+}
+
+/**
+ * The downloads of every account on this phone, which share one tile store and one pack budget.
+ * A change reaches `store` before the disk, so that a full disk can still be shown as a failure.
+ */
+export function createDownloadRegistry({
+  storage,
+  offlineMaps,
+  reportError,
+}: RegistryDependencies) {
+  const recordStorage = storage.openRecords("downloads", downloadRecordSchema);
+  const store = createStore<RegistryState>(() => ({ records: [], missingRegionNames: new Set() }));
+  const runExclusive = createMutex();
+
+  function listRecordsExcept(id: string) {
+    return store.getState().records.filter((record) => record.id !== id);
+  }
+
+  function listFinishedBoxes(): TileBox[] {
+    return store.getState().records.flatMap(({ region }) => region?.boxes ?? []);
+  }
+
+  function listReservedBoxes(): TileBox[] {
+    const requestedBoxes = store.getState().records.flatMap(({ request }) => request?.boxes ?? []);
+    return [...listFinishedBoxes(), ...requestedBoxes];
+  }
+
+  /**
+   * Deletes the regions that no record refers to, and notes those that are missing. Resolves to the
+   * size of each complete region that remains. Call it inside `runExclusive`.
+   */
+  async function reconcileRegions(): Promise<Map<string, number>> {
+    const regions = await offlineMaps.listRegions();
+    const reservedNames = new Set(listReservedBoxes().map(getRegionName));
+    const sizeByName = new Map<string, number>();
+    for (const { name, isComplete, sizeBytes } of regions) {
+      if (!reservedNames.has(name)) await offlineMaps.deleteRegion(name);
+      else if (isComplete) sizeByName.set(name, sizeBytes);
+    }
+    const finishedNames = listFinishedBoxes().map(getRegionName);
+    store.setState({
+      missingRegionNames: new Set(finishedNames.filter((name) => !sizeByName.has(name))),
+    });
+    return sizeByName;
+  }
+
+  /** Runs `reconcileRegions` after the current download. Never rejects. */
+  async function cleanUpRegions(): Promise<void> {
+    await runExclusive(reconcileRegions).catch(reportError);
+  }
+
+  return {
+    store,
+    /** Serialises work on the tile store, so that no region is deleted as a download adopts it. */
+    runExclusive,
+    listFinishedBoxes,
+    listReservedBoxes,
+    reconcileRegions,
+    cleanUpRegions,
+    async saveRecord(record: DownloadRecord) {
+      store.setState({ records: [...listRecordsExcept(record.id), record] });
+      await recordStorage.save(record.id, record);
+    },
+    async removeRecord(id: string) {
+      store.setState({ records: listRecordsExcept(id) });
+      await recordStorage.remove(id);
+    },
+    async load() {
+      const { records } = await recordStorage.loadAll();
+      store.setState({ records: [...records.values()] });
+    },
+    start() {
+      void cleanUpRegions();
+      return () => {};
+    },
+  };
+}
+
+export type DownloadRegistry = ReturnType<typeof createDownloadRegistry>;
