@@ -1,9 +1,8 @@
 import { MONTH_NAMES } from "../format/dates";
-import { surfaceSchema, type Grading, type Surface } from "../schemas/common";
+import { surfaceSchema, type Surface } from "../schemas/common";
 import type { CuratedRoute } from "../schemas/curatedRoute";
 
 const MONTH_COUNT = 12;
-const GRADINGS_ROUGHEST_FIRST: Grading[] = ["4wd_only", "gravel", "sealed"];
 
 /** "April to October", "March to May, September", "all year". In `months`, 1 is January. */
 export function formatMonthRanges(months: readonly number[]): string {
@@ -23,17 +22,16 @@ export function formatRouteEnds({ startLabel, endLabel }: CuratedRoute): string 
   return startLabel === endLabel ? `Loop from ${startLabel}` : `${startLabel} to ${endLabel}`;
 }
 
-export function findRoughestGrading({ segments }: CuratedRoute): Grading {
-  const gradings = new Set(segments.map((segment) => segment.grading));
-  return GRADINGS_ROUGHEST_FIRST.find((grading) => gradings.has(grading)) ?? "sealed";
-}
-
-/** The surfaces with at least 1 km, longest first. */
+/** The road surfaces with at least 1 km, longest first. Off-road distance is not a road. */
 export function sumSurfaceKms({ segments }: CuratedRoute): { surface: Surface; km: number }[] {
   return surfaceSchema.options
     .map((surface) => ({
       surface,
-      km: segments.reduce((sum, { leg }) => sum + leg.surfaceKm[surface], 0),
+      km: segments.reduce(
+        (sum, { leg }) =>
+          sum + leg.surfaceKm[surface] - (surface === "unknown" ? leg.offRoadKm : 0),
+        0,
+      ),
     }))
     .filter(({ km }) => km >= 1)
     .sort((first, second) => second.km - first.km);

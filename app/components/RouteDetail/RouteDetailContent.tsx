@@ -40,7 +40,11 @@ export function RouteDetailContent({ route, onBack }: RouteDetailContentProps) {
     <>
       <MapView
         camera={{ bounds }}
-        insets={{ top: backButtonTop, left: TOUCH_TARGET.standard, bottom: bottomInset }}
+        insets={{
+          top: backButtonTop,
+          left: SPACING.lg + TOUCH_TARGET.standard,
+          bottom: bottomInset,
+        }}
         lines={lines}
         stops={pins}
       />

@@ -109,4 +109,24 @@ export const scenarios: Scenario[] = [
       await capture("guide");
     },
   },
+  {
+    name: "route-premium",
+    account: "premium",
+    async run({ page, capture }) {
+      await page.route(/:batchGet/, (route) =>
+        route.request().postData()?.includes("curatedRouteDetails")
+          ? route.abort()
+          : route.continue(),
+      );
+      await openRoute(page, "Queensland", "Cape York");
+      await page.getByText("Stops and tips didn't load").waitFor();
+      await pressButton(page, "Show more or less of the map");
+      await capture("expanded");
+      await scrollToText(page, "River crossing");
+      await capture("error");
+      await page.context().setOffline(true);
+      await page.getByText("Stops and tips need signal").waitFor();
+      await capture("offline");
+    },
+  },
 ];
