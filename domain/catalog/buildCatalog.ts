@@ -13,6 +13,7 @@ import {
   type TracedRoute,
 } from "./curatedRoutes";
 import type { CompiledDataset } from "./packedDataset";
+import { addRoadAccessNote } from "./roadAccess";
 
 /** What the editor writes on top of a dataset. */
 export interface CuratedContent {
@@ -45,8 +46,10 @@ export function buildCatalog(dataset: CompiledDataset, content: CuratedContent):
     tracedRoutes.flatMap((route) => route.segments),
     content.roadOverrides,
   );
-  const parts = { roads: buildRoadSnapshot(network), places: buildPlaceSnapshot(dataset) };
-  const graph = openRoadGraph(parts.roads);
+  const roads = buildRoadSnapshot(network);
+  const graph = openRoadGraph(roads);
+  const places = dataset.places.map((place) => addRoadAccessNote(graph, place));
+  const parts = { roads, places: buildPlaceSnapshot({ ...dataset, places }) };
   const placeIndex = openPlaceIndex(parts.places);
 
   const routes: ComputedRoute[] = [];

@@ -18,20 +18,25 @@ export interface RoadPosition {
   point: LatLng;
 }
 
-function findNearestWithin(
-  { network, edgeIndex }: RoadGraph,
-  origin: LatLng,
-  radiusKm: number,
-  acceptsComponent: (component: number) => boolean,
-): RoadPosition | null {
-  const { lat, lng } = origin;
+/** The edges whose bounding box can be within `radiusKm` of the point. */
+export function findEdgesAround({ edgeIndex }: RoadGraph, { lat, lng }: LatLng, radiusKm: number) {
   const box = expandBounds({ west: lng, south: lat, east: lng, north: lat }, radiusKm);
-  const edges = edgeIndex.search(
+  return edgeIndex.search(
     box.west * UNITS_PER_DEGREE,
     box.south * UNITS_PER_DEGREE,
     box.east * UNITS_PER_DEGREE,
     box.north * UNITS_PER_DEGREE,
   );
+}
+
+function findNearestWithin(
+  graph: RoadGraph,
+  origin: LatLng,
+  radiusKm: number,
+  acceptsComponent: (component: number) => boolean,
+): RoadPosition | null {
+  const { network } = graph;
+  const edges = findEdgesAround(graph, origin, radiusKm);
   let nearest: { edge: number; points: LatLng[]; projection: Projection } | null = null;
   for (const edge of edges) {
     if (getEdgeClass(network, edge) === "ferry") continue;

@@ -23,7 +23,7 @@ const CAUTIONS: Record<Caution, { tone: Tone; title: string; message: string }> 
   "4wd_only": {
     tone: "warning",
     title: RESTRICTION_LABELS["4wd_only"],
-    message: "The listing says you need a four-wheel drive to get in.",
+    message: "Check the road in before you take a 2WD or a caravan.",
   },
   no_caravans: {
     tone: "warning",

@@ -21,10 +21,10 @@ const VEHICLE_OPTIONS = [
   ...vehicleClassSchema.options.map((value) => ({ value, label: VEHICLE_CLASS_LABELS[value] })),
 ];
 
-const HIDDEN_STOPS: Record<VehicleClass, string> = {
-  "4wd": "walk-in",
-  "2wd": "walk-in or 4WD only",
-  caravan: "walk-in, 4WD only or tents only",
+const VEHICLE_HINTS: Record<VehicleClass, string> = {
+  "4wd": "Hides camps listed as walk-in.",
+  "2wd": "Hides camps and sights that are walk-in or on a 4WD-only track.",
+  caravan: "Hides camps and sights that are walk-in, tents only or on a 4WD-only track.",
 };
 
 interface FilterSheetProps {
@@ -57,9 +57,9 @@ export function FilterSheet({ visible, filter, onChange, onClose }: FilterSheetP
           onChange={(value) => onChange({ ...filter, vehicleClass: value })}
         />
         <AppText variant="label" tone="muted">
-          Hides stops listed as {vehicleClass ? HIDDEN_STOPS[vehicleClass] : "out of your reach"}.
-          Most listings don&apos;t mention access, so add the stop and read your trip check for the
-          road in.
+          {vehicleClass
+            ? `${VEHICLE_HINTS[vehicleClass]} Access isn't always known, so read your trip check for the road in.`
+            : "Shows every stop, however rough the way in."}
         </AppText>
       </View>
       <ToggleRow

@@ -41,7 +41,7 @@ const LOCALITY_LABELS: ReadonlyMap<string, string> = new Map([
 
 export const RESTRICTION_LABELS: Record<AccessRestriction, string> = {
   no_vehicle: "May be walk-in only",
-  "4wd_only": "4WD only",
+  "4wd_only": "May be 4WD only",
   no_caravans: "No caravans",
 };
 
