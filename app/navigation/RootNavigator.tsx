@@ -11,6 +11,10 @@ import { VehicleScreen } from "../screens/VehicleScreen";
 import { LegPlacesScreen } from "../screens/LegPlacesScreen";
 import { PlaceDetailScreen } from "../screens/PlaceDetailScreen";
 import { StopSearchScreen } from "../screens/StopSearchScreen";
+import { ChecklistScreen } from "../screens/ChecklistScreen";
+import { NearestServicesScreen } from "../screens/NearestServicesScreen";
+import { SafetyScreen } from "../screens/SafetyScreen";
+import { SharedTripScreen } from "../screens/SharedTripScreen";
 import { HomeTabs } from "./HomeTabs";
 import type { RootStackParams } from "./routes";
 
@@ -33,6 +37,10 @@ export function RootNavigator() {
       <Stack.Screen name="StopSearch" component={StopSearchScreen} />
       <Stack.Screen name="PlaceDetail" component={PlaceDetailScreen} />
       <Stack.Screen name="LegPlaces" component={LegPlacesScreen} />
+      <Stack.Screen name="Safety" component={SafetyScreen} />
+      <Stack.Screen name="NearestServices" component={NearestServicesScreen} />
+      <Stack.Screen name="Checklist" component={ChecklistScreen} />
+      <Stack.Screen name="SharedTrip" component={SharedTripScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen
         name="Paywall"

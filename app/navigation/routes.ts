@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { StopRange } from "../../domain/itinerary/findInsertionIndex";
+import type { ServiceCategory } from "../../domain/safety/nearestServices";
 import type { SearchResult } from "../../domain/schemas/search";
 import type { PaywallReason } from "../../domain/entitlements/entitlements";
 
@@ -26,6 +27,8 @@ export type RootStackParams = {
   Journal: { tripId: string };
   JournalEntry: { tripId: string; entryId?: string; km?: number };
   Safety: undefined;
+  NearestServices: { category: ServiceCategory };
+  Checklist: { checklistId: string };
   Paywall: { reason: PaywallReason | null };
   SharedTrip: { token: string };
 };

@@ -6,9 +6,13 @@ import { createFollowController } from "../controllers/follow/createFollowContro
 import { createItineraryController } from "../controllers/itinerary/createItineraryController";
 import { createLegController } from "../controllers/itinerary/createLegController";
 import { createTripDirectory } from "../controllers/itinerary/createTripDirectory";
+import { createSharedTripController } from "../controllers/sharing/createSharedTripController";
+import { createShareLinkController } from "../controllers/sharing/createShareLinkController";
 import { createVehicleController } from "../controllers/vehicle/createVehicleController";
 import { createWeatherController } from "../controllers/weather/createWeatherController";
 import { createItineraryRemoteCollection } from "../services/createItineraryRemoteCollection";
+import { fetchSharedTrip } from "../services/fetchSharedTrip";
+import { fetchShareTokens } from "../services/fetchShareTokens";
 import { createAccountSync } from "./createAccountSync";
 import type { AppRuntime } from "./createAppRuntime";
 import { combineLifecycles } from "./lifecycle";
@@ -41,7 +45,18 @@ export function createAccountRuntime(runtime: AppRuntime, accountId: string | nu
     itineraries,
     getRoadGraph: runtime.catalog.getRoadGraph,
   });
-  const trips = createTripDirectory([itineraries.store]);
+  const shareLinks = createShareLinkController({
+    ...sync.dependencies,
+    backend,
+    fetchTokens: () => fetchShareTokens(services.firebase, accountId),
+    routePendingLegs: legs.retry,
+  });
+  const sharedTrips = createSharedTripController({
+    ...sync.dependencies,
+    fileStore: services.fileStore,
+    fetchTrip: (token, knownRevision) => fetchSharedTrip(backend, token, knownRevision),
+  });
+  const trips = createTripDirectory([itineraries.store, sharedTrips.store]);
   const vehicle = createVehicleController(sync);
   const checklists = createChecklistController(sync);
   const follow = createFollowController({
@@ -66,7 +81,10 @@ export function createAccountRuntime(runtime: AppRuntime, accountId: string | nu
     catalog: runtime.catalog,
     trips,
     isPremium: () => premium.store.getState().isPremium,
-    isTripUnreadable: (tripId) => itineraries.store.getState().unreadableIds.includes(tripId),
+    isTripUnreadable: (tripId) =>
+      [itineraries, sharedTrips].some(({ store }) =>
+        store.getState().unreadableIds.includes(tripId),
+      ),
     async routeTrip(tripId) {
       await itineraries.rebuildTrip(tripId);
       const trip = itineraries.getTrip(tripId);
@@ -83,6 +101,8 @@ export function createAccountRuntime(runtime: AppRuntime, accountId: string | nu
     profile,
     itineraries,
     legs,
+    shareLinks,
+    sharedTrips,
     trips,
     vehicle,
     follow,
@@ -94,7 +114,7 @@ export function createAccountRuntime(runtime: AppRuntime, accountId: string | nu
       void premium.refreshStatus();
       void profile.refreshProfile();
       await syncQueue.flush();
-      await itineraries.pull();
+      await Promise.all([itineraries.pull(), sharedTrips.pull(), shareLinks.pull()]);
       await vehicle.pull();
       await checklists.pull();
     },
@@ -102,6 +122,7 @@ export function createAccountRuntime(runtime: AppRuntime, accountId: string | nu
     async eraseLocalData() {
       await downloads.eraseDownloads();
       await itineraries.eraseFiles();
+      await sharedTrips.eraseFiles();
       await storage.clear();
     },
     ...combineLifecycles([
@@ -112,6 +133,8 @@ export function createAccountRuntime(runtime: AppRuntime, accountId: string | nu
       checklists,
       itineraries,
       legs,
+      shareLinks,
+      sharedTrips,
       follow,
       downloads,
     ]),
