@@ -1,6 +1,6 @@
 import { computeDistanceKm } from "../geo/sphere";
 import type { AnnouncedWarning, Progress, WarningKind } from "../schemas/followSession";
-import { isHeadingWrongWay, NEAR_ROUTE_KM } from "./progress";
+import { isHeadingWrongWay } from "./progress";
 import type { RouteWarning } from "./routeWarnings";
 
 /** A warning is active from `leadKm` before its hazard until `trailKm` after it. */
@@ -12,6 +12,8 @@ const WARNING_RANGES: Record<WarningKind, { leadKm: number; trailKm: number }> =
 /** An edit can move a warning's point by this distance. */
 const SAME_WARNING_KM = { last_fuel: 5, river_crossing: 0.5 } satisfies Record<WarningKind, number>;
 const RETENTION_FACTOR = 1.5;
+/** Warnings still apply this far off the route, such as on a parallel road. */
+const NEAR_ROUTE_KM = 5;
 
 /** The warnings that apply at `progress`, in the direction of the trip. */
 export function listActiveWarnings(

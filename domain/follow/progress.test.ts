@@ -188,6 +188,14 @@ describe("on a one-way trip", () => {
     ]);
   });
 
+  test("a stop that was bypassed off the route is cleared", () => {
+    const drive = startDrive([marree, williamCreek, oodnadatta]);
+    drive.jumpToKm(150);
+    drive.sendFix(offsetPoint(getPointAtKm(drive.route.line, 300), 0, 12));
+    expect(drive.session.progress.rejoinPoint).not.toBeNull();
+    expect(drive.summary.nextStop.label).toBe("Oodnadatta");
+  });
+
   test("a first fix far from the route passes no stop and gives no alert", () => {
     const drive = startDrive([marree, williamCreek, oodnadatta]);
     drive.sendFix(aliceSprings);

@@ -9,8 +9,8 @@ import { findNearestOnLeg, getTargetLegIndex, matchFix, ON_ROUTE_KM } from "./ma
 
 /** A less accurate fix is ignored. */
 export const MAX_ACCURACY_M = 100;
-/** Progress follows the line while the traveller is off the route by at most this distance. */
-export const NEAR_ROUTE_KM = 5;
+/** Off the route, progress moves to another leg only if that is this many times nearer. */
+const LEG_CHANGE_RATIO = 4;
 const ARRIVAL_KM = 0.2;
 /** Driving this far against the line counts as heading the wrong way. */
 const WRONG_WAY_KM = 1.5;
@@ -91,6 +91,12 @@ function completeReachedStop(line: TripLine, progress: Progress, fix: PositionFi
   return { ...createProgress(line, isLoopStart ? 0 : stopIndex), fix };
 }
 
+function selectOffRoutePass(line: TripLine, progress: Progress, fix: PositionFix, match: LinePass) {
+  if (match.legIndex === progress.legIndex) return match;
+  const current = findNearestOnLeg(line, progress.legIndex, fix);
+  return match.offsetKm * LEG_CHANGE_RATIO < current.offsetKm ? match : current;
+}
+
 /** `line` must have a leg that `progress` has not completed. */
 export function advanceProgress(line: TripLine, progress: Progress, fix: PositionFix): Progress {
   const match = matchFix(line, progress, fix);
@@ -98,10 +104,9 @@ export function advanceProgress(line: TripLine, progress: Progress, fix: Positio
   // Returning takes half the distance of leaving, so that noise at the boundary changes nothing.
   const toleranceKm = Math.max(ON_ROUTE_KM, unmappedKm / 2) * (progress.rejoinPoint ? 0.5 : 1);
   const isOnRoute = match.offsetKm <= toleranceKm;
-  const { legIndex, km, offsetKm } =
-    isOnRoute || match.offsetKm <= NEAR_ROUTE_KM
-      ? match
-      : findNearestOnLeg(line, progress.legIndex, fix);
+  const { legIndex, km, offsetKm } = isOnRoute
+    ? match
+    : selectOffRoutePass(line, progress, fix, match);
   const furthestKm = Math.min(Math.max(progress.furthestKm, km), km + MAX_REVERSAL_KM);
   const matchedProgress: Progress = {
     fix,

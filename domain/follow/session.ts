@@ -87,7 +87,7 @@ export function createSession(
     startedAt: now,
     endedAt: null,
     route: getRouteVersion(route),
-    progress: { ...progress, fix: null, rejoinPoint: null },
+    progress: { ...progress, fix: null, offsetKm: 0, rejoinPoint: null },
     odometer: { drivenKm: 0, anchor: null },
     announcedWarnings: [],
   };

@@ -26,9 +26,10 @@ interface DriveOverlayProps {
 export function DriveOverlay({ route, session, mapButtons, onCardsLayout }: DriveOverlayProps) {
   const { colors } = useTheme();
   const { top, right, bottom, left } = useSafeAreaInsets();
-  const { isLandscape, panelWidth } = useFollowLayout();
+  const { isLandscape, isVeryShort, panelWidth } = useFollowLayout();
   const now = useNow();
   const summary = summarizeProgress(route, session.progress, now);
+  const nextStopCard = <NextStopCard route={route} summary={summary} />;
   return (
     <View testID="drive-overlay" style={[styles.overlay, { top, right, bottom, left }]}>
       <View style={[styles.column, isLandscape ? { width: panelWidth } : styles.fill]}>
@@ -38,7 +39,7 @@ export function DriveOverlay({ route, session, mapButtons, onCardsLayout }: Driv
           contentContainerStyle={styles.cards}
           onLayout={({ nativeEvent }) => onCardsLayout("top", nativeEvent.layout.height)}
         >
-          <NextStopCard route={route} summary={summary} />
+          {!isVeryShort && nextStopCard}
           {session.state === "paused" ? (
             <AlertBanner
               title="Paused"
@@ -52,6 +53,8 @@ export function DriveOverlay({ route, session, mapButtons, onCardsLayout }: Driv
               <TrackingBanners fix={session.progress.fix} now={now} />
             </>
           )}
+          {/* Where only one card fits without scrolling, a warning takes precedence. */}
+          {isVeryShort && nextStopCard}
         </ScrollView>
         <View style={styles.mapGap}>{!isLandscape && mapButtons}</View>
         <ScrollView

@@ -58,9 +58,15 @@ export function FollowView({ trip }: FollowViewProps) {
 
   function getMapInsets(): MapInsets {
     if (activeSession) {
+      // The whole trip, shown until the first fix, also stays clear of the map buttons.
+      const right = safeArea.right + (activeSession.progress.fix ? 0 : TOUCH_TARGET.driving);
       return isLandscape
-        ? { ...safeArea, left: safeArea.left + panelWidth }
-        : { top: safeArea.top + cardHeights.top, bottom: safeArea.bottom + cardHeights.bottom };
+        ? { ...safeArea, right, left: safeArea.left + panelWidth }
+        : {
+            right,
+            top: safeArea.top + cardHeights.top,
+            bottom: safeArea.bottom + cardHeights.bottom,
+          };
     }
     const top = safeArea.top + TOUCH_TARGET.driving + SPACING.sm;
     return isLandscape ? { ...safeArea, top, left: PANEL_OVERLAP } : { top, bottom: PANEL_OVERLAP };
@@ -75,7 +81,7 @@ export function FollowView({ trip }: FollowViewProps) {
     top: safeArea.top + SPACING.sm,
     right: safeArea.right + SPACING.md,
     bottom: safeArea.bottom + SPACING.md,
-    left: (isLandscape ? safeArea.left + panelWidth : 0) + SPACING.md,
+    left: safeArea.left + SPACING.md,
   };
 
   return (
@@ -116,7 +122,12 @@ export function FollowView({ trip }: FollowViewProps) {
         />
       ) : (
         <View style={[styles.floatingArea, floatingArea]}>
-          <View style={styles.topButtons}>
+          <View
+            style={[
+              styles.topButtons,
+              isLandscape && { left: panelWidth, flexDirection: "column" },
+            ]}
+          >
             <IconButton
               icon="arrow-back"
               label="Back"

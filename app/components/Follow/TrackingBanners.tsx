@@ -39,7 +39,7 @@ export function TrackingBanners({ fix, now }: TrackingBannersProps) {
       {hasAccess && !hasFailed && !fix && (
         <AlertBanner
           title="Finding your position"
-          message="GPS needs a view of the sky, but no signal."
+          message="GPS works without signal. It needs a view of the sky."
           icon="crosshairs-question"
           colors={tones.info}
         />

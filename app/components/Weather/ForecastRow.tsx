@@ -32,7 +32,8 @@ interface ForecastRowProps {
 
 export function ForecastRow({ day, isToday, weather }: ForecastRowProps) {
   const { icon, tone } = WEATHER_CONDITIONS[weather?.condition ?? "unknown"];
-  const details = [isToday ? "Today" : formatDate(day.date), describeWeather(weather)];
+  const [weekday] = formatDate(day.date).split(" ");
+  const details = [isToday ? "Today" : weekday, describeWeather(weather)];
   return (
     <View accessible style={styles.row}>
       <Icon name={icon} size={24} tone={tone} />

@@ -42,7 +42,11 @@ export function WeatherPill({ trip, firstStopIndex }: WeatherPillProps) {
     <Animated.View
       testID="weather-pill"
       layout={LinearTransition.duration(DURATION_MS.transition)}
-      style={[styles.pill, { backgroundColor: colors.raised }, isExpanded && styles.expanded]}
+      style={[
+        styles.pill,
+        { backgroundColor: colors.raised, borderColor: colors.border },
+        isExpanded && styles.expanded,
+      ]}
     >
       <Pressable
         accessibilityRole="button"
@@ -93,6 +97,7 @@ const styles = StyleSheet.create({
   pill: {
     alignSelf: "flex-end",
     flexShrink: 1,
+    borderWidth: StyleSheet.hairlineWidth,
     borderRadius: TOUCH_TARGET.driving / 2,
     ...SHADOWS.floating,
   },

@@ -3,6 +3,7 @@ import { useWindowDimensions } from "react-native";
 const MAX_SIDE_PANEL_WIDTH = 360;
 const NARROW_PANEL_WIDTH = 360;
 const SHORT_WINDOW_HEIGHT = 640;
+const VERY_SHORT_WINDOW_HEIGHT = 375;
 
 /** In landscape the cards stand in a panel at the left of the map. */
 export function useFollowLayout() {
@@ -14,5 +15,6 @@ export function useFollowLayout() {
     panelWidth,
     isNarrow: panelWidth < NARROW_PANEL_WIDTH || isLandscape,
     isShort: height < SHORT_WINDOW_HEIGHT,
+    isVeryShort: height < VERY_SHORT_WINDOW_HEIGHT,
   };
 }

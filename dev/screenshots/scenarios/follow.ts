@@ -16,6 +16,7 @@ async function openEditor(
   stops: StopDraft[],
   isOlderRoute = false,
 ) {
+  await page.getByText("No trips yet").waitFor();
   await storeTrip(account?.userId ?? "", {
     title: TITLE,
     stops,
@@ -34,6 +35,7 @@ async function openRoutedFollow(context: ScenarioContext) {
     .getByTestId("trip-totals")
     .getByText(/^1,\d{3} km$/)
     .waitFor();
+  await page.evaluate(() => window.preview.services.location.setAccess("granted"));
   await pressButton(page, "Follow");
   await page.getByLabel(/^Next fuel: \d/).waitFor();
 }
