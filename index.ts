@@ -13,6 +13,7 @@ import { connectFirebase } from "./app/services/connectFirebase";
 import { createExpoDrivingAlerts } from "./app/services/createExpoDrivingAlerts";
 import { createExpoLocationService } from "./app/services/createExpoLocationService";
 import { createPhoneServices } from "./app/services/createPhoneServices";
+import { createLocalMediaStore } from "./app/services/MediaStore";
 import { startCrashReporting } from "./app/services/startCrashReporting";
 import { createBackendWeatherProvider } from "./app/services/WeatherProvider";
 
@@ -39,6 +40,7 @@ const services: AppServices = {
   drivingAlerts: createExpoDrivingAlerts(),
   weather: createBackendWeatherProvider(createBackend(firebase)),
   billing: createServerBilling(firebase),
+  mediaStore: createLocalMediaStore(phoneServices.fileStore),
   linkOrigin: config.LINK_ORIGIN,
   reportError,
 };

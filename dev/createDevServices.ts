@@ -2,6 +2,7 @@ import type { AppServices } from "../app/services/AppServices";
 import { FUNCTIONS_REGION } from "../domain/schemas/contract";
 import type { EmulatorConnection } from "./connectEmulators";
 import { createFakeBilling } from "./fakes/createFakeBilling";
+import { createFakeMediaStore } from "./fakes/createFakeMediaStore";
 import { createFakeWeather } from "./fakes/createFakeWeather";
 import { PROJECT_ID } from "./ports";
 import { createSimulatedDrive } from "./simulatedDrive/createSimulatedDrive";
@@ -24,6 +25,7 @@ export function createDevServices<Base extends BaseServices>(base: Base) {
     simulatedDrive,
     MapView: withTripCapture(base.MapView, simulatedDrive),
     location: simulatedDrive.location,
+    mediaStore: createFakeMediaStore(base),
     weather: createFakeWeather(),
     reportError: (error: unknown) => console.error(error),
   };

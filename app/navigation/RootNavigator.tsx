@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useRuntime } from "../contexts/RuntimeContext";
+import { DownloadsScreen } from "../screens/DownloadsScreen";
 import { FollowScreen } from "../screens/FollowScreen";
 import { ItineraryEditorScreen } from "../screens/ItineraryEditorScreen";
 import { PaywallScreen } from "../screens/PaywallScreen";
@@ -12,6 +13,8 @@ import { LegPlacesScreen } from "../screens/LegPlacesScreen";
 import { PlaceDetailScreen } from "../screens/PlaceDetailScreen";
 import { StopSearchScreen } from "../screens/StopSearchScreen";
 import { ChecklistScreen } from "../screens/ChecklistScreen";
+import { JournalEntryScreen } from "../screens/JournalEntryScreen";
+import { JournalScreen } from "../screens/JournalScreen";
 import { NearestServicesScreen } from "../screens/NearestServicesScreen";
 import { SafetyScreen } from "../screens/SafetyScreen";
 import { SharedTripScreen } from "../screens/SharedTripScreen";
@@ -31,12 +34,15 @@ export function RootNavigator() {
       <Stack.Screen name="ItineraryEditor" component={ItineraryEditorScreen} />
       <Stack.Screen name="RouteDetail" component={RouteDetailScreen} />
       <Stack.Screen name="Follow" component={FollowScreen} />
+      <Stack.Screen name="Downloads" component={DownloadsScreen} />
       <Stack.Screen name="TripCheck" component={TripCheckScreen} />
       <Stack.Screen name="SplitDays" component={SplitDaysScreen} />
       <Stack.Screen name="Vehicle" component={VehicleScreen} />
       <Stack.Screen name="StopSearch" component={StopSearchScreen} />
       <Stack.Screen name="PlaceDetail" component={PlaceDetailScreen} />
       <Stack.Screen name="LegPlaces" component={LegPlacesScreen} />
+      <Stack.Screen name="Journal" component={JournalScreen} />
+      <Stack.Screen name="JournalEntry" component={JournalEntryScreen} />
       <Stack.Screen name="Safety" component={SafetyScreen} />
       <Stack.Screen name="NearestServices" component={NearestServicesScreen} />
       <Stack.Screen name="Checklist" component={ChecklistScreen} />

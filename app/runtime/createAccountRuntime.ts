@@ -8,6 +8,7 @@ import { createLegController } from "../controllers/itinerary/createLegControlle
 import { createTripDirectory } from "../controllers/itinerary/createTripDirectory";
 import { createSharedTripController } from "../controllers/sharing/createSharedTripController";
 import { createShareLinkController } from "../controllers/sharing/createShareLinkController";
+import { createJournalController } from "../controllers/journal/createJournalController";
 import { createVehicleController } from "../controllers/vehicle/createVehicleController";
 import { createWeatherController } from "../controllers/weather/createWeatherController";
 import { createItineraryRemoteCollection } from "../services/createItineraryRemoteCollection";
@@ -59,6 +60,7 @@ export function createAccountRuntime(runtime: AppRuntime, accountId: string | nu
   const trips = createTripDirectory([itineraries.store, sharedTrips.store]);
   const vehicle = createVehicleController(sync);
   const checklists = createChecklistController(sync);
+  const journal = createJournalController(sync, services);
   const follow = createFollowController({
     services,
     storage,
@@ -107,6 +109,7 @@ export function createAccountRuntime(runtime: AppRuntime, accountId: string | nu
     vehicle,
     follow,
     checklists,
+    journal,
     weather,
     downloads,
     /** Sends pending writes, then fetches what changed elsewhere. Never rejects. */
@@ -117,11 +120,13 @@ export function createAccountRuntime(runtime: AppRuntime, accountId: string | nu
       await Promise.all([itineraries.pull(), sharedTrips.pull(), shareLinks.pull()]);
       await vehicle.pull();
       await checklists.pull();
+      await journal.pull();
     },
     /** Removes this account's records and files from the phone. */
     async eraseLocalData() {
       await downloads.eraseDownloads();
       await itineraries.eraseFiles();
+      await journal.eraseFiles();
       await sharedTrips.eraseFiles();
       await storage.clear();
     },
@@ -131,6 +136,7 @@ export function createAccountRuntime(runtime: AppRuntime, accountId: string | nu
       profile,
       vehicle,
       checklists,
+      journal,
       itineraries,
       legs,
       shareLinks,

@@ -4,11 +4,14 @@ import { Button } from "../components/Common/Button";
 import { Header } from "../components/Common/Header";
 import { SafetyButton } from "../components/Common/SafetyButton";
 import { Screen } from "../components/Common/Screen";
+import { SectionHeader } from "../components/Common/SectionHeader";
 import { FollowResumeBanner } from "../components/Follow/FollowResumeBanner";
 import { OwnTripCard } from "../components/Itinerary/OwnTripCard";
 import { TripDetailsSheet } from "../components/Itinerary/TripDetailsSheet";
 import { TripsEmptyState } from "../components/Itinerary/TripsEmptyState";
 import { UnreadableTripsNotice } from "../components/Itinerary/UnreadableTripsNotice";
+import { SharedTripCard } from "../components/Sharing/SharedTripCard";
+import { OrphanedJournalNotices } from "../components/Journal/OrphanedJournalNotices";
 import { SCREEN_MARGIN, SPACING } from "../constants/layout";
 import { useAccount } from "../contexts/RuntimeContext";
 import { useTheme } from "../contexts/ThemeContext";
@@ -16,6 +19,7 @@ import { useIsOnline } from "../hooks/Common/useIsOnline";
 import { useGpxImport } from "../hooks/Gpx/useGpxImport";
 import { useOwnTrips } from "../hooks/Itinerary/useOwnTrips";
 import { useTripCreation } from "../hooks/Itinerary/useTripCreation";
+import { useKeptTrips } from "../hooks/Sharing/useKeptTrips";
 import { useVehicle } from "../hooks/Vehicle/useVehicle";
 import { useAppNavigation } from "../navigation/useAppNavigation";
 
@@ -23,7 +27,9 @@ export function TripsScreen() {
   const navigation = useAppNavigation();
   const { colors } = useTheme();
   const account = useAccount();
-  const trips = useOwnTrips();
+  const ownTrips = useOwnTrips();
+  const keptTrips = useKeptTrips();
+  const trips = [...ownTrips, ...keptTrips.map(({ trip }) => trip)];
   const vehicle = useVehicle();
   const isOnline = useIsOnline();
   const { requireTripQuota, createTrip } = useTripCreation();
@@ -36,6 +42,17 @@ export function TripsScreen() {
     setIsRefreshing(true);
     await account.refresh();
     setIsRefreshing(false);
+  }
+
+  function renderTrip(index: number) {
+    const keptIndex = index - ownTrips.length;
+    if (keptIndex < 0) return <OwnTripCard trip={ownTrips[index]} />;
+    return (
+      <View style={styles.section}>
+        {keptIndex === 0 && <SectionHeader title="Shared with me" />}
+        <SharedTripCard keptTrip={keptTrips[keptIndex]} />
+      </View>
+    );
   }
 
   return (
@@ -52,7 +69,7 @@ export function TripsScreen() {
       <FlatList
         data={trips}
         keyExtractor={(trip) => trip.id}
-        renderItem={({ item }) => <OwnTripCard trip={item} />}
+        renderItem={({ index }) => renderTrip(index)}
         initialNumToRender={4}
         windowSize={5}
         keyboardShouldPersistTaps="handled"
@@ -69,6 +86,7 @@ export function TripsScreen() {
           <View style={styles.header}>
             <FollowResumeBanner />
             <UnreadableTripsNotice />
+            <OrphanedJournalNotices />
             {trips.length > 0 && (
               <View style={styles.buttons}>
                 <Button label="New trip" icon="add" onPress={openNewTrip} style={styles.newTrip} />
@@ -105,6 +123,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.lg,
   },
   header: { gap: SPACING.md },
+  section: { gap: SPACING.md },
   buttons: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
   newTrip: { flexGrow: 1 },
 });

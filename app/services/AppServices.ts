@@ -9,6 +9,8 @@ import type { KeyValueStore } from "./KeyValueStore";
 import type { LocationService } from "./LocationService";
 import type { MapViewComponent } from "./MapView";
 import type { OfflineMaps } from "./OfflineMaps";
+import type { MediaStore } from "./MediaStore";
+import type { PhotoPicker } from "./PhotoPicker";
 import type { ProviderAuthorizer } from "./ProviderAuthorizer";
 import type { Sharing } from "./Sharing";
 import type { WeatherProvider } from "./WeatherProvider";
@@ -18,6 +20,8 @@ export interface AppServices extends Sharing {
   firebase: FirebaseConnection;
   keyValueStore: KeyValueStore;
   fileStore: FileStore;
+  mediaStore: MediaStore;
+  photoPicker: PhotoPicker;
   MapView: MapViewComponent;
   offlineMaps: OfflineMaps;
   location: LocationService;

@@ -4,6 +4,7 @@ import { MapboxMapView } from "../components/Map/MapboxMapView";
 import type { AppServices } from "./AppServices";
 import { createDocumentFileStore } from "./createDocumentFileStore";
 import { createMapboxOfflineMaps } from "./createMapboxOfflineMaps";
+import { createNativePhotoPicker } from "./createNativePhotoPicker";
 import { createNativeSharing } from "./createNativeSharing";
 import { createProviderAuthorizer } from "./createProviderAuthorizer";
 import { NativeDateTimePicker } from "./NativeDateTimePicker";
@@ -15,6 +16,7 @@ export function createPhoneServices() {
   return {
     keyValueStore: AsyncStorage,
     fileStore: createDocumentFileStore(),
+    photoPicker: createNativePhotoPicker(),
     subscribeToNetwork,
     subscribeToLinks,
     authorizeWithProvider: createProviderAuthorizer(openAuthSessionAsync),

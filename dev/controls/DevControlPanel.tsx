@@ -7,6 +7,7 @@ import { OVERLAY_COLORS } from "../../app/constants/colors";
 import type { createDevServices } from "../createDevServices";
 import { BillingControls } from "./BillingControls";
 import { DriveControls } from "./DriveControls";
+import { MediaControls } from "./MediaControls";
 
 interface DevControlPanelProps {
   services: ReturnType<typeof createDevServices>;
@@ -33,6 +34,7 @@ export function DevControlPanel({ services, children }: DevControlPanelProps) {
       <Sheet visible={isOpen} title="Developer controls" onClose={() => setIsOpen(false)}>
         <DriveControls drive={services.simulatedDrive} />
         <BillingControls billing={services.billing} />
+        <MediaControls mediaStore={services.mediaStore} />
       </Sheet>
     </SafeAreaProvider>
   );

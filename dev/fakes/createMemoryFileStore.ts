@@ -2,6 +2,8 @@ import { strFromU8, strToU8 } from "fflate";
 import type { FileStore } from "../../app/services/FileStore";
 import { isBelowDirectory } from "./isBelowDirectory";
 
+const URI_PREFIX = "file:///memory/";
+
 export interface MemoryFileStore extends FileStore {
   /** Sets what `getFreeBytes` reports. A larger write fails as on a full disk. */
   setFreeBytes(freeBytes: number): void;
@@ -29,13 +31,16 @@ export function createMemoryFileStore(readSource = rejectSource): MemoryFileStor
       return bytes ? strFromU8(bytes) : null;
     },
     write,
-    importFile: async (key, sourceUri) => write(key, await readSource(sourceUri)),
+    async importFile(key, sourceUri) {
+      const ownBytes = bytesByKey.get(sourceUri.replace(URI_PREFIX, ""));
+      await write(key, ownBytes ?? (await readSource(sourceUri)));
+    },
     remove: async (key) => void bytesByKey.delete(key),
     list: async (directoryKey) =>
       Array.from(bytesByKey)
         .filter(([key]) => isBelowDirectory(key, directoryKey))
         .map(([key, bytes]) => ({ key, sizeBytes: bytes.length })),
-    getUri: async (key) => (bytesByKey.has(key) ? `file:///memory/${key}` : null),
+    getUri: async (key) => (bytesByKey.has(key) ? URI_PREFIX + key : null),
     getFreeBytes: async () => freeBytes,
     setFreeBytes(value) {
       freeBytes = value;

@@ -11,6 +11,7 @@ import { createFakeOfflineMaps } from "../fakes/createFakeOfflineMaps";
 import { getPorts, LOOPBACK_HOST } from "../ports";
 import { MapLibreMapView } from "./map/MapLibreMapView";
 import { BrowserDateTimePicker } from "./BrowserDateTimePicker";
+import { createBrowserPhotoPicker } from "./createBrowserPhotoPicker";
 import { createBrowserSharing } from "./createBrowserSharing";
 import { createBrowserLocation } from "./createBrowserLocation";
 import { openPromptAuthSession } from "./openPromptAuthSession";
@@ -26,6 +27,7 @@ export function createPreviewServices() {
     }),
     keyValueStore: AsyncStorage,
     fileStore: createBrowserFileStore(),
+    photoPicker: createBrowserPhotoPicker(),
     subscribeToNetwork,
     subscribeToLinks,
     authorizeWithProvider: createProviderAuthorizer(openPromptAuthSession),

@@ -12,6 +12,7 @@ import { createDevServices } from "../../dev/createDevServices";
 import { createFakeDrivingAlerts } from "../../dev/fakes/createFakeDrivingAlerts";
 import { createFakeLocation } from "../../dev/fakes/createFakeLocation";
 import { createFakeOfflineMaps } from "../../dev/fakes/createFakeOfflineMaps";
+import { createFakePhotoPicker, readFakePhoto } from "../../dev/fakes/createFakePhotoPicker";
 import { createFakeSharing } from "../../dev/fakes/createFakeSharing";
 import { createMemoryFileStore } from "../../dev/fakes/createMemoryFileStore";
 import { createMemoryKeyValueStore } from "../../dev/fakes/createMemoryKeyValueStore";
@@ -55,7 +56,10 @@ function bindToProcess<Store extends object>(store: Store, signal: AbortSignal):
 /** A phone with its own storage and network, running the real app against the emulators. */
 export class TestDevice {
   readonly keyValueStore = createMemoryKeyValueStore();
-  readonly fileStore = createMemoryFileStore((uri) => new File(uri).bytes());
+  readonly fileStore = createMemoryFileStore(
+    async (uri) => readFakePhoto(uri) ?? new File(uri).bytes(),
+  );
+  readonly photoPicker = createFakePhotoPicker();
   readonly location = createFakeLocation();
   readonly drivingAlerts = createFakeDrivingAlerts();
   /** Everything that the app passed to `reportError`. */
@@ -143,6 +147,7 @@ export class TestDevice {
       ...createFakeSharing(),
       offlineMaps: createFakeOfflineMaps(keyValueStore),
       location: this.location,
+      photoPicker: this.photoPicker,
       drivingAlerts: this.drivingAlerts,
     });
     return {

@@ -1,3 +1,5 @@
+import { formatCount } from "../../../domain/format/quantities";
+import { describeJournalSize } from "../../../domain/journal/timeline";
 import type { Itinerary } from "../../../domain/schemas/itinerary";
 import { useAccount } from "../../contexts/RuntimeContext";
 import { useSaveAttempt } from "../../hooks/Common/useSaveAttempt";
@@ -11,12 +13,27 @@ interface DeleteTripDialogProps {
 
 /** Mount it to open it. */
 export function DeleteTripDialog({ trip, onClose, onDeleted }: DeleteTripDialogProps) {
-  const { itineraries } = useAccount();
+  const { itineraries, journal, checklists } = useAccount();
   const attemptSave = useSaveAttempt();
+  const entries = [...journal.listEntries(trip.id), ...journal.listDrafts(trip.id)];
+  const checklistCount = checklists.listTripChecklists(trip.id).length;
+  const hasJournal = entries.length > 0;
+  const sentences = [
+    hasJournal && `This trip has a journal of ${describeJournalSize(entries)}, which goes too.`,
+    "Its stops, download and share link go with it, on all your phones.",
+    checklistCount > 0 && `That includes its ${formatCount(checklistCount, "checklist")}.`,
+  ];
+
+  /** The trip goes last, so that an interrupted deletion can be repeated. */
+  async function deleteTrip() {
+    await journal.deleteJournal(trip.id);
+    await checklists.deleteTripChecklists(trip.id);
+    await itineraries.deleteTrip(trip.id);
+  }
 
   async function handleConfirm() {
     onClose();
-    if (await attemptSave(itineraries.deleteTrip(trip.id))) onDeleted?.();
+    if (await attemptSave(deleteTrip())) onDeleted?.();
   }
 
   return (
@@ -24,8 +41,8 @@ export function DeleteTripDialog({ trip, onClose, onDeleted }: DeleteTripDialogP
       visible
       destructive
       title={`Delete ${trip.title}?`}
-      message="Its stops, download and share link go with it, on all your phones."
-      confirmLabel="Delete trip"
+      message={sentences.filter(Boolean).join(" ")}
+      confirmLabel={hasJournal ? "Delete trip and journal" : "Delete trip"}
       cancelLabel="Keep it"
       onConfirm={handleConfirm}
       onCancel={onClose}

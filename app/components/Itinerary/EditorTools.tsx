@@ -9,15 +9,14 @@ import type { TripCheckState } from "../../hooks/TripCheck/useTripCheck";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
 import { Chip } from "../Common/Chip";
 import { ChipRow } from "../Common/ChipRow";
+import { DownloadNotice } from "../Downloads/DownloadNotice";
 import { CarNavigationButton } from "../Follow/CarNavigationButton";
 import { TripCheckRow } from "../TripCheck/TripCheckRow";
 import { TripDatesSheet } from "../TripCheck/TripDatesSheet";
 import { BackupNotice } from "./BackupNotice";
-import { DayPicker } from "./DayPicker";
+import { DayPicker, MIN_DAY_COUNT_FOR_PICKER } from "./DayPicker";
 import { EditTripSheet } from "./EditTripSheet";
 import { EstimateNotice } from "./EstimateNotice";
-
-const MIN_DAY_COUNT_FOR_PICKER = 4;
 
 interface EditorToolsProps {
   trip: Itinerary;
@@ -38,6 +37,7 @@ export function EditorTools({ trip, schedule, checkState, onJumpToStop }: Editor
     <View style={styles.tools}>
       {hasLegs && <CarNavigationButton trip={trip} />}
       {hasLegs && <TripCheckRow trip={trip} state={checkState} />}
+      <DownloadNotice trip={trip} />
       <EstimateNotice trip={trip} />
       <BackupNotice tripId={trip.id} />
       <View style={styles.chips}>
@@ -47,6 +47,11 @@ export function EditorTools({ trip, schedule, checkState, onJumpToStop }: Editor
             accessibilityLabel="Start date and departure time"
             icon="calendar-outline"
             onPress={() => setSheet("dates")}
+          />
+          <Chip
+            label="Journal"
+            icon="book-outline"
+            onPress={() => navigation.navigate("Journal", { tripId: trip.id })}
           />
           {hasLegs && (
             <Chip

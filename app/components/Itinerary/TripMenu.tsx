@@ -1,9 +1,12 @@
 import { useState } from "react";
 import type { Itinerary } from "../../../domain/schemas/itinerary";
 import { useTripCreation } from "../../hooks/Itinerary/useTripCreation";
+import { useShareToken } from "../../hooks/Sharing/useShareToken";
+import { useAppNavigation } from "../../navigation/useAppNavigation";
 import { ActionSheet, type SheetAction } from "../Common/ActionSheet";
 import type { ButtonVariant } from "../Common/buttonColors";
 import { IconButton } from "../Common/IconButton";
+import { StopSharingDialog } from "../Sharing/StopSharingDialog";
 import { DeleteTripDialog } from "./DeleteTripDialog";
 import { EditTripSheet } from "./EditTripSheet";
 
@@ -17,14 +20,28 @@ interface TripMenuProps {
 
 /** The "more" button of a trip, with its sheet and the dialogs that the sheet opens. */
 export function TripMenu({ trip, variant, extraActions = [], onDeleted }: TripMenuProps) {
-  const [overlay, setOverlay] = useState<"menu" | "edit" | "delete" | null>(null);
+  const navigation = useAppNavigation();
+  const [overlay, setOverlay] = useState<"menu" | "edit" | "stop_sharing" | "delete" | null>(null);
   const { duplicateTrip } = useTripCreation();
+  const isShared = useShareToken(trip.id) !== undefined;
   const closeOverlay = () => setOverlay(null);
 
+  const stopSharingAction: SheetAction = {
+    label: "Stop sharing",
+    subtitle: "Anyone with the link can see this plan",
+    icon: "unlink",
+    onPress: () => setOverlay("stop_sharing"),
+  };
   const actions: SheetAction[] = [
     ...extraActions,
+    {
+      label: "Open journal",
+      icon: "book-outline",
+      onPress: () => navigation.navigate("Journal", { tripId: trip.id }),
+    },
     { label: "Rename", icon: "pencil-outline", onPress: () => setOverlay("edit") },
     { label: "Duplicate", icon: "copy-outline", onPress: () => duplicateTrip(trip) },
+    ...(isShared ? [stopSharingAction] : []),
     {
       label: "Delete",
       icon: "trash-outline",
@@ -48,6 +65,7 @@ export function TripMenu({ trip, variant, extraActions = [], onDeleted }: TripMe
         onClose={closeOverlay}
       />
       {overlay === "edit" && <EditTripSheet trip={trip} onClose={closeOverlay} />}
+      {overlay === "stop_sharing" && <StopSharingDialog trip={trip} onClose={closeOverlay} />}
       {overlay === "delete" && (
         <DeleteTripDialog trip={trip} onClose={closeOverlay} onDeleted={onDeleted} />
       )}

@@ -1,0 +1,24 @@
+import { formatDate } from "../../../domain/format/dates";
+import { useAccount } from "../../contexts/RuntimeContext";
+import { useJournalDrafts } from "../../hooks/Journal/useJournal";
+import { useAppNavigation } from "../../navigation/useAppNavigation";
+import { Notice } from "../Common/Notice";
+
+interface DraftNoticesProps {
+  tripId: string;
+}
+
+export function DraftNotices({ tripId }: DraftNoticesProps) {
+  const navigation = useAppNavigation();
+  const { journal } = useAccount();
+  return useJournalDrafts(tripId).map(({ id, date }) => (
+    <Notice
+      key={id}
+      tone="primary"
+      icon="pencil"
+      title={journal.getEntry(id) ? "Changes not saved yet" : "Unfinished entry"}
+      message={`${formatDate(date)}. Carry on where you left off.`}
+      onPress={() => navigation.navigate("JournalEntry", { tripId, entryId: id })}
+    />
+  ));
+}

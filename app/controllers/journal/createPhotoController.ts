@@ -1,0 +1,165 @@
+import { z } from "zod";
+import { createStore } from "zustand/vanilla";
+import { createId } from "../../../domain/createId";
+import type { AppServices } from "../../services/AppServices";
+import type { MediaFile } from "../../services/MediaStore";
+import { createMutex } from "../common/createMutex";
+import type { SyncDependencies } from "../sync/createSyncedCollection";
+
+/** The collection's name in storage and the kind of its queue operations. */
+const JOURNAL_PHOTOS = "journalPhotos";
+
+const photoRecordSchema = z.object({
+  /**
+   * `staged`: only a draft has it. `queued`: it waits for a put. `stored`: the MediaStore has it.
+   * `removed`: it waits for removal from a remote MediaStore.
+   */
+  state: z.enum(["staged", "queued", "stored", "removed"]),
+  sizeBytes: z.number(),
+});
+type PhotoRecord = z.infer<typeof photoRecordSchema>;
+
+export interface PhotoStoreState {
+  /** The photos that this phone added, by photo key. */
+  records: Record<string, PhotoRecord | undefined>;
+  /** The state of each queued photo's latest put in this launch. */
+  putStates: Record<string, "uploading" | "failed" | undefined>;
+}
+
+export interface PhotoReferences {
+  entryKeys: ReadonlySet<string>;
+  draftKeys: ReadonlySet<string>;
+  /** False when an unreadable entry or draft may refer to further photos. */
+  isComplete: boolean;
+}
+
+export type PhotoDependencies = SyncDependencies & Pick<AppServices, "fileStore" | "mediaStore">;
+
+const getMediaKey = (photoKey: string) => `journal/${photoKey}.jpg`;
+const getStagingKey = (photoKey: string) => `uploads/${photoKey}.jpg`;
+
+/** The files of journal photos. A local MediaStore takes them at once, a remote one by the queue. */
+export function createPhotoController(
+  dependencies: PhotoDependencies,
+  getReferences: () => PhotoReferences,
+) {
+  const { fileStore, mediaStore, syncQueue, reportError } = dependencies;
+  const storedRecords = dependencies.storage.openRecords(JOURNAL_PHOTOS, photoRecordSchema);
+  const store = createStore<PhotoStoreState>(() => ({ records: {}, putStates: {} }));
+  const runInOrder = createMutex();
+  const previouslyReferencedKeys = new Set<string>();
+  let isLoaded = false;
+  let isReconcileScheduled = false;
+
+  /** The first task reads the records, so that thousands of them do not delay the launch. */
+  function runExclusive<Result>(task: () => Promise<Result>): Promise<Result> {
+    return runInOrder(async () => {
+      if (!isLoaded) {
+        store.setState({ records: Object.fromEntries((await storedRecords.loadAll()).records) });
+        isLoaded = true;
+      }
+      return task();
+    });
+  }
+
+  const getRecord = (photoKey: string) => store.getState().records[photoKey];
+
+  async function saveRecord(photoKey: string, record: PhotoRecord | undefined) {
+    await (record ? storedRecords.save(photoKey, record) : storedRecords.remove(photoKey));
+    store.setState(({ records }) => ({ records: { ...records, [photoKey]: record } }));
+  }
+
+  function setPutState(photoKey: string, putState: PhotoStoreState["putStates"][string]) {
+    store.setState(({ putStates }) => ({ putStates: { ...putStates, [photoKey]: putState } }));
+  }
+
+  async function uploadPhoto(photoKey: string, { sizeBytes }: PhotoRecord) {
+    const uri = await fileStore.getUri(getStagingKey(photoKey));
+    if (uri === null) return runExclusive(() => saveRecord(photoKey, undefined));
+    setPutState(photoKey, "uploading");
+    try {
+      await mediaStore.put(getMediaKey(photoKey), { uri, sizeBytes });
+    } catch (error) {
+      setPutState(photoKey, "failed");
+      throw error;
+    }
+    await runExclusive(async () => {
+      // A photo that was removed during the put has a new operation in the queue.
+      if (getRecord(photoKey)?.state !== "queued") return;
+      await saveRecord(photoKey, { state: "stored", sizeBytes });
+      await fileStore.remove(getStagingKey(photoKey));
+    });
+  }
+
+  async function erasePhoto(photoKey: string) {
+    await fileStore.remove(getStagingKey(photoKey));
+    await mediaStore.remove(getMediaKey(photoKey));
+    await saveRecord(photoKey, undefined);
+  }
+
+  async function enqueuePhoto(photoKey: string, record: PhotoRecord, state: "queued" | "removed") {
+    if (record.state === state && syncQueue.hasOperation(JOURNAL_PHOTOS, photoKey)) return;
+    await saveRecord(photoKey, { ...record, state });
+    await syncQueue.enqueue(JOURNAL_PHOTOS, photoKey);
+  }
+
+  async function removePhoto(photoKey: string, record: PhotoRecord) {
+    if (mediaStore.isRemote && record.state !== "staged") {
+      await fileStore.remove(getStagingKey(photoKey));
+      return enqueuePhoto(photoKey, record, "removed");
+    }
+    await erasePhoto(photoKey);
+  }
+
+  /** Queues the photos of saved entries, and removes those that no entry or draft refers to. */
+  async function reconcilePhotos() {
+    isReconcileScheduled = false;
+    const { entryKeys, draftKeys, isComplete } = getReferences();
+    for (const [photoKey, record] of Object.entries(store.getState().records)) {
+      if (!record) continue;
+      const isReferenced = entryKeys.has(photoKey) || draftKeys.has(photoKey);
+      const isUnsent = record.state === "staged" || record.state === "queued";
+      if (isReferenced) previouslyReferencedKeys.add(photoKey);
+      if (entryKeys.has(photoKey) && isUnsent) await enqueuePhoto(photoKey, record, "queued");
+      if (!isReferenced && (isComplete || previouslyReferencedKeys.has(photoKey))) {
+        await removePhoto(photoKey, record);
+      }
+    }
+  }
+
+  syncQueue.registerHandler(JOURNAL_PHOTOS, async (photoKey) => {
+    const record = await runExclusive(async () => getRecord(photoKey));
+    if (record?.state === "queued") await uploadPhoto(photoKey, record);
+    if (record?.state === "removed") await erasePhoto(photoKey);
+  });
+
+  return {
+    store,
+    /** Copies `file` to the document directory, then calls `addReference` before any clean-up. */
+    addPhoto: (file: MediaFile, addReference: (photoKey: string) => Promise<void>) =>
+      runExclusive(async () => {
+        const photoKey = createId();
+        const state = mediaStore.isRemote ? "staged" : "stored";
+        // The record comes first, so that no file can exist without one.
+        await saveRecord(photoKey, { state, sizeBytes: file.sizeBytes });
+        if (mediaStore.isRemote) await fileStore.importFile(getStagingKey(photoKey), file.uri);
+        else await mediaStore.put(getMediaKey(photoKey), file);
+        await addReference(photoKey);
+      }),
+    /** Resolves to null when the photo is not on this phone. */
+    getPhotoUri: async (photoKey: string) =>
+      (await fileStore.getUri(getStagingKey(photoKey))) ?? mediaStore.get(getMediaKey(photoKey)),
+    /** Call after the references change. */
+    scheduleReconcile() {
+      if (isReconcileScheduled) return;
+      isReconcileScheduled = true;
+      runExclusive(reconcilePhotos).catch(reportError);
+    },
+    eraseFiles: () =>
+      runExclusive(async () => {
+        for (const photoKey of Object.keys(store.getState().records)) await erasePhoto(photoKey);
+      }),
+  };
+}
+
+export type PhotoController = ReturnType<typeof createPhotoController>;

@@ -1,0 +1,79 @@
+import type { Page } from "playwright-core";
+import { storeTrip, TOWNS } from "../../stack/trips";
+import type { Scenario } from "../Scenario";
+
+const NEAR_OODNADATTA = { lat: -27.9012, lng: 135.8104 };
+
+function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole("button", { name, exact: true }).click();
+}
+
+export const scenarios: Scenario[] = [
+  {
+    name: "safety",
+    position: NEAR_OODNADATTA,
+    async run({ page, account, capture }) {
+      await storeTrip(account?.userId ?? "", { stops: [TOWNS.marree, TOWNS.marla] });
+      await page.reload();
+      await page.getByText(/^6\d\d km$/).waitFor();
+      await pressButton(page, "Safety");
+      await page.getByText("Coober Pedy Hospital").waitFor();
+      await capture("position");
+      await pressButton(page, "No signal?");
+      await capture("no-signal");
+      await pressButton(page, "Close");
+      await pressButton(page, /^Coober Pedy Hospital/);
+      await page.getByText("Roxby Downs Hospital").waitFor();
+      await capture("hospitals");
+      await pressButton(page, "Back");
+
+      await pressButton(page, "Checklists for Winter run north");
+      await pressButton(page, /^Water checklist/);
+      await page.getByRole("checkbox", { name: /^Water: / }).click();
+      await page.getByRole("checkbox", { name: /^Split across/ }).click();
+      await capture("water");
+      await pressButton(page, /^Edit A reserve/);
+      await capture("edit-item");
+      await pressButton(page, "Close");
+      await pressButton(page, "Checklist options");
+      await capture("checklist-menu");
+      await pressButton(page, "Close");
+      await pressButton(page, "Back");
+      await pressButton(page, /^Fuel checklist/);
+      await page.getByText(/can't work out your fuel/).waitFor();
+      await capture("fuel-unknown");
+      await pressButton(page, "Back");
+      await pressButton(page, "New list");
+      await page.getByLabel("Checklist name").fill("Before we leave camp");
+      await pressButton(page, "Create checklist");
+      await page.getByText("Nothing to tick yet").waitFor();
+      await capture("empty-checklist");
+      await pressButton(page, "Back");
+      await page.getByRole("button", { name: /^Before we leave/ }).scrollIntoViewIfNeeded();
+      await capture("checklists");
+    },
+  },
+  {
+    name: "safety-denied",
+    account: null,
+    async run({ page, capture }) {
+      await pressButton(page, "Safety");
+      await page.getByTestId("location-prompt").waitFor();
+      await capture("prompt");
+    },
+  },
+  {
+    name: "safety-uncached",
+    position: NEAR_OODNADATTA,
+    async run({ page, capture }) {
+      await page.getByText("No trips yet").waitFor();
+      await page.route("**/documents:*", (route) => route.abort());
+      await page.evaluate(() => caches.delete("saltbush-files"));
+      await page.reload();
+      await pressButton(page, "Safety");
+      await page.context().setOffline(true);
+      await page.getByText("Places aren't on this phone yet").waitFor();
+      await capture("notice");
+    },
+  },
+];
