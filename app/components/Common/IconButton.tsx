@@ -1,4 +1,4 @@
-import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 
 import { RADIUS, SHADOWS, TOUCH_TARGET } from "../../constants/layout";
 import { useTheme } from "../../contexts/ThemeContext";
@@ -15,6 +15,7 @@ interface IconButtonProps {
   size?: "medium" | "large";
   /** Overrides the variant's icon colour. */
   color?: string;
+  loading?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
   testID?: string;
@@ -27,6 +28,8 @@ export function IconButton({
   variant = "surface",
   size = "medium",
   color,
+  loading = false,
+  disabled = false,
   style,
   ...pressableProps
 }: IconButtonProps) {
@@ -35,6 +38,9 @@ export function IconButton({
   return (
     <PressableScale
       accessibilityLabel={label}
+      aria-busy={loading}
+      disabled={disabled || loading}
+      dimmed={disabled}
       onPress={() => onPress()}
       style={[
         styles.button,
@@ -44,7 +50,11 @@ export function IconButton({
       ]}
       {...pressableProps}
     >
-      <Icon name={icon} size={diameter / 2} color={color ?? foreground} />
+      {loading ? (
+        <ActivityIndicator color={color ?? foreground} />
+      ) : (
+        <Icon name={icon} size={diameter / 2} color={color ?? foreground} />
+      )}
     </PressableScale>
   );
 }

@@ -8,6 +8,8 @@ import { Chip } from "../Common/Chip";
 import { ListRow } from "../Common/ListRow";
 import { Sheet } from "../Common/Sheet";
 
+export const MIN_DAY_COUNT_FOR_PICKER = 4;
+
 interface DayPickerProps {
   stops: readonly ItineraryStop[];
   schedule: Schedule;

@@ -14,9 +14,11 @@ interface EditorFooterProps {
   trip: Itinerary;
   /** Icon buttons between the totals and Follow. */
   children?: ReactNode;
+  /** Replaces Follow. */
+  primaryButton?: ReactNode;
 }
 
-export function EditorFooter({ trip, children }: EditorFooterProps) {
+export function EditorFooter({ trip, children, primaryButton }: EditorFooterProps) {
   const navigation = useAppNavigation();
   const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
   const hasEstimates = trip.stops.some((stop) => stop.leg?.isEstimate);
@@ -42,12 +44,14 @@ export function EditorFooter({ trip, children }: EditorFooterProps) {
         </AppText>
       </View>
       {children}
-      <Button
-        label="Follow"
-        icon={isNarrow ? undefined : "navigate"}
-        disabled={trip.stops.length < 2}
-        onPress={() => navigation.navigate("Follow", { tripId: trip.id })}
-      />
+      {primaryButton ?? (
+        <Button
+          label="Follow"
+          icon={isNarrow ? undefined : "navigate"}
+          disabled={trip.stops.length < 2}
+          onPress={() => navigation.navigate("Follow", { tripId: trip.id })}
+        />
+      )}
     </View>
   );
 }

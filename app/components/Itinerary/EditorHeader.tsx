@@ -7,6 +7,8 @@ import { useTripEditor } from "../../hooks/Itinerary/useTripEditor";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
 import type { SheetAction } from "../Common/ActionSheet";
 import { Header } from "../Common/Header";
+import { DownloadSubtitle } from "../Downloads/DownloadSubtitle";
+import { ShareButton } from "../Sharing/ShareButton";
 import { TripMenu } from "./TripMenu";
 
 interface EditorHeaderProps {
@@ -31,11 +33,17 @@ export function EditorHeader({ trip }: EditorHeaderProps) {
     <Header
       title={trip.title}
       subtitle={
-        trip.startDate ? formatDate(trip.startDate) : formatCount(trip.stops.length, "stop")
+        <DownloadSubtitle
+          tripId={trip.id}
+          prefix={
+            trip.startDate ? formatDate(trip.startDate) : formatCount(trip.stops.length, "stop")
+          }
+        />
       }
       onBack={navigation.goBack}
       right={
         <>
+          <ShareButton trip={trip} />
           <TripMenu
             trip={trip}
             extraActions={trip.stops.length > 1 ? routeActions : []}

@@ -3,12 +3,11 @@ import {
   useCallback,
   useImperativeHandle,
   useMemo,
-  useRef,
   useState,
   type ReactElement,
   type Ref,
 } from "react";
-import { StyleSheet, type FlatList } from "react-native";
+import { StyleSheet } from "react-native";
 import { Gesture } from "react-native-gesture-handler";
 import ReorderableList, {
   reorderItems,
@@ -17,10 +16,9 @@ import ReorderableList, {
 import { scheduleOnRN } from "react-native-worklets";
 import type { StopDescription } from "../../../domain/itinerary/describeSchedule";
 import { SCREEN_MARGIN, SPACING } from "../../constants/layout";
+import { useScrollToIndex } from "../../hooks/Common/useScrollToIndex";
 import type { StopActions } from "../../hooks/Itinerary/useStopActions";
 import { DRAG_DELAY_MS } from "./EditableStopCard";
-
-const SCROLL_RETRY_DELAY_MS = 100;
 
 export interface StopListHandle {
   scrollToStop(index: number): void;
@@ -45,20 +43,11 @@ export function StopList({ rows, actions, renderRow, header, footer, ref }: Stop
   // Waiting for the long press leaves scrolling, swiping and the back gesture their touches.
   const panGesture = useMemo(() => Gesture.Pan().activateAfterLongPress(DRAG_DELAY_MS + 20), []);
 
-  const list = useRef<FlatList<StopDescription>>(null);
+  const { listRef, scrollToIndex, handleScrollFailure } = useScrollToIndex<StopDescription>(
+    rows.length,
+  );
 
-  function scrollToStop(index: number) {
-    if (index < rows.length) list.current?.scrollToIndex({ index, animated: false });
-  }
-
-  useImperativeHandle(ref, () => ({ scrollToStop }));
-
-  /** Rows vary in height, so a distant row is reached by approaching it until it is measured. */
-  function handleScrollFailure(failure: { index: number; averageItemLength: number }) {
-    const offset = failure.index * failure.averageItemLength;
-    list.current?.scrollToOffset({ offset, animated: false });
-    setTimeout(() => scrollToStop(failure.index), SCROLL_RETRY_DELAY_MS);
-  }
+  useImperativeHandle(ref, () => ({ scrollToStop: scrollToIndex }));
 
   async function handleReorder({ from, to }: ReorderableListReorderEvent) {
     void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
@@ -74,7 +63,7 @@ export function StopList({ rows, actions, renderRow, header, footer, ref }: Stop
 
   return (
     <ReorderableList
-      ref={list}
+      ref={listRef}
       testID="stop-list"
       data={droppedRows ?? rows}
       keyExtractor={(row) => row.stop.id}

@@ -1,4 +1,5 @@
 import type { Itinerary } from "../../../domain/schemas/itinerary";
+import { useIsOwnTrip } from "../../hooks/Itinerary/useIsOwnTrip";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
 import { EmptyState } from "../Common/EmptyState";
 import { Header } from "../Common/Header";
@@ -12,6 +13,7 @@ interface NoRouteScreenProps {
 /** Stands in for a screen that needs a trip with at least two stops. */
 export function NoRouteScreen({ title, trip }: NoRouteScreenProps) {
   const navigation = useAppNavigation();
+  const isOwnTrip = useIsOwnTrip(trip.id);
   const openSearch = () => navigation.navigate("StopSearch", { tripId: trip.id });
   return (
     <Screen
@@ -21,7 +23,7 @@ export function NoRouteScreen({ title, trip }: NoRouteScreenProps) {
       <EmptyState
         title="No route yet"
         message="A trip needs at least two stops."
-        action={{ label: "Add a stop", icon: "add", onPress: openSearch }}
+        action={isOwnTrip ? { label: "Add a stop", icon: "add", onPress: openSearch } : undefined}
       />
     </Screen>
   );

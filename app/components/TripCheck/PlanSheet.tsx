@@ -4,6 +4,7 @@ import { MAX_NOTE_LENGTH } from "../../../domain/limits";
 import type { Itinerary } from "../../../domain/schemas/itinerary";
 import { buildPlanMessage, computeAlarmTime } from "../../../domain/tripCheck/buildPlanMessage";
 import { useServices } from "../../contexts/RuntimeContext";
+import { useIsOwnTrip } from "../../hooks/Itinerary/useIsOwnTrip";
 import { useSchedule } from "../../hooks/Itinerary/useSchedule";
 import { useVehicle } from "../../hooks/Vehicle/useVehicle";
 import { AppText } from "../Common/AppText";
@@ -29,6 +30,7 @@ interface PlanSheetProps {
 export function PlanSheet({ trip, visible, onEditDates, onClose }: PlanSheetProps) {
   const { shareText, reportError } = useServices();
   const schedule = useSchedule(trip);
+  const isOwnTrip = useIsOwnTrip(trip.id);
   const vehicle = useVehicle();
   const [openedAt] = useState(Date.now);
   const [alarmDelayHours, setAlarmDelayHours] = useState(ALARM_DELAYS[0].value);
@@ -37,12 +39,15 @@ export function PlanSheet({ trip, visible, onEditDates, onClose }: PlanSheetProp
   if (!visible) return null;
 
   if (!schedule.hasStartDate || computeAlarmTime(schedule, alarmDelayHours) < openedAt) {
-    const footer = <Button label="Set the start date" icon="calendar" onPress={onEditDates} />;
+    const footer = isOwnTrip && (
+      <Button label="Set the start date" icon="calendar" onPress={onEditDates} />
+    );
     return (
       <Sheet visible title={TITLE} onClose={onClose} footer={footer}>
         <AppText>
           {schedule.hasStartDate ? "This trip's dates have passed. " : ""}
           Your contact needs to know when you leave, and when to raise the alarm.
+          {isOwnTrip ? "" : " Ask whoever shared this trip to set its start date."}
         </AppText>
       </Sheet>
     );
@@ -63,7 +68,7 @@ export function PlanSheet({ trip, visible, onEditDates, onClose }: PlanSheetProp
     <Sheet
       visible
       title={TITLE}
-      subtitle="Send it to someone who will notice if you're late."
+      subtitle="Someone who'll notice if you're late"
       onClose={onClose}
       footer={
         <>

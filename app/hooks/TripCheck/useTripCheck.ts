@@ -1,7 +1,7 @@
 import { startTransition, useEffect, useMemo, useReducer, useState } from "react";
 
 import { getLegLine } from "../../../domain/geo/legLine";
-import { getDeviceDate } from "../../../domain/schedule/calendar";
+import { getFirstStopDate } from "../../../domain/schedule/getFirstStopDate";
 import type { Itinerary } from "../../../domain/schemas/itinerary";
 import {
   checkTrip,
@@ -9,11 +9,14 @@ import {
   type TripCheck,
   type TripCheckInput,
 } from "../../../domain/tripCheck/checkTrip";
+import { omitEditFixes } from "../../../domain/tripCheck/omitEditFixes";
 import { useServices } from "../../contexts/RuntimeContext";
 import { runInSlices } from "../../controllers/common/runInSlices";
 import { usePlaceIndex } from "../Catalog/usePlaceIndex";
 import { useRoadGraph } from "../Catalog/useRoadGraph";
+import { useDownloadState } from "../Downloads/useDownloadState";
 import { useCuratedRoutes } from "../Explore/useCuratedRoutes";
+import { useIsOwnTrip } from "../Itinerary/useIsOwnTrip";
 import { useVehicle } from "../Vehicle/useVehicle";
 
 export interface TripCheckState {
@@ -29,8 +32,9 @@ function useCheckInput(trip: Itinerary): TripCheckInput {
   const roadGraph = useRoadGraph();
   const { routes, status } = useCuratedRoutes();
   const curatedRoutes = status === "ready" ? routes : null;
-  const downloadState = "none" as const;
-  const [today] = useState(() => getDeviceDate(Date.now()));
+  const downloadState = useDownloadState(trip.id);
+  const [openedAt] = useState(Date.now);
+  const today = getFirstStopDate(trip.stops, openedAt);
   return useMemo(
     () => ({ trip, vehicle, placeIndex, roadGraph, curatedRoutes, downloadState, today }),
     [trip, vehicle, placeIndex, roadGraph, curatedRoutes, downloadState, today],
@@ -41,6 +45,7 @@ function useCheckInput(trip: Itinerary): TripCheckInput {
 export function useTripCheck(trip: Itinerary): TripCheckState {
   const { reportError } = useServices();
   const input = useCheckInput(trip);
+  const isOwnTrip = useIsOwnTrip(trip.id);
   const [outcome, setOutcome] = useState<TripCheck | "failed" | null>(null);
   const [attemptCount, retryCheck] = useReducer((count: number) => count + 1, 0);
 
@@ -50,13 +55,13 @@ export function useTripCheck(trip: Itinerary): TripCheckState {
     );
     function finishCheck() {
       const check = checkTrip(input);
-      startTransition(() => setOutcome(check));
+      startTransition(() => setOutcome(check && !isOwnTrip ? omitEditFixes(check) : check));
     }
     return runInSlices([...legTasks, finishCheck], (error) => {
       reportError(error);
       setOutcome("failed");
     });
-  }, [input, attemptCount, reportError]);
+  }, [input, isOwnTrip, attemptCount, reportError]);
 
   const hasFailed = outcome === "failed";
   return { check: hasFailed ? null : outcome, hasFailed, retryCheck };

@@ -31,5 +31,5 @@ export const getSharedTrip = defineCallable(
     const id = hashText(itinerary.id);
     return { status: "available", revision, trip: { ...plan, id } } as const;
   },
-  { memory: "1GiB" },
+  { memory: "512MiB" },
 );
