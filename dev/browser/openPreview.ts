@@ -17,6 +17,8 @@ export interface PreviewOptions {
   /** The path that the app opens at, which it handles as a deep link. */
   path?: string;
   pixelRatio?: number;
+  /** The device's IANA time zone. */
+  timeZone?: string;
 }
 
 export interface Preview {
@@ -39,7 +41,7 @@ export async function openPreview(
     deviceScaleFactor: pixelRatio,
     colorScheme: theme,
     locale: "en-AU",
-    timezoneId: "Australia/Adelaide",
+    timezoneId: options.timeZone ?? "Australia/Adelaide",
     geolocation: position && { latitude: position.lat, longitude: position.lng, accuracy: 10 },
     permissions: position ? ["geolocation"] : [],
   });
