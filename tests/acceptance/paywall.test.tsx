@@ -1,12 +1,10 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { createServerBilling } from "../../app/services/Billing";
-import { createAccount, setEntitlement } from "../../dev/stack/accounts";
-import { createItinerary } from "../../domain/itinerary/createItinerary";
-import { saveItineraryContract } from "../../domain/schemas/itinerary";
-import { callFunction } from "../support/callFunction";
+import { setEntitlement } from "../../dev/stack/accounts";
 import { renderApp } from "../support/renderApp";
 import { readDocument } from "../support/signIn";
 import { openProfile, pressButton } from "../support/signInSteps";
+import { renderAppWithTrips } from "../support/trips";
 
 const SUBSCRIBE_LABEL = /^Subscribe/;
 
@@ -19,17 +17,7 @@ async function renderPaywall() {
 }
 
 async function renderAppWithTwoTrips() {
-  const account = await createAccount();
-  for (const title of ["Gibb", "Tanami"]) {
-    const itinerary = createItinerary({ title, vehicleClass: "4wd" }, Date.now());
-    const edit = { branchId: "branch", sequence: 1, baseRevision: 0 };
-    await callFunction(
-      saveItineraryContract,
-      { ownerId: account.userId, itinerary, edit },
-      account,
-    );
-  }
-  await renderApp({ account });
+  await renderAppWithTrips([{ title: "Gibb" }, { title: "Tanami" }]);
   await screen.findByText("Gibb");
   await screen.findByText("Tanami");
 }

@@ -109,6 +109,20 @@ describe("with a referral code", () => {
   });
 });
 
+test("Safety opens from Sign in", async () => {
+  await renderApp({ account: null, isOnline: false });
+  await pressButton("Safety");
+  expect(await screen.findByTestId("safety-screen")).toBeOnTheScreen();
+});
+
+test("a shared trip's link survives a restart and a sign-in", async () => {
+  const device = await renderApp({ account: null, initialUrl: `saltbush://t/${"a".repeat(43)}` });
+  await screen.findByText("Sign in to open the trip shared with you.");
+  const { link } = await requestMail(createUniqueEmail());
+  await device.relaunch({ initialUrl: link });
+  expect(await screen.findByText("Shared trip")).toBeOnTheScreen();
+});
+
 describe("the session", () => {
   async function renderSignedInApp() {
     const device = await renderApp();

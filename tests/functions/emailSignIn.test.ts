@@ -1,5 +1,6 @@
 import { randomBytes } from "node:crypto";
 import { readInbox } from "../../dev/inbox/readInbox";
+import { readSignInMail } from "../../dev/inbox/readSignInMail";
 import { createAccount, createUniqueEmail } from "../../dev/stack/accounts";
 import { getEmulatorAdmin } from "../../dev/stack/admin";
 import { normalizeCode } from "../../domain/account/codes";
@@ -14,13 +15,7 @@ import { requestSignInCodeContract } from "../../domain/schemas/signIn";
 import { getSignInCodeReference, issueSignInCode } from "../../functions/src/signIn/signInCodes";
 import { enforceRateLimit, getRateLimitReference } from "../../functions/src/signIn/signInGuards";
 import { callFunction, fetchIdToken } from "../support/callFunction";
-import {
-  readDocument,
-  readSignInMail,
-  requestCode,
-  signInByEmail,
-  verifyCode,
-} from "../support/signIn";
+import { readDocument, requestCode, signInByEmail, verifyCode } from "../support/signIn";
 
 const { auth, firestore } = getEmulatorAdmin();
 const WRONG_CODE = "00000000";

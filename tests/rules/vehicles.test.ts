@@ -29,6 +29,11 @@ describe("the owner", () => {
     await assertSucceeds(getDoc(getReference(OWNER_ID)));
   });
 
+  test("cannot write once the account is deleted", async () => {
+    await rules.seedDocument(`deletedAccounts/${OWNER_ID}`, {});
+    await assertFails(writeVehicle(createVehicle()));
+  });
+
   test("writes the largest values that the schema accepts", async () => {
     const vehicle = createVehicle({
       name: "a".repeat(limits.MAX_VEHICLE_NAME_LENGTH),

@@ -1,10 +1,10 @@
 import { createHash, randomUUID } from "node:crypto";
-import { setImmediate } from "node:timers/promises";
 import {
   completeAuthorization,
   type ConsentAnswer,
 } from "../../dev/identity/completeAuthorization";
-import { readInbox, waitForMail } from "../../dev/inbox/readInbox";
+import { readInbox } from "../../dev/inbox/readInbox";
+import { readSignInMail } from "../../dev/inbox/readSignInMail";
 import { createAccount, createUniqueEmail } from "../../dev/stack/accounts";
 import { getEmulatorAdmin } from "../../dev/stack/admin";
 import {
@@ -17,12 +17,6 @@ import { handleActiveDay } from "../../functions/src/accounts/handleActiveDay";
 import { callFunction } from "./callFunction";
 
 const DAY_MS = 24 * 3_600_000;
-
-/** Returns the link and the code, as displayed, of the `messageCount`th mail to `email`. */
-export async function readSignInMail(email: string, messageCount = 1) {
-  const { text } = await waitForMail(email, messageCount);
-  return { link: /http\S+/.exec(text)[0], code: /in the app: (\w{4} \w{4})/.exec(text)[1] };
-}
 
 export async function requestCode(email: string) {
   const messageCount = (await readInbox(email)).length + 1;
@@ -66,10 +60,12 @@ export async function authorize(
 export function recordActiveDayAt(userId: string, now: number) {
   const adminFirestore = getEmulatorAdmin().firestore;
   // The phone projects load the Admin SDK outside Jest's sandbox, and it accepts only a promise of
-  // its own realm. A core module returns one.
+  // its own realm. Chaining from one of its reads gives such a promise.
   const firestore = Object.assign(Object.create(adminFirestore), {
     runTransaction: (update) =>
-      adminFirestore.runTransaction((transaction) => setImmediate(transaction).then(update)),
+      adminFirestore.runTransaction((transaction) =>
+        transaction.get(adminFirestore.doc(`users/${userId}`)).then(() => update(transaction)),
+      ),
   });
   return handleActiveDay({ firestore, userId, now });
 }

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import { readInbox } from "../../dev/inbox/readInbox";
+import { readSignInMail } from "../../dev/inbox/readSignInMail";
 import { createUniqueEmail } from "../../dev/stack/accounts";
-import { readSignInMail } from "./signIn";
 
 export async function pressButton(name: string | RegExp): Promise<void> {
   const button = await screen.findByRole("button", { name });

@@ -1,7 +1,7 @@
 import type { Page } from "playwright-core";
 import { readInbox } from "../../dev/inbox/readInbox";
+import { readSignInMail } from "../../dev/inbox/readSignInMail";
 import { createUniqueEmail } from "../../dev/stack/accounts";
-import { readSignInMail } from "./signIn";
 
 /** Asks for a sign-in mail on the Sign in screen, and returns its link and code. */
 export async function requestSignInMail(page: Page, email: string) {

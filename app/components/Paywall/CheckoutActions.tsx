@@ -1,5 +1,7 @@
+import { useStore } from "zustand";
 import type { Tone } from "../../constants/colors";
-import { useAccount } from "../../contexts/RuntimeContext";
+import { useRuntime } from "../../contexts/RuntimeContext";
+import { isSignedIn } from "../../controllers/session/createSessionController";
 import { useIsOnline } from "../../hooks/Common/useIsOnline";
 import type { Checkout, CheckoutOutcome } from "../../hooks/Paywall/useCheckout";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
@@ -23,10 +25,11 @@ interface CheckoutActionsProps {
 export function CheckoutActions({ checkout, selectedPlan }: CheckoutActionsProps) {
   const { outcome, isPurchasing, isRestoring } = checkout;
   const navigation = useAppNavigation();
+  const hasCredentials = useStore(useRuntime().session.store, isSignedIn);
   const isOnline = useIsOnline();
   const notice = outcome && OUTCOME_NOTICES[outcome];
 
-  if (useAccount().accountId === null) {
+  if (!hasCredentials) {
     return <Button label="Sign in to get Premium" onPress={() => navigation.replace("SignIn")} />;
   }
   if (!isOnline) {

@@ -1,14 +1,10 @@
-import { zodResolver } from "@hookform/resolvers/zod";
-import { useController, useForm } from "react-hook-form";
-import { z } from "zod";
 import { displayNameSchema } from "../../../domain/schemas/profile";
 import { useAccount } from "../../contexts/RuntimeContext";
 import { useSaveAttempt } from "../../hooks/Common/useSaveAttempt";
+import { useTextForm } from "../../hooks/Common/useTextForm";
 import { Button } from "../Common/Button";
 import { Sheet } from "../Common/Sheet";
 import { TextField } from "../Common/TextField";
-
-const formSchema = z.object({ displayName: displayNameSchema });
 
 interface NameSheetProps {
   displayName: string;
@@ -18,13 +14,8 @@ interface NameSheetProps {
 export function NameSheet({ displayName, onClose }: NameSheetProps) {
   const { profile } = useAccount();
   const attemptSave = useSaveAttempt();
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(formSchema),
-    defaultValues: { displayName },
-  });
-  const { field, fieldState } = useController({ control, name: "displayName" });
-  const submitForm = handleSubmit(async (values) => {
-    if (await attemptSave(profile.setDisplayName(values.displayName))) onClose();
+  const { fieldProps, submitForm } = useTextForm(displayNameSchema, displayName, async (name) => {
+    if (await attemptSave(profile.setDisplayName(name))) onClose();
   });
 
   return (
@@ -40,10 +31,7 @@ export function NameSheet({ displayName, onClose }: NameSheetProps) {
         autoComplete="name"
         autoCapitalize="words"
         returnKeyType="done"
-        value={field.value}
-        error={fieldState.error?.message}
-        onChangeText={field.onChange}
-        onSubmitEditing={() => submitForm()}
+        {...fieldProps}
       />
     </Sheet>
   );

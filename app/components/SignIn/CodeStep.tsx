@@ -1,11 +1,9 @@
-import { zodResolver } from "@hookform/resolvers/zod";
-import { useController, useForm } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
-import { z } from "zod";
 import { codeSchema } from "../../../domain/account/codes";
 import { OVERLAY_COLORS } from "../../constants/colors";
 import { RADIUS, SPACING } from "../../constants/layout";
 import { useToast } from "../../contexts/ToastContext";
+import { useTextForm } from "../../hooks/Common/useTextForm";
 import { useSignIn } from "../../hooks/SignIn/useSignIn";
 import { AppText } from "../Common/AppText";
 import { Button } from "../Common/Button";
@@ -13,8 +11,6 @@ import { Notice } from "../Common/Notice";
 import { CodeField } from "./CodeField";
 import { FAILURE_MESSAGES } from "./failureMessages";
 import { TextButton } from "./TextButton";
-
-const formSchema = z.object({ code: codeSchema });
 
 interface CodeStepProps {
   email: string;
@@ -24,22 +20,19 @@ interface CodeStepProps {
 export function CodeStep({ email, onChangeEmail }: CodeStepProps) {
   const { activity, failure, requestCode, verifyCode, clearFailure } = useSignIn();
   const { showToast } = useToast();
-  const { control, handleSubmit, reset } = useForm({
-    resolver: zodResolver(formSchema),
-    defaultValues: { code: "" },
-  });
-  const { field, fieldState } = useController({ control, name: "code" });
-  const submitForm = handleSubmit(({ code }) => verifyCode(email, code));
+  const { fieldProps, submitForm, resetForm } = useTextForm(codeSchema, "", (code) =>
+    verifyCode(email, code),
+  );
   const isCodeFailure = failure === "code_invalid" || failure === "code_expired";
 
   function changeCode(text: string) {
-    field.onChange(text);
+    fieldProps.onChangeText(text);
     clearFailure();
   }
 
   async function resendCode() {
     if (!(await requestCode(email))) return;
-    reset();
+    resetForm();
     showToast({ message: "We've sent a new link and code." });
   }
 
@@ -64,10 +57,9 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps) {
         onDark
         icon="key-outline"
         autoComplete="one-time-code"
-        value={field.value}
-        error={fieldState.error?.message ?? (isCodeFailure ? FAILURE_MESSAGES[failure] : undefined)}
+        {...fieldProps}
+        error={fieldProps.error ?? (isCodeFailure ? FAILURE_MESSAGES[failure] : undefined)}
         onChangeText={changeCode}
-        onSubmitEditing={() => submitForm()}
       />
       <Button label="Sign in" loading={activity === "verifying"} onPress={submitForm} />
       <View style={styles.links}>

@@ -1,7 +1,5 @@
-import { zodResolver } from "@hookform/resolvers/zod";
-import { useController, useForm } from "react-hook-form";
-import { z } from "zod";
 import { emailSchema } from "../../../domain/schemas/signIn";
+import { useTextForm } from "../../hooks/Common/useTextForm";
 import { useSignIn } from "../../hooks/SignIn/useSignIn";
 import { Button } from "../Common/Button";
 import { Notice } from "../Common/Notice";
@@ -10,20 +8,13 @@ import { FAILURE_MESSAGES } from "./failureMessages";
 import { ProviderButtons } from "./ProviderButtons";
 import { TextButton } from "./TextButton";
 
-const formSchema = z.object({ email: emailSchema });
-
 interface EmailStepProps {
   defaultEmail: string;
 }
 
 export function EmailStep({ defaultEmail }: EmailStepProps) {
   const { linkCode, activity, failure, requestCode, verifyCode, returnToEmailStep } = useSignIn();
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(formSchema),
-    defaultValues: { email: defaultEmail },
-  });
-  const { field, fieldState } = useController({ control, name: "email" });
-  const submitForm = handleSubmit(({ email }) =>
+  const { fieldProps, submitForm } = useTextForm(emailSchema, defaultEmail, (email) =>
     linkCode ? verifyCode(email, linkCode) : requestCode(email),
   );
 
@@ -42,10 +33,7 @@ export function EmailStep({ defaultEmail }: EmailStepProps) {
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="send"
-        value={field.value}
-        error={fieldState.error?.message}
-        onChangeText={field.onChange}
-        onSubmitEditing={() => submitForm()}
+        {...fieldProps}
       />
       <Button
         label={linkCode ? "Sign in" : "E-mail me a sign-in link"}

@@ -1,13 +1,9 @@
-import { zodResolver } from "@hookform/resolvers/zod";
-import { useController, useForm } from "react-hook-form";
-import { z } from "zod";
 import { codeSchema } from "../../../domain/account/codes";
+import { useTextForm } from "../../hooks/Common/useTextForm";
 import { useSignIn } from "../../hooks/SignIn/useSignIn";
 import { Button } from "../Common/Button";
 import { Sheet } from "../Common/Sheet";
 import { CodeField } from "./CodeField";
-
-const formSchema = z.object({ code: codeSchema });
 
 interface ReferralCodeSheetProps {
   onClose: () => void;
@@ -15,12 +11,7 @@ interface ReferralCodeSheetProps {
 
 export function ReferralCodeSheet({ onClose }: ReferralCodeSheetProps) {
   const { referralCode, setReferralCode } = useSignIn();
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(formSchema),
-    defaultValues: { code: referralCode ?? "" },
-  });
-  const { field, fieldState } = useController({ control, name: "code" });
-  const submitForm = handleSubmit(({ code }) => applyCode(code));
+  const { fieldProps, submitForm } = useTextForm(codeSchema, referralCode ?? "", applyCode);
 
   function applyCode(code: string | null) {
     void setReferralCode(code);
@@ -42,14 +33,7 @@ export function ReferralCodeSheet({ onClose }: ReferralCodeSheetProps) {
         </>
       }
     >
-      <CodeField
-        label="Referral code"
-        autoFocus
-        value={field.value}
-        error={fieldState.error?.message}
-        onChangeText={field.onChange}
-        onSubmitEditing={() => submitForm()}
-      />
+      <CodeField label="Referral code" autoFocus {...fieldProps} />
     </Sheet>
   );
 }

@@ -5,6 +5,7 @@ import { requestSignInMail } from "../../../tests/support/signInThroughInbox";
 import type { FakeBillingSettings } from "../../fakes/createFakeBilling";
 import { createUniqueEmail } from "../../stack/accounts";
 import { getEmulatorAdmin } from "../../stack/admin";
+import { storeTrip } from "../../stack/trips";
 import type { Scenario } from "../Scenario";
 
 function pressButton(page: Page, name: string | RegExp) {
@@ -72,6 +73,10 @@ export const scenarios: Scenario[] = [
       await pressButton(page, "Not now");
       await page.getByRole("tab", { name: "Profile" }).click();
       await capture("profile");
+      await page.evaluate(() =>
+        document.querySelector<HTMLElement>("[data-testid=dev-controls-tab]")?.click(),
+      );
+      await capture("dev-controls");
     },
   },
   {
@@ -108,7 +113,17 @@ export const scenarios: Scenario[] = [
   },
   {
     name: "account-paywall",
-    async run({ page, capture }) {
+    async run({ page, account, capture }) {
+      if (!account) throw new Error("The scenario requires an account.");
+      for (const title of ["Gibb", "Tanami"]) await storeTrip(account.userId, { title });
+      await page.reload();
+      await page.getByText("Tanami").waitFor();
+      await pressButton(page, "New trip");
+      await capture("trip-limit");
+      await page.context().setOffline(true);
+      await capture("offline");
+      await page.context().setOffline(false);
+      await pressButton(page, "Close");
       await openProfile(page);
       await setBilling(page, { outcome: "unavailable", delayMs: 0 });
       await pressButton(page, "See Premium");

@@ -16,7 +16,7 @@ export function renderPrivacyPage(): Page {
     title: "Privacy",
     content: html`<p>Saltbush shows no advertising and builds no advertising profile.</p>
       <h2>Kept on your phone only</h2>
-      <p>Journal photos, downloads, and your position while you follow a trip.</p>
+      <p>Journal photos, downloads, and your progress along a trip.</p>
       <h2>Kept with your account</h2>
       <ul>
         <li>Your e-mail address, the name that you give, and how you sign in.</li>
@@ -28,8 +28,9 @@ export function renderPrivacyPage(): Page {
         </li>
       </ul>
       <p>
-        Stops, searches and the places that you ask a forecast for go to our server to be answered.
-        Anyone with the link to a trip that you share can see its plan until you stop sharing.
+        Stops, searches, the position that you search near and the places that you ask a forecast
+        for go to our server to be answered. Anyone with the link to a trip that you share can see
+        its plan until you stop sharing.
       </p>
       <h2>Who else handles it</h2>
       <ul>

@@ -10,7 +10,7 @@ import {
 import { generateToken, hashText } from "../common/tokens";
 import { storeAppleToken } from "./appleTokens";
 import { createOpenIdClient } from "./openIdClient";
-import { resolveAccount } from "./resolveAccount";
+import { findOrCreateAccount } from "./findOrCreateAccount";
 import { createRefusal, type SignInContext } from "./signInGuards";
 
 const attemptSchema = startProviderSignInContract.request.extend({
@@ -97,7 +97,7 @@ export async function redeemGrant(
     displayName: claims.name ?? grant.displayName,
     providerLink: { providerId: `${grant.provider}.com`, providerUid: claims.sub },
   };
-  const { userId, isNewAccount } = await resolveAccount(identity, grant.referralCode, context);
+  const { userId, isNewAccount } = await findOrCreateAccount(identity, grant.referralCode, context);
   if (grant.provider === "apple" && refreshToken) {
     await storeAppleToken(refreshToken, { ...context, userId });
   }

@@ -8,7 +8,7 @@ import {
 import { definePublicCallable } from "../common/defineCallable";
 import { getAdminAuth } from "../common/firebase";
 import { createAuthorizationUrl, redeemGrant } from "./providerSignIn";
-import { resolveAccount } from "./resolveAccount";
+import { findOrCreateAccount } from "./findOrCreateAccount";
 import { consumeSignInCode, issueSignInCode } from "./signInCodes";
 import { assertReferralCodeExists, enforceClientRateLimit, enforceRateLimit } from "./signInGuards";
 import { sendSignInMail } from "./signInMail";
@@ -32,7 +32,7 @@ export const verifySignInCode = definePublicCallable(
     await enforceClientRateLimit(verifySignInCodeContract.name, context);
     await assertReferralCodeExists(referralCode, context);
     await consumeSignInCode(email, code, context);
-    const { userId, isNewAccount } = await resolveAccount({ email }, referralCode, context);
+    const { userId, isNewAccount } = await findOrCreateAccount({ email }, referralCode, context);
     return { customToken: await getAdminAuth().createCustomToken(userId), isNewAccount };
   },
 );

@@ -44,7 +44,7 @@ async function findOrCreateAuthUser(
 }
 
 /** Returns the one account of a verified identity, whichever method proved it. */
-export async function resolveAccount(
+export async function findOrCreateAccount(
   identity: VerifiedIdentity,
   referralCode: string | null,
   context: SignInContext,

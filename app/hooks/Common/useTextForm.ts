@@ -1,0 +1,30 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useController, useForm } from "react-hook-form";
+import { z } from "zod";
+
+/** A form of one text field. Spread `fieldProps` on its `TextField`. */
+export function useTextForm(
+  schema: z.ZodType<string, string>,
+  initialText: string | undefined,
+  onSubmit: (text: string) => unknown,
+) {
+  const { control, handleSubmit, formState, reset } = useForm({
+    resolver: zodResolver(z.object({ text: schema })),
+    defaultValues: { text: initialText ?? "" },
+    reValidateMode: "onSubmit",
+  });
+  const { field, fieldState } = useController({ control, name: "text" });
+  const submitForm = () => handleSubmit(({ text }) => onSubmit(text))();
+
+  return {
+    fieldProps: {
+      value: field.value,
+      error: fieldState.error?.message,
+      onChangeText: field.onChange,
+      onSubmitEditing: submitForm,
+    },
+    isSubmitting: formState.isSubmitting,
+    submitForm,
+    resetForm: () => reset(),
+  };
+}
