@@ -108,17 +108,28 @@ async function loadPack(region: RegionDefinition, { onProgress, signal }: Region
   }
 }
 
+async function downloadPack(region: RegionDefinition, options: RegionDownloadOptions) {
+  try {
+    return await loadPack(region, options);
+  } catch (error) {
+    // `pause` has no effect after a `status` call, so deletion is what stops the transfer.
+    await offlineManager.deletePack(region.name);
+    throw error;
+  }
+}
+
 export function createMapboxOfflineMaps(): OfflineMaps {
+  let lastDownload: Promise<unknown> = Promise.resolve();
   return {
-    listRegions: async () => Promise.all((await offlineManager.getPacks()).map(readStoredRegion)),
-    async downloadRegion(region, options) {
-      try {
-        return await loadPack(region, options);
-      } catch (error) {
-        // `pause` has no effect after a `status` call, so deletion is what stops the transfer.
-        await offlineManager.deletePack(region.name);
-        throw error;
-      }
+    async listRegions() {
+      // An aborted download may still be deleting its pack.
+      await lastDownload;
+      return Promise.all((await offlineManager.getPacks()).map(readStoredRegion));
+    },
+    downloadRegion(region, options) {
+      const download = downloadPack(region, options);
+      lastDownload = download.catch(() => undefined);
+      return download;
     },
     deleteRegion: (name) => offlineManager.deletePack(name),
   };

@@ -16,6 +16,7 @@ import { Notice } from "../Common/Notice";
 import { StatRow } from "../Common/StatRow";
 import { Tag } from "../Common/Tag";
 import { TagRow } from "../Common/TagRow";
+import { DownloadStatus } from "../Downloads/DownloadStatus";
 import { LocationPrompt } from "../Location/LocationPrompt";
 import { CarNavigationButton } from "./CarNavigationButton";
 import { FollowPanel } from "./FollowPanel";
@@ -76,6 +77,7 @@ export function StartPanel({ route, progress, isContinuation, onStart }: StartPa
         ]}
       />
       <TagRow>
+        <DownloadStatus tripId={trip.id} />
         {fuelWarningCount > 0 && (
           <Tag
             tone="warning"

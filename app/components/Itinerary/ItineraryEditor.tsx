@@ -8,6 +8,7 @@ import { useTripCheck } from "../../hooks/TripCheck/useTripCheck";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
 import { IconButton } from "../Common/IconButton";
 import { Screen } from "../Common/Screen";
+import { DownloadButton } from "../Downloads/DownloadButton";
 import { LegHighlights } from "../Search/LegHighlights";
 import { LegTags } from "../TripCheck/LegTags";
 import { AddStopPrompt } from "./AddStopPrompt";
@@ -63,6 +64,7 @@ export function ItineraryEditor({ trip }: ItineraryEditorProps) {
       footer={
         <EditorFooter trip={trip}>
           <IconButton icon="add" label="Add a stop" variant="tinted" onPress={openSearch} />
+          <DownloadButton trip={trip} />
         </EditorFooter>
       }
     >

@@ -3,6 +3,8 @@ import { formatDate } from "../../../domain/format/dates";
 import { formatCount, formatKm } from "../../../domain/format/quantities";
 import type { LandscapeKind } from "../../../domain/schemas/curatedRoute";
 import type { Itinerary } from "../../../domain/schemas/itinerary";
+import { DOWNLOAD_STATES } from "../../constants/downloads";
+import { useDownloadState } from "../../hooks/Downloads/useDownloadState";
 import { PictureCard, type PicturePill } from "../Common/PictureCard";
 
 interface TripCardProps {
@@ -45,12 +47,15 @@ function listPills({ stops, totalKm, startDate }: Itinerary): PicturePill[] {
 }
 
 export function TripCard({ trip, extraPill, accessory, onPress }: TripCardProps) {
+  const downloadState = useDownloadState(trip.id);
+  const badge = DOWNLOAD_STATES[downloadState];
   return (
     <PictureCard
       landscape={selectLandscape(trip)}
       title={trip.title}
       subtitle={describeEnds(trip)}
       pills={listPills(trip).concat(extraPill ?? [])}
+      badge={downloadState === "none" ? { ...badge, tone: undefined } : badge}
       line={trip.geometry}
       accessory={accessory}
       onPress={onPress}

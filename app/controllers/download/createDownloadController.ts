@@ -68,9 +68,7 @@ export function createDownloadController(dependencies: DownloadDependencies) {
 
   async function removeDownload(tripId: string) {
     const record = findRecord(tripId);
-    if (!record) return;
-    await registry.removeRecord(record.id);
-    void registry.cleanUpRegions();
+    if (record) await registry.removeRecords([record]);
   }
 
   function removeOrphanedDownloads() {
@@ -103,10 +101,7 @@ export function createDownloadController(dependencies: DownloadDependencies) {
       void registry.cleanUpRegions();
     },
     removeDownload,
-    async eraseDownloads() {
-      for (const { id } of listRecords()) await registry.removeRecord(id);
-      await registry.cleanUpRegions();
-    },
+    eraseDownloads: () => registry.removeRecords(listRecords()),
     /** The guest's downloads join the account, as the guest's trips do. */
     async load() {
       if (accountId === null) return;

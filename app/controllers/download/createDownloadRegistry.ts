@@ -1,10 +1,7 @@
 import { createStore } from "zustand/vanilla";
+import { listFinishedBoxes, listReservedBoxes } from "../../../domain/download/recordBoxes";
 import { getRegionName } from "../../../domain/download/tileBoxes";
-import {
-  downloadRecordSchema,
-  type DownloadRecord,
-  type TileBox,
-} from "../../../domain/schemas/download";
+import { downloadRecordSchema, type DownloadRecord } from "../../../domain/schemas/download";
 import type { OfflineMaps } from "../../services/OfflineMaps";
 import type { Storage } from "../../stores/recordStorage";
 import { createMutex } from "../common/createMutex";
@@ -38,28 +35,19 @@ export function createDownloadRegistry({
     return store.getState().records.filter((record) => record.id !== id);
   }
 
-  function listFinishedBoxes(): TileBox[] {
-    return store.getState().records.flatMap(({ region }) => region?.boxes ?? []);
-  }
-
-  function listReservedBoxes(): TileBox[] {
-    const requestedBoxes = store.getState().records.flatMap(({ request }) => request?.boxes ?? []);
-    return [...listFinishedBoxes(), ...requestedBoxes];
-  }
-
   /**
    * Deletes the regions that no record refers to, and notes those that are missing. Resolves to the
    * size of each complete region that remains. Call it inside `runExclusive`.
    */
   async function reconcileRegions(): Promise<Map<string, number>> {
     const regions = await offlineMaps.listRegions();
-    const reservedNames = new Set(listReservedBoxes().map(getRegionName));
+    const reservedNames = new Set(listReservedBoxes(store.getState().records).map(getRegionName));
     const sizeByName = new Map<string, number>();
     for (const { name, isComplete, sizeBytes } of regions) {
       if (!reservedNames.has(name)) await offlineMaps.deleteRegion(name);
       else if (isComplete) sizeByName.set(name, sizeBytes);
     }
-    const finishedNames = listFinishedBoxes().map(getRegionName);
+    const finishedNames = listFinishedBoxes(store.getState().records).map(getRegionName);
     store.setState({
       missingRegionNames: new Set(finishedNames.filter((name) => !sizeByName.has(name))),
     });
@@ -75,17 +63,19 @@ export function createDownloadRegistry({
     store,
     /** Serialises work on the tile store, so that no region is deleted as a download adopts it. */
     runExclusive,
-    listFinishedBoxes,
-    listReservedBoxes,
     reconcileRegions,
     cleanUpRegions,
     async saveRecord(record: DownloadRecord) {
       store.setState({ records: [...listRecordsExcept(record.id), record] });
       await recordStorage.save(record.id, record);
     },
-    async removeRecord(id: string) {
-      store.setState({ records: listRecordsExcept(id) });
-      await recordStorage.remove(id);
+    /** Their regions are deleted afterwards, once the current download ends. */
+    async removeRecords(records: readonly DownloadRecord[]) {
+      for (const { id } of records) {
+        store.setState({ records: listRecordsExcept(id) });
+        await recordStorage.remove(id);
+      }
+      void cleanUpRegions();
     },
     async load() {
       const { records } = await recordStorage.loadAll();

@@ -1,5 +1,6 @@
 import { estimateTileBytes } from "../../../domain/download/estimateSize";
 import { measureCoverage, planTiles } from "../../../domain/download/planTiles";
+import { listReservedBoxes } from "../../../domain/download/recordBoxes";
 import { getRouteSignature } from "../../../domain/download/routeSignature";
 import { getBoxBounds, getRegionName, TILE_LEVELS } from "../../../domain/download/tileBoxes";
 import { listPendingLegRequests, needsRebuild } from "../../../domain/itinerary/legs";
@@ -113,7 +114,7 @@ export async function downloadTrip(
 
   assertNotAborted(signal);
   dependencies.prefetchForecast(trip);
-  const plannedBoxes = planTiles(trip, registry.listReservedBoxes());
+  const plannedBoxes = planTiles(trip, listReservedBoxes(registry.store.getState().records));
   await options.reserveBoxes(plannedBoxes);
   const boxes = await downloadBoxes(dependencies, plannedBoxes, {
     ...options,

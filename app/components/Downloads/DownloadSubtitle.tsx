@@ -1,0 +1,30 @@
+import { DOWNLOAD_STATES } from "../../constants/downloads";
+import { MAX_FONT_SCALE } from "../../constants/typography";
+import { useDownloadState } from "../../hooks/Downloads/useDownloadState";
+import { AppText } from "../Common/AppText";
+import { DownloadLabel } from "./DownloadLabel";
+
+interface DownloadSubtitleProps {
+  tripId: string;
+  prefix: string;
+}
+
+/** A header subtitle such as "Mon 7 June · Ready offline". Only `prefix` before a download. */
+export function DownloadSubtitle({ tripId, prefix }: DownloadSubtitleProps) {
+  const state = useDownloadState(tripId);
+  if (state === "none") return prefix;
+  const { tone } = DOWNLOAD_STATES[state];
+  return (
+    <>
+      {prefix} ·{" "}
+      <AppText
+        variant="label"
+        tone={tone === "neutral" ? "muted" : tone}
+        maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
+        tabular
+      >
+        <DownloadLabel state={state} />
+      </AppText>
+    </>
+  );
+}
