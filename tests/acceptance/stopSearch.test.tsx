@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import * as Linking from "expo-linking";
 import { TOWNS } from "../../dev/stack/trips";
+import { loadMap, longPressMap } from "../support/map";
 import { createPlace } from "../support/placeFixtures";
 import { renderApp } from "../support/renderApp";
 import {
@@ -11,7 +12,7 @@ import {
   waitForFirstResult,
   waitForSnapshot,
 } from "../support/searchSteps";
-import { listStopLabels, pressButton } from "../support/trips";
+import { listStopLabels, pressButton, startTrip } from "../support/trips";
 
 async function renderSearch(options = {}) {
   const device = await renderApp(options);
@@ -41,6 +42,18 @@ describe("before the places are on the phone", () => {
     typeQuery("coober pe");
     await waitForFirstResult("Coober Pedy");
     expect(screen.getByText("Needs signal for now")).toBeOnTheScreen();
+  });
+
+  test("searchPlaces labels a dropped pin", async () => {
+    const device = await renderApp({ isOnline: false });
+    filterRequests(device, (url) => url.includes("searchPlaces"));
+    await device.setOnline(true);
+    await startTrip("Pins");
+    await loadMap();
+
+    longPressMap({ lat: -29.54, lng: 138.064 });
+
+    await waitFor(() => expect(listStopLabels()).toEqual(["12 km north of Marree"]));
   });
 
   test("a failed search offers a retry", async () => {
