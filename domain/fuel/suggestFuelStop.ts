@@ -2,7 +2,8 @@ import type { LegLine } from "../geo/legLine";
 import { listLegIndexes } from "../geo/lineScale";
 import { memoizeByLeg } from "../geo/memoizeByLeg";
 import { buildTripLine, type TripLine } from "../geo/tripLine";
-import { measureDetour } from "../routing/measureDetour";
+import { estimateLeg } from "../itinerary/estimateLeg";
+import { measureDetour, type Detour } from "../routing/measureDetour";
 import type { RoadGraph } from "../routing/roadGraph";
 import type { FuelType, Vehicle } from "../schemas/vehicle";
 import type { PlacePass } from "../search/alongLine";
@@ -18,6 +19,11 @@ const MAX_ROUTED_CANDIDATE_COUNT = 5;
 const findLegCandidates = memoizeByLeg((leg: LegLine, index: PlaceIndex, fuelType: FuelType) =>
   findOutletPasses(index, buildTripLine([leg.path]), SEARCH_RADIUS_KM, fuelType),
 );
+
+/** A likely length serves here, not the worst case: adding the stop routes it and checks again. */
+function estimateLikelyDetour({ km, point, place }: PlacePass): Detour {
+  return { km, detourKm: estimateLeg(point, place).leg.distanceKm, isConfirmed: false };
+}
 
 /**
  * The nearest outlet off the line that divides `gap` into two that `vehicle` covers, with the
@@ -50,7 +56,9 @@ export function suggestFuelStop(
     .sort((a, b) => a.offsetKm - b.offsetKm);
 
   for (const pass of candidates.slice(0, MAX_ROUTED_CANDIDATE_COUNT)) {
-    const detour = measureDetour(graph, line, pass, pass.place);
+    const detour = graph
+      ? measureDetour(graph, line, pass, pass.place)
+      : estimateLikelyDetour(pass);
     const stop = detour && { ...detour, place: pass.place, legIndex: pass.legIndex };
     if (stop && closesGap(stop)) return stop;
   }

@@ -23,7 +23,7 @@ export interface ProposedNight {
   place: Place;
   legIndex: number;
   detourKm: number;
-  /** False when nothing of the chosen style was in reach. */
+  /** False for a place of another style, taken where the chosen style has none that fits. */
   isPreferred: boolean;
 }
 

@@ -141,13 +141,14 @@ describe("the outlet checks", () => {
 });
 
 describe("describeFuelDataAge", () => {
+  const describeAge = (dataDate) =>
+    describeFuelDataAge({ dataDate, publishedAt: Date.parse("2027-01-05T12:00Z") }, "2027-01-10");
+
   it("gives the date and the age", () => {
-    expect(describeFuelDataAge("2026-10-28", "2027-01-10")).toContain(
-      "28 October 2026, 2 months ago",
-    );
+    expect(describeAge("2026-10-28")).toContain("28 October 2026, 2 months ago");
   });
 
-  it("says when the age is unknown", () => {
-    expect(describeFuelDataAge(null, "2027-01-10")).toContain("isn't known");
+  it("does not present the publication date as the age", () => {
+    expect(describeAge(null)).toContain("may be years older");
   });
 });

@@ -5,7 +5,8 @@ import type { FuelGap } from "../fuel/fuelGaps";
 import type { FuelStop } from "../fuel/fuelStops";
 import { getOutletName } from "../fuel/outlets";
 import { MAX_FUEL_LITRES } from "../limits";
-import { countCalendarDays, MS_PER_DAY } from "../schedule/calendar";
+import { countCalendarDays, getDeviceDate, MS_PER_DAY } from "../schedule/calendar";
+import type { CatalogManifest } from "../schemas/catalog";
 import type { Itinerary } from "../schemas/itinerary";
 import type { Vehicle } from "../schemas/vehicle";
 import type { Fix } from "./findings";
@@ -28,8 +29,9 @@ export function describeRange(vehicle: Vehicle, gap: FuelGap): string {
 
 /** Empty when the profile cannot hold that much. */
 export function createAddFuelFixes(vehicle: Vehicle, litres: number): Fix[] {
-  if (litres === 0 || vehicle.extraLitres + litres > MAX_FUEL_LITRES) return [];
-  return [{ kind: "add_fuel", label: `I'll carry ${litres} L more`, litres }];
+  const extraLitres = vehicle.extraLitres + litres;
+  if (litres === 0 || extraLitres > MAX_FUEL_LITRES) return [];
+  return [{ kind: "set_extra_fuel", label: `I'll carry ${litres} L more`, extraLitres }];
 }
 
 export function createAddStopFix({ stops }: Itinerary, { place, legIndex }: FuelStop): Fix {
@@ -44,11 +46,16 @@ export function rankGaps(gaps: readonly FuelGap[]): FuelGap[] {
     .sort((a, b) => b.sealedEquivalentKm - a.sealedEquivalentKm);
 }
 
-/** `dataDate` and `today` are calendar dates. A null `dataDate` means that the age is unknown. */
-export function describeFuelDataAge(dataDate: string | null, today: string): string {
-  const advice = "Outlets close without notice, so ring ahead.";
-  if (dataDate === null) return `The age of the fuel data isn't known. ${advice}`;
-  const dayCount = countCalendarDays(dataDate, today);
+/** Without a `dataDate`, the time of publication gives only the least that the age can be. */
+export function describeFuelDataAge(
+  { dataDate, publishedAt }: Pick<CatalogManifest, "dataDate" | "publishedAt">,
+  today: string,
+): string {
+  const date = dataDate ?? getDeviceDate(publishedAt);
+  const dayCount = countCalendarDays(date, today);
   const age = dayCount > 0 ? `, ${formatAge(dayCount * MS_PER_DAY)}` : "";
-  return `Fuel data is from ${formatDateWithYear(dataDate)}${age}. ${advice}`;
+  const origin = dataDate
+    ? `is from ${formatDateWithYear(date)}${age}`
+    : `was published on ${formatDateWithYear(date)}${age}, and may be years older`;
+  return `Fuel data ${origin}. Outlets close, so ring ahead.`;
 }

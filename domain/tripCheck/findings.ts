@@ -27,7 +27,7 @@ export type Topic =
 
 export type Fix = { label: string } & (
   | { kind: "add_stop"; place: Place; beforeStopId: string }
-  | { kind: "add_fuel"; litres: number }
+  | { kind: "set_extra_fuel"; extraLitres: number }
   | { kind: "set_departure_time"; departureTime: string }
   | { kind: "set_vehicle_class"; vehicleClass: VehicleClass }
   | { kind: "open_link"; url: string }

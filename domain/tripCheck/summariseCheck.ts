@@ -21,6 +21,5 @@ export function summariseCheck({ findings }: TripCheck): { severity: Severity; t
       text: `Trip check: ${formatCount(openFindings.length, "thing")} to look at`,
     };
   }
-  const others = openFindings.length > 1 ? ` (+${openFindings.length - 1} to look at)` : "";
-  return { severity, text: `Trip check: ${title}${others}` };
+  return { severity, text: `Trip check: ${title}` };
 }

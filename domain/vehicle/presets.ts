@@ -17,7 +17,7 @@ export const VEHICLE_PRESETS: readonly VehiclePreset[] = [
   { label: "4WD wagon", values: WAGON },
   { label: "4WD ute", values: { ...DIESEL_4WD, tankLitres: "75", litresPer100Km: "12" } },
   { label: "Big tourer", values: { ...DIESEL_4WD, tankLitres: "130", litresPer100Km: "15" } },
-  { label: "With a caravan", values: { ...WAGON, vehicleClass: "caravan", isTowing: true } },
+  { label: "Caravan", values: { ...WAGON, vehicleClass: "caravan", isTowing: true } },
   { label: "Car or SUV", values: { ...PETROL_2WD, tankLitres: "55", litresPer100Km: "8.5" } },
   {
     label: "Campervan",

@@ -33,7 +33,7 @@ export function describeTripCheck({ graph, placeIndex, routes }: Catalog): void 
   ])("500 km of range on the Tanami, %s the road graph", (_description, roadGraph) => {
     const input = { ...createInput(tanamiStops), roadGraph };
     const finding = getFinding("fuel", input);
-    const { litres } = finding.fixes.find((fix) => fix.kind === "add_fuel");
+    const { extraLitres: litres } = finding.fixes.find((fix) => fix.kind === "set_extra_fuel");
     const getSeverity = (extraLitres) =>
       getFinding("fuel", { ...input, vehicle: createVehicle({ extraLitres }) }).severity;
 

@@ -21,7 +21,7 @@ export function FuelOverview({ trip, check }: FuelOverviewProps) {
   const manifest = useCatalogManifest();
   const [today] = useState(() => getDeviceDate(Date.now()));
   const { line, fuelStops, worstGap, findings } = check;
-  if (!worstGap) return null;
+  if (!worstGap || !manifest) return null;
   const severity = findings.find(({ topic }) => topic === "fuel")?.severity ?? "unknown";
   return (
     <View style={styles.overview}>
@@ -35,7 +35,7 @@ export function FuelOverview({ trip, check }: FuelOverviewProps) {
         endLabel={trip.stops[trip.stops.length - 1].label}
       />
       <AppText variant="caption" tone="muted">
-        {describeFuelDataAge(manifest?.dataDate ?? null, today)}
+        {describeFuelDataAge(manifest, today)}
       </AppText>
     </View>
   );

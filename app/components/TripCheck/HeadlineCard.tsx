@@ -14,7 +14,9 @@ interface HeadlineCardProps {
 
 export function HeadlineCard({ finding, onOpen, onFix }: HeadlineCardProps) {
   const { topic, severity, title, message, details = [], fixes = [] } = finding;
-  const fix = needsAttention(finding) ? fixes[0] : undefined;
+  const mainFixes = needsAttention(finding)
+    ? fixes.filter((fix, index) => index === 0 || fix.kind === "set_extra_fuel")
+    : [];
   return (
     <GradientCard
       testID="trip-check-headline"
@@ -23,17 +25,18 @@ export function HeadlineCard({ finding, onOpen, onFix }: HeadlineCardProps) {
       title={title}
       message={message}
     >
-      {(fix || details.length > 0) && (
+      {(mainFixes.length > 0 || details.length > 0) && (
         <View style={styles.actions}>
-          {fix && (
+          {mainFixes.map((fix) => (
             <Button
+              key={fix.label}
               label={fix.label}
               variant="light"
               size="small"
               onPress={() => onFix(fix)}
               style={styles.action}
             />
-          )}
+          ))}
           {details.length > 0 && (
             <Button
               label="Details"

@@ -24,12 +24,12 @@ export function ProposedDayRow({ day, driveNumber }: ProposedDayRowProps) {
       icon={category?.icon ?? "flag"}
       tone={night ? "success" : "neutral"}
       title={locality && !label.includes(locality) ? `${label}, ${locality}` : label}
-      subtitle={`Day ${driveNumber} · ${formatKm(distanceKm)} · ${formatDuration(durationMin)}`}
+      subtitle={`Drive ${driveNumber} · ${formatKm(distanceKm)} · ${formatDuration(durationMin)}`}
     >
       <View style={styles.tags}>
         <TagRow>
           <Tag label={category?.label ?? "Your stop"} tone={night ? "success" : "neutral"} />
-          {night && !night.isPreferred && <Tag label="None of your style in reach" tone="info" />}
+          {night && !night.isPreferred && <Tag label="Not your usual style" tone="info" />}
           {night && night.detourKm >= MIN_SHOWN_DETOUR_KM && (
             <Tag label={`About ${formatKm(night.detourKm)} off the route`} />
           )}

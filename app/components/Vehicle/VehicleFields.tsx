@@ -6,9 +6,9 @@ import { MAX_PEOPLE_COUNT } from "../../../domain/limits";
 import { VEHICLE_CLASS_OPTIONS } from "../../../domain/vehicle/describeVehicle";
 import { SPACING } from "../../constants/layout";
 import { SectionHeader } from "../Common/SectionHeader";
-import { SegmentedControl } from "../Common/SegmentedControl";
 import { Stepper } from "../Common/Stepper";
 import { ToggleRow } from "../Common/ToggleRow";
+import { VehicleChoiceField } from "./VehicleChoiceField";
 import { VehicleTextField, type VehicleFormControl } from "./VehicleTextField";
 
 const FUEL_TYPE_OPTIONS = [
@@ -62,29 +62,17 @@ export function VehicleFields({ control }: VehicleFieldsProps) {
           />
         )}
       />
-      <Controller
+      <VehicleChoiceField
         control={control}
         name="fuelType"
-        render={({ field: { value, onChange } }) => (
-          <SegmentedControl
-            label="Fuel"
-            options={FUEL_TYPE_OPTIONS}
-            value={value}
-            onChange={onChange}
-          />
-        )}
+        label="Fuel"
+        options={FUEL_TYPE_OPTIONS}
       />
-      <Controller
+      <VehicleChoiceField
         control={control}
         name="vehicleClass"
-        render={({ field: { value, onChange } }) => (
-          <SegmentedControl
-            label="Vehicle"
-            options={VEHICLE_CLASS_OPTIONS}
-            value={value}
-            onChange={onChange}
-          />
-        )}
+        label="Kind of vehicle"
+        options={VEHICLE_CLASS_OPTIONS}
       />
       <Controller
         control={control}

@@ -29,11 +29,15 @@ export function useDaySplit(trip: Itinerary, initialOptions: SplitOptions) {
 
   const acceptance = useMutation({
     async mutationFn() {
-      // The proposal's leg indexes hold only for the line that it was made from.
-      const isSaved = await editTrip(trip.id, (current) =>
-        current.geometryVersion === trip.geometryVersion ? addNights(current, nights) : current,
-      );
+      let isCurrent = false;
+      const isSaved = await editTrip(trip.id, (current) => {
+        // The proposal's leg indexes hold only for the line that it was made from.
+        isCurrent = current.geometryVersion === trip.geometryVersion;
+        return isCurrent ? addNights(current, nights) : current;
+      });
       if (!isSaved) return;
+      if (!isCurrent)
+        return showToast({ message: "The trip just changed. Look over the new days." });
       showToast({ message: `Added ${formatCount(nights.length, "night")}.` });
       navigation.goBack();
     },

@@ -19,7 +19,10 @@ function insertPlace(trip: Itinerary, place: Place, beforeStopId: string): Itine
 }
 
 /** Returns a function that carries out a fix that the trip check offers. */
-export function useFixes(trip: Itinerary, openDates: () => void): (fix: Fix) => void {
+export function useFixes(
+  trip: Itinerary,
+  openSheet: (sheet: "dates" | "download") => void,
+): (fix: Fix) => void {
   const navigation = useAppNavigation();
   const { saveVehicle } = useAccount().vehicle;
   const vehicle = useVehicle();
@@ -32,9 +35,8 @@ export function useFixes(trip: Itinerary, openDates: () => void): (fix: Fix) => 
     if (await editTrip(trip.id, edit)) showToast({ message });
   }
 
-  async function addFuel(litres: number) {
+  async function setExtraFuel(extraLitres: number) {
     if (!vehicle) return;
-    const extraLitres = vehicle.extraLitres + litres;
     if (!(await attemptSave(saveVehicle({ ...vehicle, extraLitres })))) return;
     showToast({
       message: `Your vehicle now carries ${extraLitres} L extra.`,
@@ -57,16 +59,16 @@ export function useFixes(trip: Itinerary, openDates: () => void): (fix: Fix) => 
         return editAndConfirm("Finding sealed roads where there are any.", (current) =>
           setVehicleClass(current, fix.vehicleClass),
         );
-      case "add_fuel":
-        return addFuel(fix.litres);
+      case "set_extra_fuel":
+        return setExtraFuel(fix.extraLitres);
       case "edit_vehicle":
         return navigation.navigate("Vehicle");
       case "edit_dates":
-        return openDates();
+        return openSheet("dates");
       case "split_days":
         return navigation.navigate("SplitDays", { tripId: trip.id });
       case "download":
-        return navigation.navigate("Downloads");
+        return openSheet("download");
       case "open_link":
         return openUrl(fix.url);
       case "call":

@@ -1,0 +1,150 @@
+import type { Page } from "playwright-core";
+import { storeTrip, TOWNS, type TripOptions } from "../../stack/trips";
+import type { Scenario, ScenarioContext } from "../Scenario";
+
+const TANAMI_TRIP = { title: "Tanami crossing", stops: [TOWNS.aliceSprings, TOWNS.hallsCreek] };
+
+function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole("button", { name, exact: true }).last().click();
+}
+
+async function openTrip({ page, account }: ScenarioContext, trip: TripOptions & { title: string }) {
+  await page.getByText("No trips yet").waitFor();
+  await storeTrip(account?.userId ?? "", trip);
+  await page.reload();
+  await page.getByText(trip.title).click();
+}
+
+async function openCheck(context: ScenarioContext, trip: TripOptions & { title: string }) {
+  await openTrip(context, trip);
+  await context.page.getByTestId("trip-check-row").click();
+}
+
+function scrollToText(page: Page, text: string | RegExp) {
+  return page.getByText(text).last().scrollIntoViewIfNeeded();
+}
+
+export const scenarios: Scenario[] = [
+  {
+    name: "check",
+    async run(context) {
+      const { page, capture } = context;
+      await openCheck(context, { ...TANAMI_TRIP, startDate: "2030-06-07" });
+      await page.getByText(/km without fuel$/).waitFor();
+      await capture("no-vehicle");
+
+      await pressButton(page, "Set up your vehicle");
+      await capture("vehicle-empty");
+      await pressButton(page, "Save vehicle");
+      await capture("vehicle-errors");
+      await pressButton(page, "4WD wagon");
+      await scrollToText(page, /safe range$/);
+      await capture("vehicle-preset");
+      await page.getByLabel("Colour and model").fill("White Prado");
+      await page.getByLabel("Rego").fill("CB 12 XY");
+      await capture("vehicle-end");
+      await pressButton(page, "Back");
+      await capture("vehicle-discard");
+      await pressButton(page, "Keep editing");
+      await pressButton(page, "Save vehicle");
+
+      await page
+        .getByTestId("trip-check-headline")
+        .getByText(/^Carry/)
+        .waitFor();
+      await capture("short");
+      await pressButton(page, "Details");
+      await capture("details");
+      await pressButton(page, "Close");
+      await scrollToText(page, /is in season$/);
+      await capture("end");
+      await pressButton(page, "Tell someone your plan");
+      await capture("plan");
+      await pressButton(page, "Close");
+      await pressButton(page, "Back");
+      await scrollToText(page, "Out of fuel range");
+      await capture("editor-tags");
+    },
+  },
+  {
+    name: "check-passing",
+    async run(context) {
+      const { page, capture } = context;
+      const stops = [TOWNS.hawker, TOWNS.marree, TOWNS.williamCreek];
+      await openCheck(context, { title: "Winter run north", stops, departureTime: "13:00" });
+      await pressButton(page, "Set up your vehicle");
+      await pressButton(page, "Big tourer");
+      await pressButton(page, "Save vehicle");
+      await pressButton(page, "Tell someone your plan");
+      await capture("plan-undated");
+      await pressButton(page, "Set the start date");
+      await pressButton(page, /^Start date:/);
+      await page.getByLabel("Start date", { exact: true }).fill("2030-06-07");
+      await capture("dates");
+      await pressButton(page, "Save");
+      await page.getByText("Day 1 ends after sunset").waitFor();
+      await capture("dusk");
+      await pressButton(page, /^Leave by/);
+      await page.getByText("You arrive before sunset").waitFor();
+      await capture("fixed");
+    },
+  },
+  {
+    name: "check-closed",
+    async run(context) {
+      await openCheck(context, { ...TANAMI_TRIP, startDate: "2030-01-15" });
+      await context.page.getByRole("button", { name: "Change the dates" }).waitFor();
+      await context.capture("season");
+    },
+  },
+  {
+    name: "check-estimate",
+    async run(context) {
+      await context.page.route(/computeLegs/, (route) => route.abort());
+      await openCheck(context, TANAMI_TRIP);
+      await context.page.getByText("Can't check fuel").waitFor();
+      await context.capture("unchecked");
+    },
+  },
+  {
+    name: "check-no-places",
+    async run(context) {
+      const { page, capture } = context;
+      await page.getByText("No trips yet").waitFor();
+      await page.route(/documents/, (route) =>
+        /catalog/i.test(route.request().url() + route.request().postData())
+          ? route.abort()
+          : route.fallback(),
+      );
+      await page.evaluate(() => {
+        const { fileStore } = window.preview.services;
+        return fileStore
+          .list("catalog")
+          .then((files) => Promise.all(files.map((file) => fileStore.remove(file.key))));
+      });
+      await openCheck(context, TANAMI_TRIP);
+      await page.getByText("Can't check fuel").waitFor();
+      await capture("check");
+      await pressButton(page, "Split into days");
+      await scrollToText(page, "Camps aren't on this phone yet");
+      await capture("split");
+    },
+  },
+  {
+    name: "split",
+    async run(context) {
+      const { page, capture } = context;
+      const stops = [TOWNS.adelaide, { ...TOWNS.aliceSprings, nights: 2 }, TOWNS.hallsCreek];
+      await openTrip(context, { title: "Up the middle", stops });
+      await pressButton(page, "Split into days");
+      await page.getByRole("button", { name: /^Add \d+ nights$/ }).waitFor();
+      await capture("proposal");
+      await page.getByRole("radio", { name: "By km" }).click();
+      await pressButton(page, "Free camps");
+      await scrollToText(page, /^Drive 3 /);
+      await capture("free-camps");
+      await scrollToText(page, /^Nothing is booked/);
+      await capture("end");
+    },
+  },
+];
