@@ -69,7 +69,9 @@ export function FollowView({ trip }: FollowViewProps) {
           };
     }
     const top = safeArea.top + TOUCH_TARGET.driving + SPACING.sm;
-    return isLandscape ? { ...safeArea, top, left: PANEL_OVERLAP } : { top, bottom: PANEL_OVERLAP };
+    return isLandscape
+      ? { ...safeArea, top, left: PANEL_OVERLAP + TOUCH_TARGET.driving }
+      : { top, bottom: PANEL_OVERLAP };
   }
 
   function startFollowing() {
@@ -80,7 +82,8 @@ export function FollowView({ trip }: FollowViewProps) {
   const floatingArea = {
     top: safeArea.top + SPACING.sm,
     right: safeArea.right + SPACING.md,
-    bottom: safeArea.bottom + SPACING.md,
+    // The expanded weather pill ends above the Start button.
+    bottom: safeArea.bottom + TOUCH_TARGET.driving + SPACING.xxl,
     left: safeArea.left + SPACING.md,
   };
 
