@@ -1,3 +1,4 @@
+import { rebuildIfNeeded } from "../../domain/itinerary/legs";
 import { createPremiumController } from "../controllers/account/createPremiumController";
 import { createProfileController } from "../controllers/account/createProfileController";
 import { createChecklistController } from "../controllers/checklist/createChecklistController";
@@ -88,9 +89,10 @@ export function createAccountRuntime(runtime: AppRuntime, accountId: string | nu
         store.getState().unreadableIds.includes(tripId),
       ),
     async routeTrip(tripId) {
-      await itineraries.rebuildTrip(tripId);
-      const trip = itineraries.getTrip(tripId);
-      if (trip) await legs.routeOnPhone(trip);
+      const holder = itineraries.getTrip(tripId) ? itineraries : sharedTrips;
+      await holder.applyDerivedEdit(tripId, rebuildIfNeeded);
+      const trip = trips.getTrip(tripId);
+      if (trip) await legs.routeOnPhone(trip, holder);
     },
     prefetchForecast: (trip) => void weather.refreshForecast(trip),
   });

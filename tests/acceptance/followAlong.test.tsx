@@ -54,6 +54,18 @@ test("a kept trip can be followed offline after a restart", async () => {
   expect(await screen.findByRole("button", { name: "Pause" })).toBeOnTheScreen();
 });
 
+test.each([
+  ["routed legs", { geometry: null }],
+  ["estimated legs", {}],
+])("a kept trip with %s downloads and is ready after a restart", async (_, options) => {
+  const { device } = await renderAppWithKeptTrip(options);
+  await pressButton("Download offline");
+  await pressButton("Download");
+  await screen.findByRole("button", { name: "Done" });
+  await device.relaunch({ isOnline: false });
+  expect(await screen.findByText("Ready offline")).toBeOnTheScreen();
+});
+
 test("reconnecting brings the owner's change and names it", async () => {
   const { device, trip } = await renderAppWithKeptTrip();
   await editStoredTrip(trip.id, removeMarree);

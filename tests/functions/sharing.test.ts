@@ -147,6 +147,20 @@ describe("getSharedTrip", () => {
     });
   });
 
+  test("replaces a line that cannot be drawn", async () => {
+    const emptyPath = { polyline: "", spans: [] };
+    const { member, token } = await shareTrip({ geometry: [emptyPath, emptyPath] });
+    const path = { polyline: expect.stringMatching(/./) };
+    expect(await getSharedTrip(member, token)).toMatchObject({ trip: { geometry: [path, path] } });
+  });
+
+  test("renumbers stops whose order is wrong", async () => {
+    const { member, trip, token } = await shareTrip();
+    const stops = trip.stops.map((stop) => ({ ...stop, order: 9 }));
+    await editStoredTrip(trip.id, (current) => ({ ...current, stops }));
+    expect(await getSharedTrip(member, token)).toMatchObject({ trip: { stops: trip.stops } });
+  });
+
   test("gives the owner their own trip's id", async () => {
     const { owner, trip, token } = await shareTrip();
     expect(await getSharedTrip(owner, token)).toEqual({ status: "own", itineraryId: trip.id });

@@ -2,6 +2,8 @@ import type { KeptTrip } from "../../hooks/Sharing/useKeptTrips";
 import { useTripCheck } from "../../hooks/TripCheck/useTripCheck";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
 import { Screen } from "../Common/Screen";
+import { DownloadButton } from "../Downloads/DownloadButton";
+import { DownloadNotice } from "../Downloads/DownloadNotice";
 import { CarNavigationButton } from "../Follow/CarNavigationButton";
 import { EditorFooter } from "../Itinerary/EditorFooter";
 import { TripCheckRow } from "../TripCheck/TripCheckRow";
@@ -30,12 +32,17 @@ export function KeptTripView({ keptTrip, isReachable, onRetry }: KeptTripViewPro
           right={<SharedTripMenu keptTrip={keptTrip} onLeft={navigation.goBack} />}
         />
       }
-      footer={<EditorFooter trip={trip} />}
+      footer={
+        <EditorFooter trip={trip}>
+          <DownloadButton trip={trip} />
+        </EditorFooter>
+      }
     >
       <SharedPlan trip={trip} check={checkState.check}>
         <StaleCopyNotice subscription={subscription} isReachable={isReachable} onRetry={onRetry} />
         <ChangesNotice keptTrip={keptTrip} />
         {trip.stops.length > 1 && <CarNavigationButton trip={trip} />}
+        <DownloadNotice trip={trip} />
         <TripCheckRow trip={trip} state={checkState} />
       </SharedPlan>
     </Screen>

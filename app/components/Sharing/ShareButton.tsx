@@ -12,12 +12,6 @@ const FAILURE_TEXTS = {
     message: "A shared trip lives in your account, so your convoy always has your latest plan.",
     confirmLabel: "Sign in",
   },
-  offline: {
-    title: "No signal",
-    message:
-      "Sharing needs signal. Your trip is safe on this phone, so share it once you're in range.",
-    confirmLabel: "Try again",
-  },
   unreachable: {
     title: "Couldn't share the trip",
     message: "We couldn't reach Saltbush to send your latest plan. The signal may be too weak.",

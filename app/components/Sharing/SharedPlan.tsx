@@ -1,14 +1,17 @@
 import { useMemo, useState, type ReactNode } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
+import { formatDate } from "../../../domain/format/dates";
 import { describeStops, type StopDescription } from "../../../domain/itinerary/describeSchedule";
 import type { Itinerary } from "../../../domain/schemas/itinerary";
 import type { TripCheck } from "../../../domain/tripCheck/checkTrip";
 import { hasEstimatedLeg } from "../../../domain/tripCheck/findings";
+import { VEHICLE_CLASS_LABELS } from "../../../domain/vehicle/describeVehicle";
 import { SCREEN_MARGIN, SPACING } from "../../constants/layout";
 import { useScrollToIndex } from "../../hooks/Common/useScrollToIndex";
 import { useSchedule } from "../../hooks/Itinerary/useSchedule";
 import { EmptyState } from "../Common/EmptyState";
 import { Notice } from "../Common/Notice";
+import { Tag } from "../Common/Tag";
 import { TagRow } from "../Common/TagRow";
 import { DayHeading } from "../Itinerary/DayHeading";
 import { DayPicker, MIN_DAY_COUNT_FOR_PICKER } from "../Itinerary/DayPicker";
@@ -78,11 +81,16 @@ export function SharedPlan({ trip, check, children }: SharedPlanProps) {
                 message="They're straight lines, and the real road can be twice as long."
               />
             )}
-            {schedule.days.length >= MIN_DAY_COUNT_FOR_PICKER && (
-              <TagRow>
+            <TagRow>
+              {schedule.days.length >= MIN_DAY_COUNT_FOR_PICKER && (
                 <DayPicker stops={trip.stops} schedule={schedule} onSelect={scrollToIndex} />
-              </TagRow>
-            )}
+              )}
+              <Tag
+                icon="calendar-outline"
+                label={trip.startDate ? formatDate(trip.startDate) : "No dates yet"}
+              />
+              <Tag icon="car-outline" label={VEHICLE_CLASS_LABELS[trip.vehicleClass]} />
+            </TagRow>
           </View>
         }
         ListEmptyComponent={

@@ -17,6 +17,9 @@ import type { ItineraryController } from "./createItineraryController";
 
 type LegRouter = (requests: LegRequest[], vehicleClass: VehicleClass) => Promise<RoutedLeg[]>;
 
+/** The controller that stores a trip. */
+type TripHolder = Pick<ItineraryController, "applyDerivedEdit">;
+
 export interface LegDependencies extends NetworkTaskDependencies {
   backend: Backend;
   itineraries: ItineraryController;
@@ -49,7 +52,7 @@ export function createLegController(dependencies: LegDependencies) {
     (await backend.call(computeLegsContract, { vehicleClass, legs })).legs;
 
   /** Routes the legs that are pending in `trip`, storing each batch as it arrives. */
-  async function routeTrip(trip: Itinerary, routeLegs: LegRouter) {
+  async function routeTrip(trip: Itinerary, routeLegs: LegRouter, holder: TripHolder) {
     const requests = listPendingLegRequests(trip);
     for (let offset = 0; offset < requests.length; offset += MAX_LEGS_PER_REQUEST) {
       const batch = requests.slice(offset, offset + MAX_LEGS_PER_REQUEST);
@@ -57,7 +60,7 @@ export function createLegController(dependencies: LegDependencies) {
       const answers = new Map(
         batch.map((request, index) => [getLegKey(request), routedLegs[index]]),
       );
-      await itineraries.applyDerivedEdit(trip.id, (currentTrip) =>
+      await holder.applyDerivedEdit(trip.id, (currentTrip) =>
         applyRoutedLegs(currentTrip, trip.vehicleClass, answers),
       );
     }
@@ -69,7 +72,7 @@ export function createLegController(dependencies: LegDependencies) {
 
   async function routeAllTrips() {
     const results = await Promise.allSettled(
-      listPendingTrips().map((trip) => routeTrip(trip, routeOnServer)),
+      listPendingTrips().map((trip) => routeTrip(trip, routeOnServer, itineraries)),
     );
     const failure = results.find((result) => result.status === "rejected");
     store.setState({ hasServerFailed: failure !== undefined });
@@ -79,9 +82,9 @@ export function createLegController(dependencies: LegDependencies) {
   return {
     store,
     /** Routes with the downloaded roads. Does nothing when they are not on this phone. */
-    async routeOnPhone(trip: Itinerary) {
+    async routeOnPhone(trip: Itinerary, holder: TripHolder = itineraries) {
       const graph = await dependencies.getRoadGraph();
-      if (graph) await routeTrip(trip, createPhoneRouter(graph));
+      if (graph) await routeTrip(trip, createPhoneRouter(graph), holder);
     },
     retry: task.runNow,
     start() {

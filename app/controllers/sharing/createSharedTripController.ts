@@ -28,7 +28,7 @@ export function findSubscribedTripId({ subscriptions }: SubscriptionState, token
   return Object.keys(subscriptions).find((tripId) => subscriptions[tripId].token === token);
 }
 
-/** Other travellers' trips that this phone keeps. Only the server's responses change them. */
+/** Other travellers' trips that this phone keeps. Nothing is ever sent back to their owners. */
 export function createSharedTripController(dependencies: SharedTripDependencies) {
   const { storage, fileStore } = dependencies;
   const tripStorage = openItineraryStorage(storage, fileStore, "sharedTrips");
@@ -121,6 +121,14 @@ export function createSharedTripController(dependencies: SharedTripDependencies)
         const subscriptions = { ...subscriptionStore.getState().subscriptions };
         delete subscriptions[tripId];
         subscriptionStore.setState({ subscriptions });
+      }),
+    /** Stores recomputed data, such as routed legs, until the owner's next revision replaces it. */
+    applyDerivedEdit: (tripId: string, edit: (trip: Itinerary) => Itinerary) =>
+      runExclusive(async () => {
+        const local = replica.getLocal(tripId);
+        if (!local?.record) return;
+        const record = edit(local.record);
+        if (record !== local.record) await replica.commit([[tripId, { ...local, record }]]);
       }),
     dismissChanges: (tripId: string) =>
       runExclusive(() => updateSubscription(tripId, { previousPlan: null })),

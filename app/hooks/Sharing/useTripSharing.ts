@@ -7,7 +7,7 @@ import { useToast } from "../../contexts/ToastContext";
 import { BackendError } from "../../services/runRequest";
 import { useIsOnline } from "../Common/useIsOnline";
 
-export type ShareFailure = "guest" | "offline" | "unreachable" | "over_limit" | "rejected";
+export type ShareFailure = "guest" | "unreachable" | "over_limit" | "rejected";
 
 function classifyError(error: Error): ShareFailure {
   if (!(error instanceof BackendError && error.isRejection)) return "unreachable";
@@ -34,8 +34,8 @@ export function useTripSharing(trip: Itinerary) {
 
   function shareTrip() {
     if (accountId === null) return setFailure("guest");
-    if (!isOnline) return setFailure("offline");
-    setFailure(null);
+    if (!isOnline)
+      return showToast({ message: "No signal. Share this trip once you're in range." });
     // These callbacks do not run after unmount, so the sheet never opens over another screen.
     tokenCreation.mutate(undefined, {
       onSuccess: openShareSheet,

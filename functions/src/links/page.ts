@@ -30,6 +30,9 @@ a { color: var(--primary) }
 .button { display: block; margin: 16px 0; padding: 14px; border-radius: 12px;
   background: var(--primary); color: var(--on-primary); font-weight: 600; text-align: center;
   text-decoration: none }
+.facts { display: flex; flex-wrap: wrap; gap: 6px; margin-top: 12px }
+.facts span { padding: 4px 10px; border-radius: 12px; background: var(--ground); font-size: 13px;
+  font-weight: 600 }
 .route { display: block; box-sizing: border-box; width: 100%; margin: 16px 0; padding: 16px;
   border-radius: 16px; background: var(--tint); fill: var(--primary) }
 .route polyline { fill: none; stroke: var(--primary); stroke-width: 3; stroke-linejoin: round }
@@ -39,7 +42,7 @@ a { color: var(--primary) }
 .stops li::before { content: counter(stop); counter-increment: stop; position: absolute; top: 8px;
   left: 0; width: 28px; border-radius: 50%; background: var(--primary); color: var(--on-primary);
   font-size: 12px; font-weight: 700; line-height: 28px; text-align: center }
-.stops span { white-space: nowrap }
+.stops span { margin-left: 4px; white-space: nowrap }
 footer { padding: 12px; text-align: center; font-size: 14px }
 footer a { display: inline-block; padding: 12px 8px; color: var(--muted) }
 `);

@@ -1,5 +1,6 @@
 import type { DocumentReference, Firestore } from "firebase-admin/firestore";
 import { itinerarySchema, type Itinerary } from "../../../domain/schemas/itinerary";
+import { normalizePlan } from "../../../domain/sharing/normalizePlan";
 
 export interface SharedItineraryHeader {
   reference: DocumentReference;
@@ -30,7 +31,7 @@ export async function readSharedItinerary({
   if (!document.get("record")) return null;
   const updatedAt = Math.floor(document.get("syncedAt").toMillis());
   return {
-    itinerary: { ...itinerarySchema.parse(document.get("record")), updatedAt },
+    itinerary: { ...normalizePlan(itinerarySchema.parse(document.get("record"))), updatedAt },
     revision: document.get("revision"),
   };
 }

@@ -33,13 +33,13 @@ function renderShape(trip: Itinerary): Html | null {
   </svg>`;
 }
 
-function describeTrip(trip: Itinerary): string {
+function listFacts(trip: Itinerary): string[] {
   const parts = trip.startDate ? [`Starts ${formatDate(trip.startDate)}`] : [];
   if (trip.totalKm > 0) {
     const prefix = hasEstimatedLeg(trip) ? "About " : "";
     parts.push(prefix + formatKm(trip.totalKm), `${formatDuration(trip.totalMin)} of driving`);
   }
-  return parts.join(" · ");
+  return parts;
 }
 
 function renderStop({ label, nights }: ItineraryStop): Html {
@@ -53,7 +53,7 @@ function renderSharedTripPage(trip: Itinerary, token: string): Page {
   const moreStops = unlistedCount > 0 ? `And ${formatCount(unlistedCount, "more stop")}. ` : null;
   return {
     title: trip.title,
-    content: html`<p class="muted">${describeTrip(trip)}</p>
+    content: html`<p class="facts">${listFacts(trip).map((fact) => html`<span>${fact}</span>`)}</p>
       ${renderShape(trip)} ${renderOpenAppButton({ kind: "sharedTrip", value: token })}
       <ol class="stops">
         ${listedStops.map(renderStop)}
