@@ -36,8 +36,8 @@ export function PlanSection({ plans, selectedPlan, onSelect }: PlanSectionProps)
     <>
       <PlanPicker plans={plans.data} selectedPlan={selectedPlan} onSelect={onSelect} />
       <AppText variant="caption" tone="muted" align="center">
-        Renews each {selectedPlan.period} until you cancel in your app store's subscriptions.
-        Saltbush works without Premium, and what you've saved stays if it ends.
+        Renews each {selectedPlan.period} until you cancel in your app store&apos;s subscriptions.
+        Saltbush works without Premium, and what you&apos;ve saved stays if it ends.
       </AppText>
     </>
   );

@@ -43,7 +43,7 @@ export function DeleteAccountSheet({ onClose }: DeleteAccountSheetProps) {
     >
       <AppText tone="muted">
         Your trips, journal, photos, checklists, downloads and referral code are removed from
-        Saltbush and from this phone. Links you've shared stop working.
+        Saltbush and from this phone. Links you&apos;ve shared stop working.
       </AppText>
       {isPremium && (
         <Notice tone="warning" message="If you pay for Premium, cancel it in your app store too." />

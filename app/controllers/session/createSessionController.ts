@@ -2,9 +2,12 @@ import { onAuthStateChanged, signOut, type User } from "firebase/auth";
 import { z } from "zod";
 import { createStore } from "zustand/vanilla";
 import type { AppServices } from "../../services/AppServices";
+import { runRequest } from "../../services/runRequest";
 import type { Storage } from "../../stores/recordStorage";
 
 const SESSION_ID = "current";
+/** Applies only when the session record is missing or unreadable. */
+const AUTH_RESTORE_TIMEOUT_MS = 3_000;
 
 const sessionSchema = z.object({
   /** Null while signed out, and for a guest. */
@@ -55,7 +58,11 @@ export function createSessionController(services: AppServices, storage: Storage)
       clearCredentials();
     },
     async load() {
-      store.setState((await records.load(SESSION_ID)) ?? {});
+      const session = await records.load(SESSION_ID);
+      if (session) return store.setState(session);
+      // On a first launch the SDK answers at once. After a timeout, `start` reports its user.
+      await runRequest(() => auth.authStateReady(), AUTH_RESTORE_TIMEOUT_MS).catch(() => null);
+      handleAuthUser(auth.currentUser);
     },
     start: () => onAuthStateChanged(auth, handleAuthUser),
   };

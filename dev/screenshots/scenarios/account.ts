@@ -115,6 +115,7 @@ export const scenarios: Scenario[] = [
     name: "account-paywall",
     async run({ page, account, capture }) {
       if (!account) throw new Error("The scenario requires an account.");
+      await page.getByRole("tab", { name: "Trips" }).waitFor();
       for (const title of ["Gibb", "Tanami"]) await storeTrip(account.userId, { title });
       await page.reload();
       await page.getByText("Tanami").waitFor();
