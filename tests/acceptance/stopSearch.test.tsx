@@ -182,7 +182,7 @@ describe("Place Detail", () => {
     const place = createPlace({ name: "Test Camp", phone: "(08) 5550 0000" });
     const result = { results: [{ type: "place", ...place }], origin: null };
     device.interceptRequests(async (url) =>
-      url.includes("searchPlaces") ? Response.json({ result }) : new Promise(() => {}),
+      url.includes("searchPlaces") ? Response.json({ result }) : Response.error(),
     );
     await openResult("Test Camp");
 
