@@ -43,7 +43,7 @@ export function JournalEntryScreen({ navigation, route }: RootScreenProps<"Journ
           message="Free some space on this phone, then save the entry."
         />
       )}
-      {draft.isRestored && <Notice icon="pencil" message="Your draft, just as you left it." />}
+      {draft.isRestored && <Notice icon="create" message="Your draft, just as you left it." />}
       <EntryFields control={form.control} />
       <EntryPhotos draft={draft} photoImport={photoImport} />
     </Screen>

@@ -1,5 +1,6 @@
 import type { Page } from "playwright-core";
 
+/** The colours of the sky, the horizon and two rows of hills. */
 const PALETTES = [
   ["#F6A15B", "#FDE3B8", "#A8431C", "#5E2412"],
   ["#3F8FD2", "#CDE8F6", "#C9743A", "#8A4420"],
@@ -10,19 +11,19 @@ const PALETTES = [
 /** Draws a landscape as a JPEG file. `index` varies the picture. */
 export async function drawPhoto(page: Page, index: number, width = 1200): Promise<Buffer> {
   const dataUrl = await page.evaluate(
-    ({ colors: [skyColor, horizonColor, ...hillColors], phase, canvasWidth }) => {
+    ({ colors, phase, canvasWidth }) => {
       const canvas = document.createElement("canvas");
       canvas.width = canvasWidth;
       canvas.height = canvasWidth * 0.75;
       const context = canvas.getContext("2d") as CanvasRenderingContext2D;
       context.scale(canvasWidth / 400, canvasWidth / 400);
       const sky = context.createLinearGradient(0, 0, 0, 200);
-      sky.addColorStop(0, skyColor);
-      sky.addColorStop(1, horizonColor);
+      sky.addColorStop(0, colors[0]);
+      sky.addColorStop(1, colors[1]);
       context.fillStyle = sky;
       context.fillRect(0, 0, 400, 300);
-      for (const [row, color] of hillColors.entries()) {
-        context.fillStyle = color;
+      for (let row = 0; row < 2; row++) {
+        context.fillStyle = colors[row + 2];
         context.beginPath();
         context.moveTo(0, 300);
         for (let x = 0; x <= 400; x += 4) {

@@ -19,10 +19,10 @@ interface AddItemFieldProps {
 export function AddItemField({ checklist, onAdded }: AddItemFieldProps) {
   const navigation = useAppNavigation();
   const editChecklist = useChecklistEditor(checklist.id);
-  const { fieldProps, isSubmitting, submitForm, resetForm } = useTextForm(
+  const { fieldProps, isSubmitting, submitForm } = useTextForm(
     checklistItemTextSchema,
     "",
-    async (text) => {
+    async (text, resetForm) => {
       if (!(await editChecklist((current) => addItem(current, text)))) return;
       resetForm();
       onAdded();

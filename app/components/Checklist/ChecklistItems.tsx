@@ -51,7 +51,7 @@ export function ChecklistItems({ checklist }: ChecklistItemsProps) {
             style={styles.checkbox}
           />
           <IconButton
-            icon="pencil-outline"
+            icon="create-outline"
             label={`Edit ${item.text}`}
             variant="plain"
             color={colors.muted}

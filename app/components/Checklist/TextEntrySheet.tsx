@@ -1,7 +1,8 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import type { z } from "zod";
 import { useTextForm } from "../../hooks/Common/useTextForm";
 import { Button } from "../Common/Button";
+import { ConfirmDialog } from "../Common/ConfirmDialog";
 import { Sheet } from "../Common/Sheet";
 import { TextField } from "../Common/TextField";
 
@@ -22,6 +23,7 @@ interface TextEntrySheetProps {
 /** A sheet with one text field. Mount it to open it. */
 export function TextEntrySheet(props: TextEntrySheetProps) {
   const { title, submitLabel, schema, initialText, onSubmit, onClose, children, ...field } = props;
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const form = useTextForm(schema, initialText, async (text) => {
     if (await onSubmit(text)) onClose();
   });
@@ -30,7 +32,7 @@ export function TextEntrySheet(props: TextEntrySheetProps) {
     <Sheet
       visible
       title={title}
-      onClose={onClose}
+      onClose={form.isDirty ? () => setIsConfirmingDiscard(true) : onClose}
       footer={<Button label={submitLabel} loading={form.isSubmitting} onPress={form.submitForm} />}
     >
       <TextField
@@ -41,6 +43,15 @@ export function TextEntrySheet(props: TextEntrySheetProps) {
         submitBehavior="submit"
       />
       {children}
+      <ConfirmDialog
+        visible={isConfirmingDiscard}
+        destructive
+        title="Discard what you typed?"
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        onConfirm={onClose}
+        onCancel={() => setIsConfirmingDiscard(false)}
+      />
     </Sheet>
   );
 }

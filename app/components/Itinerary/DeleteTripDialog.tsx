@@ -19,7 +19,7 @@ export function DeleteTripDialog({ trip, onClose, onDeleted }: DeleteTripDialogP
   const checklistCount = checklists.listTripChecklists(trip.id).length;
   const hasJournal = entries.length > 0;
   const sentences = [
-    hasJournal && `This trip has a journal of ${describeJournalSize(entries)}, which goes too.`,
+    hasJournal && `This trip has a journal. You'll lose its ${describeJournalSize(entries)}.`,
     "Its stops, download and share link go with it, on all your phones.",
     checklistCount > 0 && `That includes its ${formatCount(checklistCount, "checklist")}.`,
   ];

@@ -15,9 +15,9 @@ export function DraftNotices({ tripId }: DraftNoticesProps) {
     <Notice
       key={id}
       tone="primary"
-      icon="pencil"
+      icon="create"
       title={journal.getEntry(id) ? "Changes not saved yet" : "Unfinished entry"}
-      message={`${formatDate(date)}. Carry on where you left off.`}
+      message={`Carry on with ${formatDate(date)}`}
       onPress={() => navigation.navigate("JournalEntry", { tripId, entryId: id })}
     />
   ));

@@ -23,15 +23,20 @@ interface JournalSummaryProps {
 export function JournalSummary({ entries }: JournalSummaryProps) {
   const { km, dayCount, photoCount } = useMemo(() => computeTotals(entries), [entries]);
   return (
-    <GradientCard
-      overline="Your trip so far"
-      title={formatDateRange(entries[entries.length - 1].date, entries[0].date)}
-    >
+    <GradientCard title={formatDateRange(entries[entries.length - 1].date, entries[0].date)}>
       <StatRow
         stats={[
           { label: "Distance", value: `${formatLoggedKm(km)} km`, tone: "onDark" },
-          { label: "Days", value: formatInteger(dayCount), tone: "onDark" },
-          { label: "Photos", value: formatInteger(photoCount), tone: "onDark" },
+          {
+            label: dayCount === 1 ? "Day" : "Days",
+            value: formatInteger(dayCount),
+            tone: "onDark",
+          },
+          {
+            label: photoCount === 1 ? "Photo" : "Photos",
+            value: formatInteger(photoCount),
+            tone: "onDark",
+          },
         ]}
       />
     </GradientCard>

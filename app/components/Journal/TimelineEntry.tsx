@@ -46,7 +46,7 @@ export const TimelineEntry = memo(function TimelineEntry({ entry, dayNumber }: T
                 {summary}
               </AppText>
             </View>
-            <Icon name="pencil-outline" tone="muted" />
+            <Icon name="create-outline" tone="muted" />
           </View>
           {note !== "" && <AppText>{note}</AppText>}
         </Pressable>

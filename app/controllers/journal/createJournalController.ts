@@ -75,6 +75,10 @@ export function createJournalController(
     await discardDraft(draft.id);
   }
 
+  async function deleteJournal(tripId: string) {
+    for (const { id } of [...listDrafts(tripId), ...listEntries(tripId)]) await deleteEntry(id);
+  }
+
   async function moveJournal(fromTripId: string, trip: JournalTrip) {
     const tripFields = { itineraryId: trip.id, tripTitle: trip.title };
     for (const draft of listDrafts(fromTripId)) await drafts.saveDraft({ ...draft, ...tripFields });
@@ -95,10 +99,9 @@ export function createJournalController(
     discardDraft,
     saveEntry,
     deleteEntry,
-    moveJournal,
-    async deleteJournal(tripId: string) {
-      for (const { id } of [...listDrafts(tripId), ...listEntries(tripId)]) await deleteEntry(id);
-    },
+    moveJournal: (fromTripId: string, trip: JournalTrip) =>
+      photos.deferReconcile(() => moveJournal(fromTripId, trip)),
+    deleteJournal: (tripId: string) => photos.deferReconcile(() => deleteJournal(tripId)),
     addPhotos: importer.addPhotos,
     getPhotoUri: photos.getPhotoUri,
     eraseFiles: photos.eraseFiles,

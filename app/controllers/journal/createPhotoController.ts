@@ -20,8 +20,8 @@ const photoRecordSchema = z.object({
 type PhotoRecord = z.infer<typeof photoRecordSchema>;
 
 export interface PhotoStoreState {
-  /** The photos that this phone added, by photo key. */
-  records: Record<string, PhotoRecord | undefined>;
+  /** The photos that this phone added. Mutated in place, since it holds thousands: select a key. */
+  records: ReadonlyMap<string, PhotoRecord>;
   /** The state of each queued photo's latest put in this launch. */
   putStates: Record<string, "uploading" | "failed" | undefined>;
 }
@@ -45,7 +45,8 @@ export function createPhotoController(
 ) {
   const { fileStore, mediaStore, syncQueue, reportError } = dependencies;
   const storedRecords = dependencies.storage.openRecords(JOURNAL_PHOTOS, photoRecordSchema);
-  const store = createStore<PhotoStoreState>(() => ({ records: {}, putStates: {} }));
+  const records = new Map<string, PhotoRecord>();
+  const store = createStore<PhotoStoreState>(() => ({ records, putStates: {} }));
   const runInOrder = createMutex();
   const previouslyReferencedKeys = new Set<string>();
   let isLoaded = false;
@@ -55,18 +56,25 @@ export function createPhotoController(
   function runExclusive<Result>(task: () => Promise<Result>): Promise<Result> {
     return runInOrder(async () => {
       if (!isLoaded) {
-        store.setState({ records: Object.fromEntries((await storedRecords.loadAll()).records) });
+        for (const [key, record] of (await storedRecords.loadAll()).records)
+          records.set(key, record);
+        store.setState({ records });
         isLoaded = true;
       }
       return task();
     });
   }
 
-  const getRecord = (photoKey: string) => store.getState().records[photoKey];
+  async function saveRecord(photoKey: string, record: PhotoRecord) {
+    await storedRecords.save(photoKey, record);
+    records.set(photoKey, record);
+    store.setState({ records });
+  }
 
-  async function saveRecord(photoKey: string, record: PhotoRecord | undefined) {
-    await (record ? storedRecords.save(photoKey, record) : storedRecords.remove(photoKey));
-    store.setState(({ records }) => ({ records: { ...records, [photoKey]: record } }));
+  async function removeRecord(photoKey: string) {
+    await storedRecords.remove(photoKey);
+    records.delete(photoKey);
+    store.setState({ records });
   }
 
   function setPutState(photoKey: string, putState: PhotoStoreState["putStates"][string]) {
@@ -75,7 +83,7 @@ export function createPhotoController(
 
   async function uploadPhoto(photoKey: string, { sizeBytes }: PhotoRecord) {
     const uri = await fileStore.getUri(getStagingKey(photoKey));
-    if (uri === null) return runExclusive(() => saveRecord(photoKey, undefined));
+    if (uri === null) return runExclusive(() => removeRecord(photoKey));
     setPutState(photoKey, "uploading");
     try {
       await mediaStore.put(getMediaKey(photoKey), { uri, sizeBytes });
@@ -85,7 +93,7 @@ export function createPhotoController(
     }
     await runExclusive(async () => {
       // A photo that was removed during the put has a new operation in the queue.
-      if (getRecord(photoKey)?.state !== "queued") return;
+      if (records.get(photoKey)?.state !== "queued") return;
       await saveRecord(photoKey, { state: "stored", sizeBytes });
       await fileStore.remove(getStagingKey(photoKey));
     });
@@ -94,7 +102,7 @@ export function createPhotoController(
   async function erasePhoto(photoKey: string) {
     await fileStore.remove(getStagingKey(photoKey));
     await mediaStore.remove(getMediaKey(photoKey));
-    await saveRecord(photoKey, undefined);
+    await removeRecord(photoKey);
   }
 
   async function enqueuePhoto(photoKey: string, record: PhotoRecord, state: "queued" | "removed") {
@@ -115,8 +123,7 @@ export function createPhotoController(
   async function reconcilePhotos() {
     isReconcileScheduled = false;
     const { entryKeys, draftKeys, isComplete } = getReferences();
-    for (const [photoKey, record] of Object.entries(store.getState().records)) {
-      if (!record) continue;
+    for (const [photoKey, record] of [...records]) {
       const isReferenced = entryKeys.has(photoKey) || draftKeys.has(photoKey);
       const isUnsent = record.state === "staged" || record.state === "queued";
       if (isReferenced) previouslyReferencedKeys.add(photoKey);
@@ -128,7 +135,7 @@ export function createPhotoController(
   }
 
   syncQueue.registerHandler(JOURNAL_PHOTOS, async (photoKey) => {
-    const record = await runExclusive(async () => getRecord(photoKey));
+    const record = await runExclusive(async () => records.get(photoKey));
     if (record?.state === "queued") await uploadPhoto(photoKey, record);
     if (record?.state === "removed") await erasePhoto(photoKey);
   });
@@ -155,9 +162,11 @@ export function createPhotoController(
       isReconcileScheduled = true;
       runExclusive(reconcilePhotos).catch(reportError);
     },
+    /** Runs a bulk change of the references, with one reconciliation after it. */
+    deferReconcile: runExclusive,
     eraseFiles: () =>
       runExclusive(async () => {
-        for (const photoKey of Object.keys(store.getState().records)) await erasePhoto(photoKey);
+        for (const photoKey of [...records.keys()]) await erasePhoto(photoKey);
       }),
   };
 }

@@ -6,7 +6,7 @@ import { z } from "zod";
 export function useTextForm(
   schema: z.ZodType<string, string>,
   initialText: string | undefined,
-  onSubmit: (text: string) => unknown,
+  onSubmit: (text: string, resetForm: () => void) => unknown,
 ) {
   const { control, handleSubmit, formState, reset } = useForm({
     resolver: zodResolver(z.object({ text: schema })),
@@ -14,7 +14,7 @@ export function useTextForm(
     reValidateMode: "onSubmit",
   });
   const { field, fieldState } = useController({ control, name: "text" });
-  const submitForm = () => handleSubmit(({ text }) => onSubmit(text))();
+  const submitForm = () => handleSubmit(({ text }) => onSubmit(text, () => reset()))();
 
   return {
     fieldProps: {
@@ -26,5 +26,6 @@ export function useTextForm(
     isSubmitting: formState.isSubmitting,
     submitForm,
     resetForm: () => reset(),
+    isDirty: formState.isDirty,
   };
 }

@@ -7,7 +7,7 @@ export type UploadState = "waiting" | "uploading" | "failed" | "uploaded";
 
 /** Null for a photo that only a draft has, and for one that another phone added. */
 export function selectUploadState(state: PhotoStoreState, photoKey: string): UploadState | null {
-  const photoState = state.records[photoKey]?.state;
+  const photoState = state.records.get(photoKey)?.state;
   if (photoState === "queued") return state.putStates[photoKey] ?? "waiting";
   return photoState === "stored" ? "uploaded" : null;
 }

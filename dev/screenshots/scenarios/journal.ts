@@ -28,6 +28,7 @@ export const scenarios: Scenario[] = [
   {
     name: "journal",
     async run({ page, account, capture }) {
+      await page.getByText("No trips yet").waitFor();
       const userId = account?.userId ?? "";
       const trip = await storeTrip(userId);
       await openJournal(page);
@@ -75,6 +76,7 @@ export const scenarios: Scenario[] = [
   {
     name: "journal-refusals",
     async run({ page, account, capture }) {
+      await page.getByText("No trips yet").waitFor();
       const entry = createJournalEntry({ tripTitle: "The Kimberley" });
       await storeEntries(account?.userId ?? "", [entry]);
       await storeTrip(account?.userId ?? "");

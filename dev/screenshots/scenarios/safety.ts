@@ -13,6 +13,7 @@ export const scenarios: Scenario[] = [
     name: "safety",
     position: NEAR_OODNADATTA,
     async run({ page, account, capture }) {
+      await page.getByText("No trips yet").waitFor();
       await storeTrip(account?.userId ?? "", { stops: [TOWNS.marree, TOWNS.marla] });
       await page.reload();
       await page.getByText(/^6\d\d km$/).waitFor();
