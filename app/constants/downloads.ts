@@ -5,11 +5,11 @@ import type { Tone } from "./colors";
 export const DOWNLOAD_STATES: Record<DownloadState, { label: string; icon: IconName; tone: Tone }> =
   {
     none: { label: "Not downloaded", icon: "cloud-download-outline", tone: "neutral" },
-    queued: { label: "Waiting to download", icon: "time-outline", tone: "info" },
-    downloading: { label: "Downloading", icon: "arrow-down-circle", tone: "info" },
+    queued: { label: "Waiting to download", icon: "cloud-clock", tone: "info" },
+    downloading: { label: "Downloading", icon: "cloud-download", tone: "info" },
     ready: { label: "Ready offline", icon: "cloud-done", tone: "success" },
-    failed: { label: "Download failed", icon: "alert-circle", tone: "danger" },
-    stale: { label: "Download out of date", icon: "refresh-circle", tone: "warning" },
+    failed: { label: "Download failed", icon: "cloud-alert", tone: "danger" },
+    stale: { label: "Download out of date", icon: "cloud-refresh", tone: "warning" },
   };
 
 export const DOWNLOAD_FAILURE_MESSAGES: Record<DownloadFailure, string> = {

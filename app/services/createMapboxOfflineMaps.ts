@@ -26,15 +26,38 @@ const statusSchema = z.object({
   loadedResourceSize: z.number().catch(0),
 });
 
+type PackStatus = z.infer<typeof statusSchema>;
+
+/** `status` rejects while the tile store has no such region, which reads as no progress. */
+async function readStatus(pack: MapboxPack): Promise<PackStatus> {
+  return statusSchema.parse(await pack.status().catch(() => ({})));
+}
+
 /** Mapbox reports "complete" for 0 of 0 resources too, so the counts decide. */
+function isComplete({ requiredResourceCount, completedResourceCount }: PackStatus): boolean {
+  return requiredResourceCount > 0 && completedResourceCount === requiredResourceCount;
+}
+
 async function readStoredRegion(pack: MapboxPack): Promise<StoredRegion> {
-  // `status` rejects while the tile store has no such region.
-  const status = statusSchema.parse(await pack.status().catch(() => ({})));
-  const { requiredResourceCount, completedResourceCount, completedResourceSize } = status;
+  const status = await readStatus(pack);
   return {
     name: pack.name,
-    isComplete: requiredResourceCount > 0 && completedResourceCount === requiredResourceCount,
-    sizeBytes: completedResourceSize,
+    isComplete: isComplete(status),
+    sizeBytes: status.completedResourceSize,
+  };
+}
+
+/** Returns a function that calls `onProgress` for each status that shows new data. */
+function createProgressFilter(onProgress: (progress: number) => void) {
+  let maxCompletedCount = 0;
+  let maxLoadedBytes = 0;
+  return ({ requiredResourceCount, completedResourceCount, loadedResourceSize }: PackStatus) => {
+    const hasNewData =
+      completedResourceCount > maxCompletedCount || loadedResourceSize > maxLoadedBytes;
+    if (!hasNewData || requiredResourceCount === 0) return;
+    maxCompletedCount = Math.max(maxCompletedCount, completedResourceCount);
+    maxLoadedBytes = Math.max(maxLoadedBytes, loadedResourceSize);
+    onProgress(completedResourceCount / requiredResourceCount);
   };
 }
 
@@ -67,25 +90,21 @@ async function loadPack(region: RegionDefinition, { onProgress, signal }: Region
   let pollTimer: ReturnType<typeof setInterval> | undefined;
   let handleAbort = () => {};
   let packStart: Promise<void> | undefined;
-  let receivedAmount = 0;
+  const reportProgress = createProgressFilter(onProgress);
 
   try {
     return await new Promise<number>((resolve, reject) => {
-      async function resolveIfStored(pack: MapboxPack) {
-        const { isComplete, sizeBytes } = await readStoredRegion(pack);
-        if (isComplete) resolve(sizeBytes);
+      async function pollStatus(pack: MapboxPack) {
+        const status = await readStatus(pack);
+        reportProgress(status);
+        if (isComplete(status)) resolve(status.completedResourceSize);
       }
 
       function handleStatus(pack: MapboxPack, payload: unknown) {
         const status = statusSchema.parse(payload);
-        const { requiredResourceCount, completedResourceCount, loadedResourceSize } = status;
-        const amount = completedResourceCount + loadedResourceSize;
-        if (requiredResourceCount > 0 && amount > receivedAmount) {
-          receivedAmount = amount;
-          onProgress(completedResourceCount / requiredResourceCount);
-        }
+        reportProgress(status);
         if (status.state !== "complete") return;
-        if (requiredResourceCount > 0) void resolveIfStored(pack);
+        if (status.requiredResourceCount > 0) void pollStatus(pack);
         else reject(new DownloadError("empty_region", `region ${region.name} has 0 resources`));
       }
 
@@ -95,7 +114,7 @@ async function loadPack(region: RegionDefinition, { onProgress, signal }: Region
         reject(toDownloadError(message)),
       ).then(
         (pack) => {
-          if (pack) pollTimer = setInterval(() => resolveIfStored(pack), STATUS_POLL_INTERVAL_MS);
+          if (pack) pollTimer = setInterval(() => pollStatus(pack), STATUS_POLL_INTERVAL_MS);
         },
         (error: unknown) => reject(toDownloadError(String(error))),
       );

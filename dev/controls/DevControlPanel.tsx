@@ -11,12 +11,14 @@ import { MediaControls } from "./MediaControls";
 
 interface DevControlPanelProps {
   services: ReturnType<typeof createDevServices>;
+  /** The controls of fakes that only this entry has. */
+  extraControls?: ReactNode;
   /** The app. */
   children: ReactNode;
 }
 
 /** Adds a tab at the screen's left edge that opens the controls of the fakes. */
-export function DevControlPanel({ services, children }: DevControlPanelProps) {
+export function DevControlPanel({ services, extraControls, children }: DevControlPanelProps) {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <SafeAreaProvider>
@@ -35,6 +37,7 @@ export function DevControlPanel({ services, children }: DevControlPanelProps) {
         <DriveControls drive={services.simulatedDrive} />
         <BillingControls billing={services.billing} />
         <MediaControls mediaStore={services.mediaStore} />
+        {extraControls}
       </Sheet>
     </SafeAreaProvider>
   );

@@ -64,3 +64,5 @@ export function createFakeOfflineMaps(keyValueStore: KeyValueStore, delayMs = 0)
   };
   return { ...offlineMaps, settings, requestedNames };
 }
+
+export type FakeOfflineMaps = ReturnType<typeof createFakeOfflineMaps>;

@@ -3,6 +3,7 @@ import { registerRootComponent } from "expo";
 import { signInWithCustomToken } from "firebase/auth";
 import { App } from "../../app/App";
 import { DevControlPanel } from "../controls/DevControlPanel";
+import { OfflineMapsControls } from "../controls/OfflineMapsControls";
 import { createPreviewServices } from "./createPreviewServices";
 
 const services = createPreviewServices();
@@ -18,7 +19,10 @@ async function signInFromUrl(): Promise<void> {
 
 void signInFromUrl().then(() =>
   registerRootComponent(() => (
-    <DevControlPanel services={services}>
+    <DevControlPanel
+      services={services}
+      extraControls={<OfflineMapsControls offlineMaps={services.offlineMaps} />}
+    >
       <App services={services} />
     </DevControlPanel>
   )),

@@ -60,7 +60,7 @@ export function planTiles(trip: TripShape, deviceBoxes: readonly TileBox[]): Til
   const overview = planOverview(trip);
   const deviceKeys = collectPackKeys(deviceBoxes.filter((box) => box.level === "detail"));
   const tripKeys = collectPackKeys([overview]);
-  let freePackCount = MAX_DETAIL_PACKS_PER_DEVICE - deviceKeys.size;
+  let freePackCount = Math.max(0, MAX_DETAIL_PACKS_PER_DEVICE - deviceKeys.size);
 
   function allocateTiles(candidates: readonly Point[]): TileBox[] {
     const tiles: Point[] = [];

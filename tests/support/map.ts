@@ -27,6 +27,13 @@ export async function loadMap(screen = latestScreen): Promise<void> {
   fireEvent(getNativeMap(screen), "didFinishLoadingStyle");
 }
 
+/** Reports that the style failed to load, and lays out the plain map that replaces it. */
+export async function failStyleLoad(screen = latestScreen): Promise<void> {
+  await layOutMap(screen);
+  fireEvent(getNativeMap(screen), "mapLoadingError");
+  await layOutMap(screen);
+}
+
 /** The props of the focused screen's map. It need not be laid out. */
 export function getMapProps(screen = latestScreen): MapViewProps {
   let node = screen.getByTestId("map");

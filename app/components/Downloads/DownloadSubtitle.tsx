@@ -9,14 +9,14 @@ interface DownloadSubtitleProps {
   prefix: string;
 }
 
-/** A header subtitle such as "Mon 7 June · Ready offline". Only `prefix` before a download. */
+/** A header subtitle such as "Mon 7 June · Ready offline". A longer state stands alone. */
 export function DownloadSubtitle({ tripId, prefix }: DownloadSubtitleProps) {
   const state = useDownloadState(tripId);
   if (state === "none") return prefix;
   const { tone } = DOWNLOAD_STATES[state];
   return (
     <>
-      {prefix} ·{" "}
+      {state === "ready" && `${prefix} · `}
       <AppText
         variant="label"
         tone={tone === "neutral" ? "muted" : tone}
