@@ -25,6 +25,7 @@ export function createAppRuntime(services: AppServices) {
   const catalog = createCatalogController({
     source: createCatalogSource(services.firebase.firestore),
     fileStore: services.fileStore,
+    computeSha256: services.computeSha256,
     storage,
     connectivity,
     reportError: services.reportError,

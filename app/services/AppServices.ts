@@ -1,5 +1,6 @@
 import type { ComponentType } from "react";
 
+import type { ComputeSha256 } from "../../domain/snapshot/verifyHash";
 import type { Billing } from "./Billing";
 import type { DateTimePickerProps } from "./DateTimePicker";
 import type { DrivingAlerts } from "./DrivingAlerts";
@@ -20,6 +21,7 @@ export interface AppServices extends Sharing {
   firebase: FirebaseConnection;
   keyValueStore: KeyValueStore;
   fileStore: FileStore;
+  computeSha256: ComputeSha256;
   mediaStore: MediaStore;
   photoPicker: PhotoPicker;
   MapView: MapViewComponent;

@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { openAuthSessionAsync } from "expo-web-browser";
 import { MapboxMapView } from "../components/Map/MapboxMapView";
 import type { AppServices } from "./AppServices";
+import { computeSha256 } from "./computeSha256";
 import { createDocumentFileStore } from "./createDocumentFileStore";
 import { createMapboxOfflineMaps } from "./createMapboxOfflineMaps";
 import { createNativePhotoPicker } from "./createNativePhotoPicker";
@@ -16,6 +17,7 @@ export function createPhoneServices() {
   return {
     keyValueStore: AsyncStorage,
     fileStore: createDocumentFileStore(),
+    computeSha256,
     photoPicker: createNativePhotoPicker(),
     subscribeToNetwork,
     subscribeToLinks,

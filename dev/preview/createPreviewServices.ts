@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { browserLocalPersistence } from "firebase/auth";
+import { computeSha256 } from "../../app/services/computeSha256";
 import { createProviderAuthorizer } from "../../app/services/createProviderAuthorizer";
 import { subscribeToLinks } from "../../app/services/subscribeToLinks";
 import { subscribeToNetwork } from "../../app/services/subscribeToNetwork";
@@ -27,6 +28,7 @@ export function createPreviewServices() {
     }),
     keyValueStore: AsyncStorage,
     fileStore: createBrowserFileStore(),
+    computeSha256,
     photoPicker: createBrowserPhotoPicker(),
     subscribeToNetwork,
     subscribeToLinks,

@@ -9,6 +9,7 @@ import type { AppServices } from "../../app/services/AppServices";
 import { createPhoneServices } from "../../app/services/createPhoneServices";
 import { connectEmulators } from "../../dev/connectEmulators";
 import { createDevServices } from "../../dev/createDevServices";
+import { computeNodeSha256 } from "../../dev/fakes/computeNodeSha256";
 import { createFakeDrivingAlerts } from "../../dev/fakes/createFakeDrivingAlerts";
 import { createFakeLocation } from "../../dev/fakes/createFakeLocation";
 import { createFakeOfflineMaps } from "../../dev/fakes/createFakeOfflineMaps";
@@ -85,11 +86,8 @@ export class TestDevice {
     await deleteApp(auth.app);
   }
 
-  async launch({
-    isOnline = this.isOnline,
-    isStalled,
-    initialUrl,
-  }: LaunchOptions = {}): Promise<void> {
+  /** Creates the network and the services of a launch, and renders nothing. */
+  startProcess({ isOnline = this.isOnline, isStalled, initialUrl }: LaunchOptions = {}): void {
     this.isOnline = isOnline;
     this.network = new DeviceNetwork(isOnline);
     if (isStalled) this.interceptRequests(() => new Promise(() => {}));
@@ -97,15 +95,19 @@ export class TestDevice {
     this.services = this.createServices();
     jest.mocked(Linking.getInitialURL).mockResolvedValue(initialUrl ?? null);
     runningDevices.add(this);
+  }
+
+  async launch(options: LaunchOptions = {}): Promise<void> {
+    this.startProcess(options);
     this.screen = render(<App services={this.services} />);
-    await act(async () => isStalled || this.services.firebase.auth.authStateReady());
+    await act(async () => options.isStalled || this.services.firebase.auth.authStateReady());
   }
 
   /** Ends the app at once. Only what it has already stored survives. */
   async kill(): Promise<void> {
     if (!runningDevices.delete(this)) return;
     this.process.abort();
-    this.screen.unmount();
+    this.screen?.unmount();
     this.network.setOnline(false);
     await deleteApp(this.services.firebase.auth.app);
   }
@@ -143,6 +145,7 @@ export class TestDevice {
       firebase: this.connectFirebase(this.network, keyValueStore),
       keyValueStore,
       fileStore: bindToProcess(this.fileStore, this.process.signal),
+      computeSha256: computeNodeSha256,
       subscribeToNetwork: this.network.subscribe,
       ...createFakeSharing(),
       offlineMaps: createFakeOfflineMaps(keyValueStore),

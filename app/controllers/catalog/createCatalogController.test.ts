@@ -1,3 +1,5 @@
+import { createHash } from "node:crypto";
+import { computeNodeSha256 } from "../../../dev/fakes/computeNodeSha256";
 import { createMemoryFileStore } from "../../../dev/fakes/createMemoryFileStore";
 import { createMemoryKeyValueStore } from "../../../dev/fakes/createMemoryKeyValueStore";
 import { buildCatalog } from "../../../domain/catalog/buildCatalog";
@@ -14,13 +16,23 @@ import { createConnectivity } from "../common/createConnectivity";
 import { createCatalogController } from "./createCatalogController";
 
 let source, fileStore, keyValueStore, reportError, stopCatalog;
+/** Of the latest published version. */
+let fileKeys;
 
-/** Version `n` has one place, named "Version n". */
+function computeHash(bytes) {
+  return createHash("sha256").update(bytes).digest("hex").slice(0, 32);
+}
+
+/** Version `n` has one place, named "Version n", and roads of different lengths. */
 function publishVersion(version) {
   const dataset = createDataset([createRoadhouse("a", `Version ${version}`)]);
+  dataset.roads = dataset.roads.map((road) => ({ ...road, km: road.km + version }));
   const content = { routeSources: [], roadOverrides: [] };
   const { parts } = buildCatalog(openDataset(packDataset(dataset, SYNTHETIC_COASTLINES)), content);
-  const bytesByHash = { [`a${version}`]: parts.places, [`b${version}`]: parts.roads };
+  const bytesByHash = {
+    [computeHash(parts.places)]: parts.places,
+    [computeHash(parts.roads)]: parts.roads,
+  };
   const [places, roads] = Object.entries(bytesByHash).map(([hash, bytes]) => ({
     hash,
     chunkCount: 1,
@@ -36,6 +48,7 @@ function publishVersion(version) {
     parts: { places, roads },
   });
   source.fetchChunk.mockImplementation(async (part) => compressChunks(bytesByHash[part.hash])[0]);
+  fileKeys = { places: `catalog/places/${places.hash}`, roads: `catalog/roads/${roads.hash}` };
 }
 
 /** Starts a new controller on the same storage, and waits for its first refresh. */
@@ -45,7 +58,7 @@ async function launch({ isOnline = true } = {}) {
   connectivity.store.setState({ isOnline });
   const storage = createStorage(keyValueStore, "device");
   const dependencies = { source, fileStore, storage, connectivity, reportError };
-  const catalog = createCatalogController(dependencies);
+  const catalog = createCatalogController({ ...dependencies, computeSha256: computeNodeSha256 });
   await catalog.load();
   stopCatalog = catalog.start();
   await catalog.refresh();
@@ -98,7 +111,7 @@ test("a new version replaces the places and the downloaded roads", async () => {
   publishVersion(2);
   await catalog.refresh();
   expect(await getPlaceName(catalog)).toBe("Version 2");
-  expect(await listFileKeys()).toEqual(["catalog/places/a2", "catalog/roads/b2"]);
+  expect(await listFileKeys()).toEqual([fileKeys.places, fileKeys.roads]);
 });
 
 test.each([
@@ -124,7 +137,7 @@ test.each([
   ["corrupt", (bytes) => bytes.map((byte, index) => (index === bytes.length - 9 ? ~byte : byte))],
 ])("a %s file is detected and fetched again", async (_description, damage) => {
   await launch();
-  const key = "catalog/places/a1";
+  const key = fileKeys.places;
   await fileStore.write(key, damage(await fileStore.readBytes(key)));
   const catalog = await launch();
   expect(await catalog.getPlaceIndex()).toBeNull();
@@ -144,7 +157,7 @@ test("an aborted download stores nothing", async () => {
   const catalog = await launch();
   await expect(catalog.downloadRoads({ signal: AbortSignal.abort() })).rejects.toThrow("aborted");
   expect(catalog.store.getState().roadsStatus).toBe("absent");
-  expect(await listFileKeys()).toEqual(["catalog/places/a1"]);
+  expect(await listFileKeys()).toEqual([fileKeys.places]);
 });
 
 test("removed roads are not downloaded again", async () => {
@@ -153,5 +166,5 @@ test("removed roads are not downloaded again", async () => {
   await catalog.removeRoads();
   publishVersion(2);
   await launch();
-  expect(await listFileKeys()).toEqual(["catalog/places/a2"]);
+  expect(await listFileKeys()).toEqual([fileKeys.places]);
 });

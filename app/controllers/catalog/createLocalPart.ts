@@ -6,7 +6,8 @@ import {
   type SnapshotPartName,
 } from "../../../domain/schemas/catalog";
 import { assembleChunks } from "../../../domain/snapshot/chunks";
-import { SnapshotError, verifySnapshot } from "../../../domain/snapshot/container";
+import { SnapshotError } from "../../../domain/snapshot/container";
+import { verifyHash, type ComputeSha256 } from "../../../domain/snapshot/verifyHash";
 import type { CatalogSource } from "../../services/CatalogSource";
 import type { FileStore } from "../../services/FileStore";
 import type { Storage } from "../../stores/recordStorage";
@@ -30,6 +31,7 @@ export interface DownloadOptions {
 export interface LocalPartDependencies {
   source: CatalogSource;
   fileStore: FileStore;
+  computeSha256: ComputeSha256;
   storage: Storage;
   /** Called when the stored file is missing or corrupt. */
   onUnreadable(error: unknown): void;
@@ -39,7 +41,7 @@ const storedPartSchema = z.object({ formatVersion: z.number(), part: snapshotPar
 
 /** One snapshot part on the phone: an uncompressed file, and a record that names it. */
 export function createLocalPart<Value>(
-  { source, fileStore, storage, onUnreadable }: LocalPartDependencies,
+  { source, fileStore, computeSha256, storage, onUnreadable }: LocalPartDependencies,
   name: SnapshotPartName,
   openPart: (bytes: Uint8Array) => Value,
   onChange: (state: PartState<Value>) => void,
@@ -90,7 +92,7 @@ export function createLocalPart<Value>(
     try {
       const bytes = await fileStore.readBytes(getFileKey(storedPart));
       if (!bytes) throw new SnapshotError(`Snapshot file ${getFileKey(storedPart)} is missing.`);
-      await verifySnapshot(bytes);
+      await verifyHash(bytes, storedPart.hash, computeSha256);
       setState({ status: "ready", value: openPart(bytes) });
     } catch (error) {
       setState({ status: "absent", value: null });
