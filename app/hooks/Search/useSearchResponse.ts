@@ -18,7 +18,6 @@ const DEBOUNCE_MS = 200;
 /** A later answer would replace rows that the traveller is already reading. */
 const TIMEOUT_WITH_SNAPSHOT_MS = 2_000;
 const TIMEOUT_WITHOUT_SNAPSHOT_MS = 15_000;
-const STALE_TIME_MS = 5 * 60 * 1000;
 
 /** Coordinates need no catalog. */
 function createCoordinatesResponse(text: string): SearchResponse | null {
@@ -52,7 +51,8 @@ export function useSearchResponse(query: SearchQuery, isEnabled: boolean) {
     queryFn: () => backend.call(searchPlacesContract, debouncedQuery, { timeoutMs }),
     enabled: usesServer && isSettled,
     placeholderData: keepPreviousData,
-    staleTime: STALE_TIME_MS,
+    // Each pause in typing is a new key, and few are repeated.
+    gcTime: 0,
     retry: false,
   });
 
