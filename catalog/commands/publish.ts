@@ -4,6 +4,7 @@ import { parseArgs } from "node:util";
 import type { Dataset } from "../../domain/catalog/packedDataset";
 import { calendarDateSchema } from "../../domain/schemas/common";
 import { CatalogError } from "../dataset/CatalogError";
+import { partitionOverrides } from "../dataset/partitionOverrides";
 import { readCuratedContent } from "../dataset/readCuratedContent";
 import { readDataset, SEED_DIRECTORY } from "../dataset/readDataset";
 import { publishCatalog } from "../publish/publishCatalog";
@@ -32,7 +33,11 @@ export async function runPublish(args: string[]): Promise<void> {
   const directory = resolveDataset(values.dataset);
   console.log(`Reading ${directory}`);
   const dataset = readDataset(directory);
-  const content = readCuratedContent();
+  const { routeSources, roadOverrides } = readCuratedContent();
+  const content = {
+    routeSources,
+    roadOverrides: partitionOverrides(roadOverrides, dataset.roads).matched,
+  };
   if (!emulatorHost) assertIsNotSeed(dataset, projectId);
 
   console.log(

@@ -1,8 +1,8 @@
 import { parseArgs } from "node:util";
-import { normalizeRoadName } from "../../domain/catalog/applySurfaces";
 import { buildCatalog } from "../../domain/catalog/buildCatalog";
 import { openDataset, packDataset } from "../../domain/catalog/packedDataset";
 import { throwIfAny } from "../dataset/CatalogError";
+import { partitionOverrides } from "../dataset/partitionOverrides";
 import { readCoastlines } from "../dataset/readCoastlines";
 import { getRoutePath, OVERRIDES_PATH, readCuratedContent } from "../dataset/readCuratedContent";
 import { readDataset } from "../dataset/readDataset";
@@ -37,9 +37,7 @@ export function runValidate(args: string[]): void {
     const location = `${getRoutePath(id)}, publishedKm`;
     console.log(`Warning: ${location}: ${publishedKm}, but the computed line has ${distanceKm} km`);
   }
-  const roadNames = new Set(roads.map((road) => normalizeRoadName(road.name ?? "")));
-  for (const { roadName } of content.roadOverrides) {
-    if (roadNames.has(normalizeRoadName(roadName))) continue;
+  for (const { roadName } of partitionOverrides(content.roadOverrides, roads).unmatched) {
     console.log(`Warning: ${OVERRIDES_PATH}, roadName: no road is named "${roadName}"`);
   }
   console.log("Valid");
