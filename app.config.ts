@@ -1,8 +1,11 @@
 import type { ExpoConfig } from "expo/config";
+import { withGradleProperties } from "expo/config-plugins";
 
 const APPLICATION_ID = process.env.APPLICATION_ID ?? "au.saltbush.app";
 const BRAND_COLOR = "#B5451B";
 const NIGHT_COLOR = "#1C1714";
+/** Android caps AsyncStorage at 6 MB by default, which a few years of journals would fill. */
+const ANDROID_ASYNC_STORAGE_MB = 256;
 
 /** The host of the public links function, which also serves the app-association files. */
 const linkHost = process.env.LINK_ORIGIN && new URL(process.env.LINK_ORIGIN).host;
@@ -98,4 +101,11 @@ const config: ExpoConfig = {
   },
 };
 
-export default config;
+export default withGradleProperties(config, (gradleConfig) => {
+  const key = "AsyncStorage_db_size_in_MB";
+  gradleConfig.modResults = [
+    ...gradleConfig.modResults.filter((item) => item.type !== "property" || item.key !== key),
+    { type: "property", key, value: String(ANDROID_ASYNC_STORAGE_MB) },
+  ];
+  return gradleConfig;
+});
