@@ -1,5 +1,8 @@
 /** Every size and rate limit, shared by the app and the functions. docs/limits.md lists them. */
 
+export const FREE_ITINERARY_LIMIT = 2;
+export const FREE_OFFLINE_REGION_LIMIT = 1;
+
 export const MAX_STOP_COUNT = 500;
 export const MAX_TITLE_LENGTH = 120;
 export const MAX_LABEL_LENGTH = 160;
@@ -14,8 +17,10 @@ export const MAX_CURATED_ROUTE_BYTES = 900_000;
 
 export const MAX_VEHICLE_NAME_LENGTH = 60;
 export const MAX_REGISTRATION_LENGTH = 12;
+export const MIN_TANK_LITRES = 5;
 /** For the tank, and again for the extra fuel. */
 export const MAX_FUEL_LITRES = 1_000;
+export const MIN_LITRES_PER_100_KM = 2;
 export const MAX_LITRES_PER_100_KM = 80;
 export const MAX_PEOPLE_COUNT = 30;
 

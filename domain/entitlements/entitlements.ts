@@ -1,7 +1,5 @@
+import { FREE_ITINERARY_LIMIT, FREE_OFFLINE_REGION_LIMIT } from "../limits";
 import type { Entitlement } from "../schemas/entitlement";
-
-export const FREE_ITINERARY_LIMIT = 2;
-export const FREE_OFFLINE_REGION_LIMIT = 1;
 
 export type PaywallReason = "itinerary_limit" | "offline_region_limit" | "premium_pack";
 

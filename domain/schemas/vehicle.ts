@@ -5,15 +5,14 @@ import {
   MAX_PEOPLE_COUNT,
   MAX_REGISTRATION_LENGTH,
   MAX_VEHICLE_NAME_LENGTH,
+  MIN_LITRES_PER_100_KM,
+  MIN_TANK_LITRES,
 } from "../limits";
 import { formatInteger } from "../format/quantities";
 import { vehicleClassSchema } from "./common";
 
 /** An account has one vehicle, at `users/{uid}/vehicles/current`. */
 export const VEHICLE_ID = "current";
-
-const MIN_TANK_LITRES = 5;
-const MIN_LITRES_PER_100_KM = 2;
 
 function createQuantitySchema(min: number, max: number, unit: string) {
   const message = `Enter ${min} to ${formatInteger(max)} ${unit}.`;

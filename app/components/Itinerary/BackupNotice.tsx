@@ -1,4 +1,4 @@
-import { FREE_ITINERARY_LIMIT } from "../../../domain/entitlements/entitlements";
+import { FREE_ITINERARY_LIMIT } from "../../../domain/limits";
 import { useAccount } from "../../contexts/RuntimeContext";
 import { useBackupStatus } from "../../hooks/Itinerary/useBackupStatus";
 import { usePaywall } from "../../hooks/Paywall/usePaywall";

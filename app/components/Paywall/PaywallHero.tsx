@@ -1,10 +1,7 @@
 import { LinearGradient } from "expo-linear-gradient";
 import { StyleSheet, View } from "react-native";
-import {
-  FREE_ITINERARY_LIMIT,
-  FREE_OFFLINE_REGION_LIMIT,
-  type PaywallReason,
-} from "../../../domain/entitlements/entitlements";
+import { type PaywallReason } from "../../../domain/entitlements/entitlements";
+import { FREE_ITINERARY_LIMIT, FREE_OFFLINE_REGION_LIMIT } from "../../../domain/limits";
 import { OVERLAY_COLORS } from "../../constants/colors";
 import { RADIUS, SPACING } from "../../constants/layout";
 import { AppText } from "../Common/AppText";

@@ -1,8 +1,5 @@
 import { View } from "react-native";
-import {
-  FREE_ITINERARY_LIMIT,
-  FREE_OFFLINE_REGION_LIMIT,
-} from "../../../domain/entitlements/entitlements";
+import { FREE_ITINERARY_LIMIT, FREE_OFFLINE_REGION_LIMIT } from "../../../domain/limits";
 import { ListRow } from "../Common/ListRow";
 
 const BENEFITS = [

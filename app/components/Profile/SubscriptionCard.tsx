@@ -1,8 +1,5 @@
 import { useStore } from "zustand";
-import {
-  FREE_ITINERARY_LIMIT,
-  FREE_OFFLINE_REGION_LIMIT,
-} from "../../../domain/entitlements/entitlements";
+import { FREE_ITINERARY_LIMIT, FREE_OFFLINE_REGION_LIMIT } from "../../../domain/limits";
 import { formatDateWithYear } from "../../../domain/format/dates";
 import { getDeviceDate } from "../../../domain/schedule/calendar";
 import { useAccount } from "../../contexts/RuntimeContext";

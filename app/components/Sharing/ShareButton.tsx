@@ -1,4 +1,4 @@
-import { FREE_ITINERARY_LIMIT } from "../../../domain/entitlements/entitlements";
+import { FREE_ITINERARY_LIMIT } from "../../../domain/limits";
 import type { Itinerary } from "../../../domain/schemas/itinerary";
 import { usePaywall } from "../../hooks/Paywall/usePaywall";
 import { useTripSharing, type ShareFailure } from "../../hooks/Sharing/useTripSharing";

@@ -1,9 +1,7 @@
 import { FieldValue, type Transaction } from "firebase-admin/firestore";
 import { HttpsError } from "firebase-functions/https";
-import {
-  canCreateItinerary,
-  FREE_ITINERARY_LIMIT,
-} from "../../../domain/entitlements/entitlements";
+import { canCreateItinerary } from "../../../domain/entitlements/entitlements";
+import { FREE_ITINERARY_LIMIT } from "../../../domain/limits";
 import { ITINERARY_LIMIT_REASON, type Itinerary } from "../../../domain/schemas/itinerary";
 import { syncMetadataSchema, type Edit, type WriteResult } from "../../../domain/schemas/sync";
 import { decideWrite } from "../../../domain/sync/decideWrite";

@@ -1,7 +1,4 @@
-import {
-  FREE_ITINERARY_LIMIT,
-  FREE_OFFLINE_REGION_LIMIT,
-} from "../../../domain/entitlements/entitlements";
+import { FREE_ITINERARY_LIMIT, FREE_OFFLINE_REGION_LIMIT } from "../../../domain/limits";
 import { readSetting } from "../common/readSetting";
 import { html, type Html } from "./html";
 import type { Page } from "./page";
