@@ -10,7 +10,7 @@ import {
   type Firestore,
   type Query,
 } from "firebase/firestore/lite";
-import { z } from "zod";
+import type { z } from "zod";
 import { syncMetadataSchema, type Edit, type WriteResult } from "../../domain/schemas/sync";
 import { decideWrite } from "../../domain/sync/decideWrite";
 import type { FirebaseConnection } from "./FirebaseConnection";
@@ -25,6 +25,8 @@ export interface RemoteRecord<Value> {
   revision: number;
   /** The server's clock, in epoch milliseconds. */
   syncedAt: number;
+  /** The document fails this version's schema. `record` and `revision` then mean nothing. */
+  isUnreadable?: boolean;
 }
 
 /** The server's side of a synced collection. Both methods reject with a `BackendError`. */
@@ -35,23 +37,23 @@ export interface RemoteCollection<Value> {
   listChanges(cursor: number): Promise<RemoteRecord<Value>[]>;
 }
 
-/** Skips a document that fails `recordSchema`, so that it cannot block the others. */
+/** Flags a document that fails `recordSchema`, so that it cannot block the others. */
 export async function listRemoteChanges<Value>(
   source: Query,
   recordSchema: z.ZodType<Value>,
   cursor: number,
 ): Promise<RemoteRecord<Value>[]> {
-  const documentSchema = syncMetadataSchema.extend({
-    record: recordSchema.nullable(),
-    syncedAt: z.custom<Timestamp>((value) => value instanceof Timestamp),
-  });
+  const documentSchema = syncMetadataSchema.extend({ record: recordSchema.nullable() });
   const changed = query(source, where("syncedAt", ">=", Timestamp.fromMillis(cursor)));
   const { docs } = await runRequest(() => getDocs(changed), PULL_TIMEOUT_MS);
-  return docs.flatMap((document) => {
+  return docs.map((document) => {
+    const { id } = document;
+    // The range filter matches only a Timestamp.
+    const timestamp: Timestamp = document.get("syncedAt");
+    const syncedAt = Math.floor(timestamp.toMillis());
     const { data } = documentSchema.safeParse(document.data());
-    if (!data) return [];
-    const syncedAt = Math.floor(data.syncedAt.toMillis());
-    return [{ id: document.id, record: data.record, revision: data.revision, syncedAt }];
+    if (!data) return { id, record: null, revision: 0, syncedAt, isUnreadable: true };
+    return { id, record: data.record, revision: data.revision, syncedAt };
   });
 }
 

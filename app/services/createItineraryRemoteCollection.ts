@@ -1,5 +1,6 @@
 import { strToU8 } from "fflate";
 import { collection, query, where } from "firebase/firestore/lite";
+import { normalizePlan } from "../../domain/itinerary/normalizePlan";
 import { MAX_ITINERARY_BYTES } from "../../domain/limits";
 import {
   deleteItineraryContract,
@@ -26,15 +27,19 @@ export function createItineraryRemoteCollection(
   return {
     async write(itineraryId, record, edit) {
       const ownerId = await assertSignedIn(firebase, accountId);
-      if (!record) return backend.call(deleteItineraryContract, { ownerId, edit, itineraryId });
-      const itinerary = omitOversizedGeometry(record);
-      return backend.call(saveItineraryContract, { ownerId, edit, itinerary });
+      const itinerary = record && omitOversizedGeometry(record);
+      const result = itinerary
+        ? await backend.call(saveItineraryContract, { ownerId, edit, itinerary })
+        : await backend.call(deleteItineraryContract, { ownerId, edit, itineraryId });
+      return result.status === "saved"
+        ? result
+        : { ...result, record: normalizePlan(result.record) };
     },
     async listChanges(cursor) {
       const ownerId = await assertSignedIn(firebase, accountId);
       const itineraries = collection(firebase.firestore, "itineraries");
       const owned = query(itineraries, where("ownerId", "==", ownerId));
-      return listRemoteChanges(owned, itinerarySchema, cursor);
+      return listRemoteChanges(owned, itinerarySchema.transform(normalizePlan), cursor);
     },
   };
 }

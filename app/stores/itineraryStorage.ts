@@ -9,7 +9,7 @@ import type { LoadedRecords, Storage } from "./recordStorage";
 
 const geometryFileSchema = z.object({
   schemaVersion: z.literal(SCHEMA_VERSION),
-  geometry: z.array(legPathSchema),
+  geometry: z.array(legPathSchema.extend({ polyline: z.string().min(1) })),
 });
 
 const storedItinerarySchema = itinerarySchema
@@ -18,7 +18,8 @@ const storedItinerarySchema = itinerarySchema
 
 interface GeometryFile {
   key: string;
-  geometry: LegPath[];
+  /** Null when the file is missing or damaged. */
+  geometry: LegPath[] | null;
 }
 
 /**
@@ -38,6 +39,7 @@ export function openItineraryStorage(storage: Storage, fileStore: FileStore, nam
       fileById.set(id, { key, geometry });
       return geometry;
     } catch {
+      fileById.set(id, { key, geometry: null });
       return null;
     }
   }
@@ -50,14 +52,16 @@ export function openItineraryStorage(storage: Storage, fileStore: FileStore, nam
     return { key, geometry };
   }
 
+  /** No record refers to `file`, so one that cannot be removed only wastes space. */
+  async function discardFile(file: GeometryFile) {
+    await fileStore.remove(file.key).catch(() => undefined);
+  }
+
   async function replaceFile(id: string, file: GeometryFile | null) {
     const previousFile = fileById.get(id);
     if (file) fileById.set(id, file);
     else fileById.delete(id);
-    // The record is already saved, so a file that cannot be removed only wastes space.
-    if (previousFile && previousFile !== file) {
-      await fileStore.remove(previousFile.key).catch(() => undefined);
-    }
+    if (previousFile && previousFile !== file) await discardFile(previousFile);
   }
 
   return {
@@ -80,7 +84,12 @@ export function openItineraryStorage(storage: Storage, fileStore: FileStore, nam
       }
       const { geometry, ...fields } = local.record;
       const file = geometry ? await writeGeometry(id, geometry) : null;
-      await records.save(id, { ...local, record: { ...fields, geometryKey: file?.key ?? null } });
+      try {
+        await records.save(id, { ...local, record: { ...fields, geometryKey: file?.key ?? null } });
+      } catch (error) {
+        if (file && file !== fileById.get(id)) await discardFile(file);
+        throw error;
+      }
       await replaceFile(id, file);
     },
     async removeFiles() {

@@ -22,6 +22,7 @@ export interface Storage {
   openRecords<Value>(name: string, schema: z.ZodType<Value>): RecordStorage<Value>;
   /** Moves every record of `sourceNamespace` here. Safe to repeat after an interruption. */
   importNamespace(sourceNamespace: string): Promise<void>;
+  /** Removes every record. Later saves reject, so that a request in flight cannot restore one. */
   clear(): Promise<void>;
 }
 
@@ -43,6 +44,7 @@ function openRecords<Value>(
   namespacePrefix: string,
   name: string,
   schema: z.ZodType<Value>,
+  isCleared: () => boolean,
 ): RecordStorage<Value> {
   const prefix = `${namespacePrefix}${name}/`;
   const unreadableTextById = new Map<string, string>();
@@ -82,6 +84,7 @@ function openRecords<Value>(
       schema.parse(value);
       const text = JSON.stringify({ schemaVersion: SCHEMA_VERSION, value });
       await quarantineIfUnreadable(id);
+      if (isCleared()) throw new Error(`Cannot save a "${name}" record after Storage.clear.`);
       await keyValueStore.setItem(prefix + id, text);
     },
     async remove(id) {
@@ -93,8 +96,10 @@ function openRecords<Value>(
 
 export function createStorage(keyValueStore: KeyValueStore, namespace: string): Storage {
   const prefix = getNamespacePrefix(namespace);
+  let isCleared = false;
   return {
-    openRecords: (name, schema) => openRecords(keyValueStore, prefix, name, schema),
+    openRecords: (name, schema) =>
+      openRecords(keyValueStore, prefix, name, schema, () => isCleared),
     async importNamespace(sourceNamespace) {
       const sourcePrefix = getNamespacePrefix(sourceNamespace);
       for (const key of await listKeys(keyValueStore, sourcePrefix)) {
@@ -104,6 +109,7 @@ export function createStorage(keyValueStore: KeyValueStore, namespace: string): 
       }
     },
     async clear() {
+      isCleared = true;
       for (const key of await listKeys(keyValueStore, prefix)) await keyValueStore.removeItem(key);
     },
   };

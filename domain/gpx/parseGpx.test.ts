@@ -1,4 +1,5 @@
 import fc from "fast-check";
+import { getFuzzOptions } from "../../tests/support/fuzzOptions";
 import { MAX_GPX_BYTES, MAX_STOP_COUNT } from "../limits";
 import { GpxError } from "./GpxError";
 import { parseGpx } from "./parseGpx";
@@ -139,7 +140,7 @@ describe("parseGpx", () => {
           return error instanceof GpxError;
         }
       }),
-      { seed: 5, numRuns: 2000 },
+      getFuzzOptions(2_000),
     );
   });
 });

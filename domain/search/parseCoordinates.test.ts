@@ -1,4 +1,5 @@
 import fc from "fast-check";
+import { getFuzzOptions } from "../../tests/support/fuzzOptions";
 import { formatCoordinates } from "../format/coordinates";
 import { latLngSchema } from "../schemas/common";
 import { parseCoordinates } from "./parseCoordinates";
@@ -82,6 +83,6 @@ test("fuzzed text gives a valid position or null", () => {
     fc.property(textArbitrary, (text) => {
       expect(latLngSchema.nullable().safeParse(parseCoordinates(text)).success).toBe(true);
     }),
-    { seed: 2, numRuns: 5000 },
+    getFuzzOptions(5_000),
   );
 });

@@ -1,4 +1,5 @@
 import fc from "fast-check";
+import { getFuzzOptions } from "../../tests/support/fuzzOptions";
 import { openSections, packSections, SnapshotError, verifySnapshot } from "./container";
 
 const layout = { flags: Uint8Array, lats: Int32Array, kms: Float64Array };
@@ -50,7 +51,7 @@ test("verification rejects any changed byte", async () => {
     fc.asyncProperty(byteIndexArbitrary, fc.integer({ min: 1, max: 255 }), (byteIndex, mask) =>
       expect(verifySnapshot(flipBits(byteIndex, mask))).rejects.toThrow(SnapshotError),
     ),
-    { seed: 1, numRuns: 1000 },
+    getFuzzOptions(1_000),
   );
 });
 
@@ -67,6 +68,6 @@ test("opening fuzzed bytes returns sections or throws a SnapshotError", () => {
         return error instanceof SnapshotError;
       }
     }),
-    { seed: 2, numRuns: 2000 },
+    getFuzzOptions(2_000),
   );
 });

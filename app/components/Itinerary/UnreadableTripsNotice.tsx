@@ -4,7 +4,18 @@ import { useAccount } from "../../contexts/RuntimeContext";
 import { Notice } from "../Common/Notice";
 
 export function UnreadableTripsNotice() {
-  const tripCount = useStore(useAccount().itineraries.store, (state) => state.unreadableIds.length);
+  const { store } = useAccount().itineraries;
+  const tripCount = useStore(store, (state) => state.unreadableIds.length);
+  const needsAppUpdate = useStore(store, (state) => state.needsAppUpdate);
+  if (needsAppUpdate) {
+    return (
+      <Notice
+        tone="warning"
+        title="Update Saltbush to see all your trips"
+        message="This version can't open a trip in your account. Nothing has been deleted."
+      />
+    );
+  }
   if (tripCount === 0) return null;
   return (
     <Notice

@@ -57,6 +57,8 @@ export function createLegController(dependencies: LegDependencies) {
     for (let offset = 0; offset < requests.length; offset += MAX_LEGS_PER_REQUEST) {
       const batch = requests.slice(offset, offset + MAX_LEGS_PER_REQUEST);
       const routedLegs = await routeLegs(batch, trip.vehicleClass);
+      // After a sign-out, this replica is stale and must not overwrite the stored trip.
+      if (!task.isStarted()) return;
       const answers = new Map(
         batch.map((request, index) => [getLegKey(request), routedLegs[index]]),
       );

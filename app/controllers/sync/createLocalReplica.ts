@@ -9,6 +9,8 @@ export interface ReplicaState<Value> {
   unreadableIds: string[];
   /** False until the server's records have reached this phone once. */
   hasPulled: boolean;
+  /** True when the last pull found a document that needs a newer version of the app. */
+  needsAppUpdate: boolean;
 }
 
 export type ReplicaStorage<Value> = Pick<RecordStorage<LocalRecord<Value>>, "loadAll" | "save">;
@@ -37,6 +39,7 @@ export function createLocalReplica<Value>(storage: ReplicaStorage<Value>) {
     records: {},
     unreadableIds: [],
     hasPulled: false,
+    needsAppUpdate: false,
   }));
   let localById = new Map<string, LocalRecord<Value>>();
 

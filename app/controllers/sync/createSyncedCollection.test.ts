@@ -100,6 +100,37 @@ test("a truncated geometry file leaves the trip to be rebuilt", async () => {
   expect(phone.listTrips()).toMatchObject([{ title: "Gibb", geometry: null }]);
 });
 
+test("a truncated geometry file is removed once the trip is rebuilt", async () => {
+  const { id } = await createTrip("Gibb");
+  const [file] = await phone.fileStore.list("geometry");
+  await phone.fileStore.write(file.key, "");
+  await phone.relaunch();
+  await phone.itineraries.rebuildTrip(id);
+  expect(await phone.fileStore.readText(file.key)).toBeNull();
+});
+
+test("a record that cannot be saved leaves no geometry file", async () => {
+  jest.spyOn(phone.keyValueStore, "setItem").mockRejectedValue(new Error("SQLITE_FULL"));
+  await expect(createTrip("Gibb")).rejects.toThrow("SQLITE_FULL");
+  expect(await phone.fileStore.list("geometry")).toEqual([]);
+});
+
+test("a document that failed the schema is pulled again after an app update", async () => {
+  await createTrip("Gibb");
+  await createTrip("Tanami");
+  await jest.runAllTimersAsync();
+  const [first, second] = server.listChanges(0);
+  const unreadable = { ...first, record: null, revision: 0, isUnreadable: true };
+  jest.spyOn(server, "listChanges").mockReturnValueOnce([unreadable, second]);
+  const secondPhone = await launchSecondPhone();
+  expect(listTitles(secondPhone)).toEqual(["Tanami"]);
+
+  await secondPhone.relaunch();
+  await jest.runAllTimersAsync();
+
+  expect(listTitles(secondPhone)).toEqual(["Gibb", "Tanami"]);
+});
+
 describe("a truncated record", () => {
   let trip;
 

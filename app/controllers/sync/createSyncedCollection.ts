@@ -94,18 +94,19 @@ export function createSyncedCollection<Value extends { id: string }>(
     const accepted: [string, LocalRecord<Value>][] = [];
     let nextCursor = cursor;
     let firstDeferredAt = Infinity;
-    for (const { id, record, revision, syncedAt } of changes) {
+    for (const { id, record, revision, syncedAt, isUnreadable } of changes) {
       nextCursor = Math.max(nextCursor, syncedAt + 1);
       const local = replica.getLocal(id);
-      if (local && local.revision >= revision) continue;
-      // The push resolves a pending edit first; the cursor stays so that this change comes again.
-      if (local?.pendingEdit) firstDeferredAt = Math.min(firstDeferredAt, syncedAt);
+      if (!isUnreadable && local && local.revision >= revision) continue;
+      // The cursor stays, so that the change comes again after an app update or the pending push.
+      if (isUnreadable || local?.pendingEdit) firstDeferredAt = Math.min(firstDeferredAt, syncedAt);
       else accepted.push([id, { record, revision, pendingEdit: null }]);
     }
     await replica.commit(accepted);
     cursor = Math.min(nextCursor, firstDeferredAt);
     await cursors.save(name, cursor);
-    replica.store.setState({ hasPulled: true });
+    const needsAppUpdate = changes.some((change) => change.isUnreadable);
+    replica.store.setState({ hasPulled: true, needsAppUpdate });
   }
 
   async function pullChanges() {

@@ -1,6 +1,6 @@
 import type { DocumentReference, Firestore } from "firebase-admin/firestore";
+import { normalizePlan } from "../../../domain/itinerary/normalizePlan";
 import { itinerarySchema, type Itinerary } from "../../../domain/schemas/itinerary";
-import { normalizePlan } from "../../../domain/sharing/normalizePlan";
 
 export interface SharedItineraryHeader {
   reference: DocumentReference;
