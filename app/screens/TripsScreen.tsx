@@ -12,13 +12,14 @@ import { TripsEmptyState } from "../components/Itinerary/TripsEmptyState";
 import { UnreadableTripsNotice } from "../components/Itinerary/UnreadableTripsNotice";
 import { SharedTripCard } from "../components/Sharing/SharedTripCard";
 import { OrphanedJournalNotices } from "../components/Journal/OrphanedJournalNotices";
+import { SessionExpiredNotice } from "../components/Profile/SessionExpiredNotice";
 import { SCREEN_MARGIN, SPACING } from "../constants/layout";
-import { useAccount } from "../contexts/RuntimeContext";
 import { useTheme } from "../contexts/ThemeContext";
 import { useIsOnline } from "../hooks/Common/useIsOnline";
 import { useGpxImport } from "../hooks/Gpx/useGpxImport";
 import { useOwnTrips } from "../hooks/Itinerary/useOwnTrips";
 import { useTripCreation } from "../hooks/Itinerary/useTripCreation";
+import { useTripRefresh } from "../hooks/Itinerary/useTripRefresh";
 import { useKeptTrips } from "../hooks/Sharing/useKeptTrips";
 import { useVehicle } from "../hooks/Vehicle/useVehicle";
 import { useAppNavigation } from "../navigation/useAppNavigation";
@@ -26,7 +27,6 @@ import { useAppNavigation } from "../navigation/useAppNavigation";
 export function TripsScreen() {
   const navigation = useAppNavigation();
   const { colors } = useTheme();
-  const account = useAccount();
   const ownTrips = useOwnTrips();
   const keptTrips = useKeptTrips();
   const trips = [...ownTrips, ...keptTrips.map(({ trip }) => trip)];
@@ -35,14 +35,8 @@ export function TripsScreen() {
   const { requireTripQuota, createTrip } = useTripCreation();
   const { importGpx, isImporting } = useGpxImport();
   const [isCreating, setIsCreating] = useState(false);
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const { isRefreshing, refreshTrips } = useTripRefresh();
   const openNewTrip = () => requireTripQuota(() => setIsCreating(true));
-
-  async function refreshTrips() {
-    setIsRefreshing(true);
-    await account.refresh();
-    setIsRefreshing(false);
-  }
 
   function renderTrip(index: number) {
     const keptIndex = index - ownTrips.length;
@@ -85,6 +79,7 @@ export function TripsScreen() {
         ListHeaderComponent={
           <View style={styles.header}>
             <FollowResumeBanner />
+            <SessionExpiredNotice />
             <UnreadableTripsNotice />
             <OrphanedJournalNotices />
             {trips.length > 0 && (

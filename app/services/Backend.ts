@@ -2,7 +2,7 @@ import { httpsCallable } from "firebase/functions";
 import { z } from "zod";
 import type { Contract } from "../../domain/schemas/contract";
 import type { FirebaseConnection } from "./FirebaseConnection";
-import { runRequest } from "./runRequest";
+import { BackendError, runRequest } from "./runRequest";
 
 export interface Backend {
   /** Calls a Cloud Function with the ID token. Rejects with a `BackendError`. */
@@ -13,11 +13,23 @@ export interface Backend {
   ): Promise<z.output<Response>>;
 }
 
-export function createBackend({ functions }: FirebaseConnection): Backend {
+function isTokenRefusal(error: unknown): boolean {
+  return error instanceof BackendError && error.code === "unauthenticated" && !error.reason;
+}
+
+export function createBackend({ auth, functions }: FirebaseConnection): Backend {
   return {
     async call(contract, request, options) {
       const callable = httpsCallable(functions, contract.name);
-      const { data } = await runRequest(() => callable(request), options?.timeoutMs);
+      const sendRequest = () => runRequest(() => callable(request), options?.timeoutMs);
+      const user = auth.currentUser;
+      const { data } = await sendRequest().catch(async (error: unknown) => {
+        if (!user || user !== auth.currentUser || !isTokenRefusal(error)) throw error;
+        // The SDK judges expiry by the phone's clock, so it keeps an expired ID token after that
+        // clock is set back. Firestore requests use the refreshed token too.
+        await runRequest(() => user.getIdToken(true), options?.timeoutMs);
+        return sendRequest();
+      });
       return z.parse(contract.response, data);
     },
   };

@@ -63,9 +63,12 @@ export function setItemText(checklist: Checklist, itemId: string, text: string):
   return insertItem(removeItem(checklist, itemId), { ...item, text }, index);
 }
 
+/** `doneChangedAt` always advances, so that a phone with a slow clock can still undo a tick. */
 export function setItemDone(checklist: Checklist, itemId: string, done: boolean, now: number) {
   const items = checklist.items.map((item) =>
-    item.id === itemId ? { ...item, done, doneChangedAt: now } : item,
+    item.id === itemId
+      ? { ...item, done, doneChangedAt: Math.max(now, item.doneChangedAt + 1) }
+      : item,
   );
   return { ...checklist, items };
 }

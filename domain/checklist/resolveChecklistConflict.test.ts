@@ -84,3 +84,12 @@ test("no sequence of edits loses text that either phone wrote", () => {
     { seed: 1, numRuns: 200 },
   );
 });
+
+test("an untick on a phone with a slow clock survives the merge", () => {
+  const draft = { itineraryId: null, category: "water", title: "Water", itemTexts: ["Jerry can"] };
+  const created = createChecklist(draft, 0);
+  const itemId = created.items[0].id;
+  const ticked = setItemDone(created, itemId, true, 2_000);
+  const unticked = setItemDone(ticked, itemId, false, 1_000);
+  expect(resolveChecklistConflict(unticked, ticked, "copy").merged.items[0].done).toBe(false);
+});

@@ -34,6 +34,7 @@ describe("date formats", () => {
   });
 
   it.each([
+    [-1440, "at an unknown time"],
     [-5, "just now"],
     [3, "3 min ago"],
     [150, "2 h ago"],

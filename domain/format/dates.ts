@@ -56,8 +56,15 @@ export function formatTimeWithZone(timestamp: number, timeZone: TimeZone): strin
   return `${formatTime(timestamp, timeZone)} ${getZoneAbbreviation(timestamp, timeZone)}`;
 }
 
-/** "just now", "3 min ago", "2 h ago", "5 days ago", "3 months ago", "2 years ago" */
+/** Clocks that are set correctly differ by less than this. */
+export const CLOCK_SKEW_MS = 10 * MS_PER_MINUTE;
+
+/**
+ * "just now", "3 min ago", "2 h ago", "5 days ago", "3 months ago", "2 years ago". An `ageMs` below
+ * `-CLOCK_SKEW_MS` comes from a wrong clock, and must not read as recent.
+ */
 export function formatAge(ageMs: number): string {
+  if (ageMs <= -CLOCK_SKEW_MS) return "at an unknown time";
   const minutes = Math.floor(ageMs / MS_PER_MINUTE);
   const hours = Math.floor(minutes / 60);
   const days = Math.floor(hours / 24);

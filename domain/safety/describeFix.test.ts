@@ -1,5 +1,10 @@
 import { createPlaceIndex } from "../../tests/support/placeFixtures";
-import { buildPositionMessage, describeFixQuality, describeLocality } from "./describeFix";
+import {
+  buildPositionMessage,
+  describeFixQuality,
+  describeLocality,
+  isFixStale,
+} from "./describeFix";
 
 const timestamp = Date.UTC(2027, 5, 7, 5, 35);
 const fix = { lat: -28.5712, lng: 135.9304, accuracyM: 8, heading: null, timestamp };
@@ -24,4 +29,8 @@ test("the shared message has the local time, the position and a map link", () =>
     "Accurate to 8 m",
     "https://www.google.com/maps/search/?api=1&query=-28.57120,135.93040",
   ]);
+});
+
+test("a fix is stale after the clock is set back", () => {
+  expect(isFixStale(fix, timestamp - 3_600_000)).toBe(true);
 });

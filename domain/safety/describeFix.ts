@@ -1,5 +1,5 @@
 import { formatCoordinates } from "../format/coordinates";
-import { formatAge, formatDate, formatTimeWithZone } from "../format/dates";
+import { CLOCK_SKEW_MS, formatAge, formatDate, formatTimeWithZone } from "../format/dates";
 import { formatKm } from "../format/quantities";
 import { MS_PER_MINUTE } from "../schedule/calendar";
 import { findTimeZone } from "../schedule/timeZones";
@@ -12,8 +12,10 @@ import type { PlaceIndex } from "../search/placeIndex";
 /** A vehicle covers about 3 km in this time. */
 const STALE_FIX_AGE_MS = 2 * MS_PER_MINUTE;
 
+/** Also true for a fix from the future, whose age a wrong clock has made unknown. */
 export function isFixStale(fix: PositionFix, now: number): boolean {
-  return now - fix.timestamp >= STALE_FIX_AGE_MS;
+  const ageMs = now - fix.timestamp;
+  return ageMs >= STALE_FIX_AGE_MS || ageMs <= -CLOCK_SKEW_MS;
 }
 
 /** "55 km north-west of William Creek". Null without places, or with no locality in range. */

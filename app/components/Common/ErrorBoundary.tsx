@@ -26,7 +26,7 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boo
       <Screen scroll>
         <ErrorState
           title="Saltbush hit a washout"
-          message="Something went wrong on this screen. Your saved trips are still on this phone."
+          message="Something went wrong on this screen. Your saved trips are still on this phone. If it happens again, check that the phone has free space."
           onRetry={() => this.setState({ hasError: false })}
         />
       </Screen>

@@ -4,20 +4,19 @@ import { useStore } from "zustand";
 import { RADIUS } from "../../constants/layout";
 import { useAccount, useRuntime } from "../../contexts/RuntimeContext";
 import { useIsOnline } from "../../hooks/Common/useIsOnline";
-import { useAppNavigation } from "../../navigation/useAppNavigation";
 import { Notice } from "../Common/Notice";
 import { SectionHeader } from "../Common/SectionHeader";
 import { Skeleton } from "../Common/Skeleton";
 import { ProfileIdentity } from "./ProfileIdentity";
 import { ReferralCard } from "./ReferralCard";
+import { SessionExpiredNotice } from "./SessionExpiredNotice";
 import { SubscriptionCard } from "./SubscriptionCard";
 
 /** The part of Profile that needs an account: identity, subscription and referrals. */
 export function MemberSections() {
-  const navigation = useAppNavigation();
   const account = useAccount();
   const isOnline = useIsOnline();
-  const { email, isExpired } = useStore(useRuntime().session.store);
+  const { email } = useStore(useRuntime().session.store);
   const { profile, hasFetchFailed } = useStore(account.profile.store);
 
   const refreshAccount = useCallback(() => {
@@ -46,14 +45,7 @@ export function MemberSections() {
   return (
     <>
       <ProfileIdentity email={email} profile={profile} />
-      {isExpired && (
-        <Notice
-          tone="warning"
-          title="Sign in again"
-          message="Your trips are safe on this phone, but they aren't being backed up."
-          onPress={() => navigation.navigate("SignIn")}
-        />
-      )}
+      <SessionExpiredNotice />
       <SubscriptionCard />
       <SectionHeader title="Invite a friend" />
       {renderReferrals()}

@@ -40,7 +40,7 @@ export function ServiceList({ fix, services, accessibilityHint, onPress }: Servi
           tone="warning"
           icon="cloud-offline"
           title="Places aren't on this phone yet"
-          message="They download by themselves once you have good signal. After that, this works anywhere."
+          message="They download by themselves once you have good signal and free space. After that, this works anywhere."
           action={
             isOnline ? { label: "Try again", icon: "refresh", onPress: catalog.refresh } : undefined
           }

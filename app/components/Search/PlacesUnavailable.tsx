@@ -50,7 +50,7 @@ export function PlacesUnavailable({ isWaiting = false, onRetry }: PlacesUnavaila
     <ErrorState
       compact
       title="Couldn't load places"
-      message="The signal may be too weak. Once they have downloaded, search works without it."
+      message="The signal may be too weak, or this phone full. Once they have downloaded, search works without it."
       onRetry={() => {
         void catalog.refresh();
         onRetry?.();

@@ -84,6 +84,11 @@ beforeEach(() => {
 
 afterEach(() => stopCatalog());
 
+test("the places are failed, not absent, when the manifest cannot be fetched", async () => {
+  source.fetchManifest.mockRejectedValue(new BackendError("deadline-exceeded"));
+  expect((await launch()).store.getState().placesStatus).toBe("failed");
+});
+
 test("the first start with signal downloads the places but not the roads", async () => {
   const { store } = await launch();
   expect(store.getState()).toMatchObject({ placesStatus: "ready", roadsStatus: "absent" });

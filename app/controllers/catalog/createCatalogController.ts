@@ -69,7 +69,11 @@ export function createCatalogController(dependencies: CatalogDependencies) {
   }
 
   async function refreshParts() {
-    const manifest = await fetchManifest();
+    const manifest = await fetchManifest().catch((error: unknown) => {
+      // Screens wait while the places are "absent".
+      if (store.getState().placesStatus === "absent") store.setState({ placesStatus: "failed" });
+      throw error;
+    });
     await downloadPlaces(manifest);
     if (roads.isInstalled()) await roads.download(manifest.parts.roads);
     task.schedule(REFRESH_INTERVAL_MS);

@@ -38,13 +38,14 @@ export function createCuratedRouteController(services: AppServices, connectivity
   let fetchedAt = 0;
 
   async function fetchAndCache() {
-    if (Date.now() - fetchedAt < REFRESH_INTERVAL_MS) return;
+    // The age is negative after the clock is set back.
+    if (Math.abs(Date.now() - fetchedAt) < REFRESH_INTERVAL_MS) return;
     if (!cacheRead && (await fileStore.getUri(CACHE_FILE_KEY))) return;
-    store.setState({ hasFetchFailed: false });
     const content = await fetchPublicRoutes(firebase).catch((error: unknown) => {
       store.setState({ hasFetchFailed: true });
       throw error;
     });
+    store.setState({ hasFetchFailed: false });
     fetchedAt = Date.now();
     const text = JSON.stringify(content);
     // Unchanged routes keep their identity, so their lines are not decoded again.
@@ -76,6 +77,7 @@ export function createCuratedRouteController(services: AppServices, connectivity
     /** Fetches the routes now, whatever their age. Never rejects. */
     refresh() {
       fetchedAt = 0;
+      store.setState({ hasFetchFailed: false });
       return refreshTask.runNow();
     },
     /** Reads the cache once, then fetches the routes if REFRESH_INTERVAL_MS has passed. */

@@ -2,8 +2,9 @@ import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { buildWebLink } from "../../../domain/account/links";
 import { ITINERARY_LIMIT_REASON, type Itinerary } from "../../../domain/schemas/itinerary";
-import { useAccount, useServices } from "../../contexts/RuntimeContext";
+import { useAccount, useRuntime, useServices } from "../../contexts/RuntimeContext";
 import { useToast } from "../../contexts/ToastContext";
+import { isSignedIn } from "../../controllers/session/createSessionController";
 import { BackendError } from "../../services/runRequest";
 import { useIsOnline } from "../Common/useIsOnline";
 
@@ -16,7 +17,8 @@ function classifyError(error: Error): ShareFailure {
 
 export function useTripSharing(trip: Itinerary) {
   const { shareText, linkOrigin, reportError } = useServices();
-  const { accountId, shareLinks } = useAccount();
+  const { session } = useRuntime();
+  const { shareLinks } = useAccount();
   const { showToast } = useToast();
   const isOnline = useIsOnline();
   const [failure, setFailure] = useState<ShareFailure | null>(null);
@@ -33,7 +35,7 @@ export function useTripSharing(trip: Itinerary) {
   }
 
   function shareTrip() {
-    if (accountId === null) return setFailure("guest");
+    if (!isSignedIn(session.store.getState())) return setFailure("guest");
     if (!isOnline)
       return showToast({ message: "No signal. Share this trip once you're in range." });
     // These callbacks do not run after unmount, so the sheet never opens over another screen.
