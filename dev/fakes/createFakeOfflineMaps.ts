@@ -29,16 +29,18 @@ export function createFakeOfflineMaps(keyValueStore: KeyValueStore, delayMs = 0)
     return new Promise<number>((resolve, reject) => {
       const timer = setTimeout(() => {
         if (outcome === "stall") return;
+        signal.removeEventListener("abort", handleAbort);
         if (outcome === "complete" || (outcome === "pack_limit" && isOverview)) {
           resolve(isOverview ? OVERVIEW_REGION_BYTES : DETAIL_REGION_BYTES);
         } else {
           reject(new DownloadError(outcome, `simulated for region ${name}`));
         }
       }, delayMs);
-      signal.addEventListener("abort", () => {
+      function handleAbort() {
         clearTimeout(timer);
         reject(new Error(`Download of region ${name} was aborted.`));
-      });
+      }
+      signal.addEventListener("abort", handleAbort);
     });
   }
 

@@ -1,6 +1,5 @@
+import type { DownloadState } from "../schemas/download";
 import type { Finding } from "./findings";
-
-export type OfflineState = "none" | "queued" | "downloading" | "ready" | "failed" | "stale";
 
 type OfflineFinding = Omit<Finding, "id" | "topic">;
 
@@ -10,7 +9,7 @@ const IN_PROGRESS: OfflineFinding = {
   message: "Keep the app open, with signal, until it finishes.",
 };
 
-const FINDINGS: Record<OfflineState, OfflineFinding> = {
+const FINDINGS: Record<DownloadState, OfflineFinding> = {
   none: {
     severity: "warning",
     title: "Not downloaded",
@@ -38,6 +37,6 @@ const FINDINGS: Record<OfflineState, OfflineFinding> = {
   },
 };
 
-export function checkOffline(state: OfflineState): Finding {
+export function checkOffline(state: DownloadState): Finding {
   return { id: "offline", topic: "offline", ...FINDINGS[state] };
 }

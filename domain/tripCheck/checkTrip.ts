@@ -3,6 +3,7 @@ import { findFuelStops, findLegFuelStops, type FuelStop } from "../fuel/fuelStop
 import type { LegLine } from "../geo/legLine";
 import { buildTripLine, type TripLine } from "../geo/tripLine";
 import { buildSchedule } from "../schedule/buildSchedule";
+import type { DownloadState } from "../schemas/download";
 import type { Itinerary } from "../schemas/itinerary";
 import type { Vehicle } from "../schemas/vehicle";
 import { findFordsAlongLine } from "../search/alongLine";
@@ -10,7 +11,7 @@ import { checkAccess } from "./checkAccess";
 import { checkDaylight } from "./checkDaylight";
 import { checkFuelOutlets } from "./checkFuelOutlets";
 import { checkFuelRange } from "./checkFuelRange";
-import { checkOffline, type OfflineState } from "./checkOffline";
+import { checkOffline } from "./checkOffline";
 import { checkRoads } from "./checkRoads";
 import { checkWater, findLegTowns } from "./checkWater";
 import { findLegOverlaps, findSegmentUses } from "./curatedOverlap";
@@ -20,7 +21,7 @@ import { SEVERITIES, type CheckCatalog, type Finding } from "./findings";
 export interface TripCheckInput extends CheckCatalog {
   trip: Itinerary;
   vehicle: Vehicle | null;
-  downloadState: OfflineState;
+  downloadState: DownloadState;
   /** A calendar date. */
   today: string;
 }

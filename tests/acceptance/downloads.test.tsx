@@ -65,6 +65,18 @@ test("a download that the app was killed in finishes after a relaunch", async ()
   expect(await screen.findByText("Ready offline")).toBeOnTheScreen();
 });
 
+test("the trip check offers the download, and then reports it", async () => {
+  await renderAppWithTrips();
+  await openTrip();
+  await pressButton(/Trip check/);
+  await pressButton("Download the trip");
+  await pressButton("Download");
+  await findInDownloadSheet("Ready offline");
+  await pressButton("Done");
+
+  expect(await screen.findByText("Maps, route and stops are on this phone.")).toBeOnTheScreen();
+});
+
 test("a guest's download routes the trip on the phone", async () => {
   await renderApp({ account: null });
   await pressButton("Not now");
@@ -95,7 +107,7 @@ test("at the free limit, the download can be swapped to another trip", async () 
 test("at the free limit, subscribing starts the second download", async () => {
   await openSheetAtFreeLimit();
 
-  await pressButton("Download more with Premium");
+  await pressButton("Get more with Premium");
   await screen.findByText("You've used your 1 free download");
   await pressButton(/^Subscribe/);
 

@@ -56,7 +56,7 @@ export function DownloadOffer({ trip, status, children }: DownloadOfferProps) {
         icon="cloud-download"
         overline={region ? "Estimated extra space" : "Estimated size"}
         title={describeSize(sizeBytes)}
-        message={isOnline ? "Use Wi-Fi to save mobile data" : "Starts when you have signal"}
+        message={isOnline ? "Best on Wi-Fi" : "Starts when you have signal"}
       />
       {isLowOnStorage && (
         <Notice

@@ -45,7 +45,7 @@ export function FreeLimitActions({ tripId, onLeave }: FreeLimitActionsProps) {
           onPress={() => attemptSave(downloads.swapDownload(existing.tripId, tripId))}
         />
       ))}
-      <Button label="Download more with Premium" icon="star" onPress={handleSubscribe} />
+      <Button label="Get more with Premium" icon="star" onPress={handleSubscribe} />
     </>
   );
 }

@@ -11,6 +11,7 @@ import { ErrorState } from "../Common/ErrorState";
 import { Header } from "../Common/Header";
 import { IconButton } from "../Common/IconButton";
 import { Screen } from "../Common/Screen";
+import { DownloadSheet } from "../Downloads/DownloadSheet";
 import { CheckResults } from "./CheckResults";
 import { PlanSheet } from "./PlanSheet";
 import { RowSkeletons } from "./RowSkeletons";
@@ -25,8 +26,8 @@ export function TripCheckContent({ trip }: TripCheckContentProps) {
   const navigation = useAppNavigation();
   const vehicle = useVehicle();
   const { check, hasFailed, retryCheck } = useTripCheck(trip);
-  const [overlay, setOverlay] = useState<"plan" | "dates" | null>(null);
-  const applyFix = useFixes(trip, () => setOverlay("dates"));
+  const [overlay, setOverlay] = useState<"plan" | "dates" | "download" | null>(null);
+  const applyFix = useFixes(trip, setOverlay);
 
   function replacePlanWithDates() {
     setOverlay(null);
@@ -74,6 +75,7 @@ export function TripCheckContent({ trip }: TripCheckContentProps) {
         onClose={() => setOverlay(null)}
       />
       {overlay === "dates" && <TripDatesSheet trip={trip} onClose={() => setOverlay(null)} />}
+      {overlay === "download" && <DownloadSheet trip={trip} onClose={() => setOverlay(null)} />}
     </Screen>
   );
 }
