@@ -44,7 +44,7 @@ test.each(["2027-10-02", null])(
 
 test("the shared trip has no control that edits it", async () => {
   await renderApp({ initialUrl: buildShareLink((await storeSharedTrip()).token) });
-  await screen.findByText("Read-only · Updated just now");
+  await screen.findByText("Updated just now");
   const labels = screen.getAllByRole("button").map((button) => button.props.accessibilityLabel);
   expect(labels).toEqual(["Back", "Make the map bigger", "Follow along"]);
   expect(getMapProps().onStopDragEnd).toBeUndefined();

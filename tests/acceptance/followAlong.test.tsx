@@ -10,7 +10,13 @@ import { removeStop } from "../../domain/itinerary/editItinerary";
 import { getMapProps } from "../support/map";
 import { renderApp } from "../support/renderApp";
 import { buildShareLink, listSharedStopLabels, renderAppWithKeptTrip } from "../support/sharing";
-import { findHome, openLink } from "../support/signInSteps";
+import {
+  confirmSignOut,
+  findHome,
+  openLink,
+  openProfile,
+  signInWithCode,
+} from "../support/signInSteps";
 import { pressButton, renderAppWithTrips, TRIP_TITLE } from "../support/trips";
 
 const LABELS = ["Hawker", "Marree", "William Creek"];
@@ -137,6 +143,25 @@ test("the trip check of a kept trip offers no edit", async () => {
   await pressButton("Tell someone your plan");
   await screen.findByText(/Ask whoever shared this trip/);
   expect(screen.queryByRole("button", { name: "Set the start date" })).toBeNull();
+});
+
+test("a long trip renders only its first stops", async () => {
+  const stops = Array.from({ length: 200 }, (_, index) => ({
+    ...TOWNS.marree,
+    lat: -30 + index / 100,
+  }));
+  await renderApp({ initialUrl: buildShareLink((await storeSharedTrip({ stops })).token) });
+  expect((await screen.findAllByTestId("shared-stop")).length).toBeLessThan(50);
+});
+
+test("the next account on the phone does not see a kept trip", async () => {
+  await renderAppWithKeptTrip();
+  await pressButton("Back");
+  await openProfile();
+  await confirmSignOut();
+  await signInWithCode();
+  await screen.findByText("No trips yet – start one");
+  expect(screen.queryByText("Shared with me")).toBeNull();
 });
 
 test("a trip of estimates is drawn and labelled", async () => {

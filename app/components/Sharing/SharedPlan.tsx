@@ -1,6 +1,5 @@
 import { useMemo, useState, type ReactNode } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
-import { formatDate } from "../../../domain/format/dates";
 import { describeStops, type StopDescription } from "../../../domain/itinerary/describeSchedule";
 import type { Itinerary } from "../../../domain/schemas/itinerary";
 import type { TripCheck } from "../../../domain/tripCheck/checkTrip";
@@ -85,10 +84,7 @@ export function SharedPlan({ trip, check, children }: SharedPlanProps) {
               {schedule.days.length >= MIN_DAY_COUNT_FOR_PICKER && (
                 <DayPicker stops={trip.stops} schedule={schedule} onSelect={scrollToIndex} />
               )}
-              <Tag
-                icon="calendar-outline"
-                label={trip.startDate ? formatDate(trip.startDate) : "No dates yet"}
-              />
+              <Tag icon="lock-closed-outline" label="Read-only" />
               <Tag icon="car-outline" label={VEHICLE_CLASS_LABELS[trip.vehicleClass]} />
             </TagRow>
           </View>

@@ -16,7 +16,7 @@ export function SharedTripHeader({ trip, right }: SharedTripHeaderProps) {
   return (
     <Header
       title={trip.title}
-      subtitle={`Read-only · Updated ${age}`}
+      subtitle={`Updated ${age}`}
       onBack={navigation.goBack}
       right={right}
     />
