@@ -1,4 +1,5 @@
-import { Bytes, doc, getDoc, type Firestore } from "firebase/firestore/lite";
+import { strToU8 } from "fflate";
+import { doc, getDoc, type Firestore } from "firebase/firestore/lite";
 import {
   catalogManifestSchema,
   getChunkPath,
@@ -28,8 +29,10 @@ export function createCatalogSource(firestore: Firestore): CatalogSource {
     async fetchChunk(part, chunkIndex) {
       const reference = doc(firestore, getChunkPath(part, chunkIndex));
       const document = await runRequest(() => getDoc(reference), CHUNK_TIMEOUT_MS);
-      const bytes: unknown = document.get("bytes");
-      return bytes instanceof Bytes ? bytes.toUint8Array() : null;
+      // Not a bytes field: the SDK's React Native build passes each byte of one as a function
+      // argument, which overflows the stack for a full chunk.
+      const base64: unknown = document.get("base64");
+      return typeof base64 === "string" ? strToU8(atob(base64), true) : null;
     },
   };
 }

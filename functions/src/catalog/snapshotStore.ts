@@ -29,7 +29,9 @@ export async function writePart(
   const createdAt = Date.now();
   await Promise.all(
     listChunkPaths(part).map((chunkPath, index) =>
-      firestore.doc(chunkPath).set({ bytes: Buffer.from(chunks[index]), createdAt }),
+      firestore
+        .doc(chunkPath)
+        .set({ base64: Buffer.from(chunks[index]).toString("base64"), createdAt }),
     ),
   );
   return part;
@@ -37,7 +39,10 @@ export async function writePart(
 
 export async function readPart(firestore: Firestore, part: SnapshotPart): Promise<Uint8Array> {
   const chunks = await firestore.getAll(...listChunkPaths(part).map((path) => firestore.doc(path)));
-  return assembleChunks(part, async (chunkIndex) => chunks[chunkIndex].get("bytes") ?? null);
+  return assembleChunks(part, async (chunkIndex) => {
+    const base64: unknown = chunks[chunkIndex].get("base64");
+    return typeof base64 === "string" ? Buffer.from(base64, "base64") : null;
+  });
 }
 
 export async function deleteUnusedChunks(firestore: Firestore, usedParts: readonly SnapshotPart[]) {
