@@ -6,6 +6,7 @@ import { storeEntries } from "../../dev/stack/journal";
 import { storeTrip } from "../../dev/stack/trips";
 import { addPhotos, openJournal, renderNewEntry, saveEntry, startEntry } from "../support/journal";
 import { createDevice, renderApp } from "../support/renderApp";
+import { openProfile, signInWithCode } from "../support/signInSteps";
 import { pressButton, startTrip, TRIP_TITLE } from "../support/trips";
 
 test("20 photos made offline are stored exactly once after a restart and failing puts", async () => {
@@ -97,4 +98,20 @@ test("the production store keeps a guest's photos with no signal, and the app sa
 
   expect(await services.mediaStore.list("journal/")).toHaveLength(2);
   expect(screen.getByText(/^Photos are kept on this phone/)).toBeOnTheScreen();
+});
+
+test("a guest's photos upload after signing in", async () => {
+  const device = await renderApp({ account: null });
+  await pressButton("Not now");
+  await startTrip(TRIP_TITLE);
+  await pressButton("Journal");
+  await startEntry();
+  await addPhotos(device, 2);
+  await saveEntry();
+  await screen.findByText("2 photos will upload when you sign in.");
+  await device.relaunch();
+  await openProfile();
+  await pressButton(/^Sign in/);
+  await signInWithCode();
+  await waitFor(() => expect(device.services.mediaStore.putKeys).toHaveLength(2));
 });

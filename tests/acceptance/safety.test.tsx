@@ -1,6 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { openURL } from "expo-linking";
 import { MS_PER_MINUTE } from "../../domain/schedule/calendar";
+import { renderDownloadedTrip } from "../support/downloads";
 import { renderApp } from "../support/renderApp";
 import { openSafety, sendFix } from "../support/safety";
 import { pressButton } from "../support/trips";
@@ -60,6 +61,14 @@ test("lists the nearer clinic, and an unconfirmed emergency department, with no 
   );
   expect(screen.getByLabelText(/^Oodnadatta Health Clinic, 5\d km north-west/)).toBeOnTheScreen();
   expect(screen.getAllByTestId("service-row")).toHaveLength(4);
+});
+
+test("adds the distance by road once a trip is downloaded", async () => {
+  const device = await renderDownloadedTrip();
+  await device.relaunch({ isOnline: false });
+  await openSafety();
+  await sendFix(device);
+  expect(await screen.findByText(/^Hospital · 2\d\d km by road$/)).toBeOnTheScreen();
 });
 
 test("a row opens the next nearest", async () => {

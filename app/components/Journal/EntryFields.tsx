@@ -29,15 +29,6 @@ export function EntryFields({ control }: EntryFieldsProps) {
         onChange={date.onChange}
       />
       <TextField
-        ref={kmRef}
-        label="Distance driven"
-        suffix="km"
-        keyboardType="decimal-pad"
-        value={km.value}
-        onChangeText={km.onChange}
-        error={kmState.error?.message}
-      />
-      <TextField
         ref={noteRef}
         label="Note"
         placeholder="The road, the camp, who you met"
@@ -47,11 +38,20 @@ export function EntryFields({ control }: EntryFieldsProps) {
         error={noteState.error?.message}
         style={styles.note}
       />
+      <TextField
+        ref={kmRef}
+        label="Distance driven"
+        suffix="km"
+        keyboardType="decimal-pad"
+        value={km.value}
+        onChangeText={km.onChange}
+        error={kmState.error?.message}
+      />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   // A long note scrolls inside the field, so that the caret stays above the keyboard.
-  note: { minHeight: 140, maxHeight: 220 },
+  note: { minHeight: 140, maxHeight: 180 },
 });

@@ -6,10 +6,12 @@ import type { JournalEntry } from "../../../domain/schemas/journal";
 import { GradientCard } from "../Common/GradientCard";
 import { StatRow } from "../Common/StatRow";
 
-/** "7 June to 12 June 2027" */
+/** "7 to 12 June 2027", "28 May to 12 June 2027" */
 function formatDateRange(firstDate: string, lastDate: string): string {
   const lastText = formatDateWithYear(lastDate);
   if (firstDate === lastDate) return lastText;
+  const isSameMonth = firstDate.slice(0, 7) === lastDate.slice(0, 7);
+  if (isSameMonth) return `${Number(firstDate.slice(8))} to ${lastText}`;
   const isSameYear = firstDate.slice(0, 4) === lastDate.slice(0, 4);
   const firstText = isSameYear ? formatMonthDay(firstDate.slice(5)) : formatDateWithYear(firstDate);
   return `${firstText} to ${lastText}`;

@@ -90,7 +90,7 @@ export function EmergencyCard({ fix }: EmergencyCardProps) {
       </View>
       {fix && (
         <View style={styles.footer}>
-          <AppText variant="label" tone="onDark" style={styles.quality}>
+          <AppText variant="captionStrong" tone="onDark" style={styles.quality}>
             {describeFixQuality(fix, now)}
           </AppText>
           <Button

@@ -11,6 +11,9 @@ import { Button } from "../Common/Button";
 import { Icon } from "../Common/Icon";
 import { IconTile } from "../Common/IconTile";
 
+/** The road graph omits town streets, so a shorter distance by road would be wrong. */
+const WALKING_DISTANCE_KM = 1;
+
 function describeCaution({ category, place }: NearbyService): string | null {
   if (category === "remote_clinic") return "Not a hospital, and may be closed";
   if (category !== "hospital" || place.emergencyDepartment) return null;
@@ -32,7 +35,10 @@ export function ServiceRow({ service, accessibilityHint, onPress }: ServiceRowPr
   const { name, phone } = place;
   const { label, icon, tone } = PLACE_CATEGORIES[category];
   const caution = describeCaution(service);
-  const subtitle = roadKm === null ? label : `${label} · ${formatKm(roadKm)} by road`;
+  const subtitle =
+    roadKm === null || distanceKm < WALKING_DISTANCE_KM
+      ? label
+      : `${label} · ${formatKm(roadKm)} by road`;
   const spokenDistance = `${formatKm(distanceKm)} ${formatDirection(bearing)}`;
 
   return (

@@ -1,6 +1,7 @@
 import type { Page } from "playwright-core";
 import { addCalendarDays, getDeviceDate } from "../../../domain/schedule/calendar";
 import { choosePhotos, drawPhoto } from "../../browser/choosePhotos";
+import { pressButton } from "../../browser/pressButton";
 import { createJournalEntry } from "../../fakes/createJournalEntry";
 import { storeEntries } from "../../stack/journal";
 import { storeTrip } from "../../stack/trips";
@@ -8,10 +9,6 @@ import type { Scenario } from "../Scenario";
 
 const NOTE =
   "Corrugations all the way past Coward Springs, then a soak in the spa. Saw Lake Eyre shining to the north. Dinner at the pub.";
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name, exact: true }).first().click();
-}
 
 async function openJournal(page: Page) {
   await page.reload();

@@ -1,12 +1,8 @@
-import type { Page } from "playwright-core";
+import { pressButton } from "../../browser/pressButton";
 import { storeTrip, TOWNS } from "../../stack/trips";
 import type { Scenario } from "../Scenario";
 
 const NEAR_OODNADATTA = { lat: -27.9012, lng: 135.8104 };
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name, exact: true }).click();
-}
 
 export const scenarios: Scenario[] = [
   {
@@ -52,6 +48,28 @@ export const scenarios: Scenario[] = [
       await pressButton(page, "Back");
       await page.getByRole("button", { name: /^Before we leave/ }).scrollIntoViewIfNeeded();
       await capture("checklists");
+    },
+  },
+  {
+    name: "safety-roads",
+    async run({ page, account, capture }) {
+      await page.getByText("No trips yet").waitFor();
+      await storeTrip(account?.userId ?? "");
+      await page.reload();
+      await page.getByText(/^4\d\d km$/).waitFor();
+      await page.getByText("Winter run north").click();
+      await pressButton(page, "Download offline");
+      await pressButton(page, "Download");
+      await pressButton(page, "Done");
+      await pressButton(page, "Back");
+      await pressButton(page, "Safety");
+      await page.evaluate(() => window.preview.services.location.setAccess("granted"));
+      await page.getByText("Finding your position…").waitFor();
+      await capture("waiting");
+      const oldFix = { ...TOWNS.marla, accuracyM: 35, timestamp: Date.now() - 2_400_000 };
+      await page.evaluate((fix) => window.preview.services.location.emitFix(fix), oldFix);
+      await page.getByText(/^Hospital · .* by road$/).waitFor();
+      await capture("old-fix");
     },
   },
   {
