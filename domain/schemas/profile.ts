@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { MAX_DISPLAY_NAME_LENGTH } from "../limits";
-import { timestampSchema } from "./common";
+import { idSchema, timestampSchema } from "./common";
 import { defineContract } from "./contract";
 import { entitlementSchema } from "./entitlement";
 
@@ -39,6 +39,6 @@ export const recordActiveDayContract = defineContract("recordActiveDay", z.null(
 export const deleteAccountContract = defineContract(
   "deleteAccount",
   /** `userId` must match the ID token, so a request never deletes the phone's next account. */
-  z.object({ userId: z.string() }),
+  z.object({ userId: idSchema }),
   z.null(),
 );
