@@ -1,14 +1,20 @@
+// Lets this file import TypeScript modules.
+import "tsx/cjs";
 import type { ExpoConfig } from "expo/config";
-import { withGradleProperties } from "expo/config-plugins";
+import { parseAppConfig } from "./app/config/parseAppConfig";
+import { withAndroidBackupRules } from "./plugins/withAndroidBackupRules";
+import { withAsyncStorageSize } from "./plugins/withAsyncStorageSize";
+import { withoutUnusedIosCapabilities } from "./plugins/withoutUnusedIosCapabilities";
+import { withPrivacyManifest } from "./plugins/withPrivacyManifest";
 
 const APPLICATION_ID = process.env.APPLICATION_ID ?? "au.saltbush.app";
 const BRAND_COLOR = "#B5451B";
 const NIGHT_COLOR = "#1C1714";
-/** Android caps AsyncStorage at 6 MB by default, which a few years of journals would fill. */
-const ANDROID_ASYNC_STORAGE_MB = 256;
+/** Android draws only the alpha channel of a status bar icon. */
+const NOTIFICATION_ICON = "./app/assets/notification-icon.png";
 
 /** The host of the public links function, which also serves the app-association files. */
-const linkHost = process.env.LINK_ORIGIN && new URL(process.env.LINK_ORIGIN).host;
+const linkHost = process.env.LINK_ORIGIN?.replace(/^https:\/\//, "");
 
 const config: ExpoConfig = {
   name: "Saltbush",
@@ -24,11 +30,16 @@ const config: ExpoConfig = {
     bundleIdentifier: APPLICATION_ID,
     associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
     config: { usesNonExemptEncryption: false },
+    // Lets a driving warning through a Focus that allows time-sensitive notifications.
+    entitlements: { "com.apple.developer.usernotifications.time-sensitive": true },
+    // By default a backup holds the photo and geometry files, but not the records that name them.
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
   },
   android: {
     package: APPLICATION_ID,
     adaptiveIcon: {
       foregroundImage: "./app/assets/adaptive-icon.png",
+      monochromeImage: "./app/assets/adaptive-icon.png",
       backgroundColor: BRAND_COLOR,
     },
     intentFilters: linkHost
@@ -46,14 +57,18 @@ const config: ExpoConfig = {
           },
         ]
       : undefined,
-    blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
+    blockedPermissions: [
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      "com.google.android.c2dm.permission.RECEIVE",
+    ],
   },
   plugins: [
     "@rnmapbox/maps",
     "@react-native-community/datetimepicker",
     "expo-font",
     "expo-web-browser",
-    ["expo-notifications", { color: BRAND_COLOR }],
+    ["expo-notifications", { icon: NOTIFICATION_ICON, color: BRAND_COLOR }],
     [
       "@sentry/react-native/expo",
       { organization: process.env.SENTRY_ORG, project: process.env.SENTRY_PROJECT },
@@ -74,10 +89,12 @@ const config: ExpoConfig = {
           "Saltbush shows where you are on your trip, warns you before the last fuel and finds the nearest help.",
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // Never shown. expo-location links Core Motion, so App Store Connect requires the text.
+        motionUsagePermission: "Saltbush doesn't read your motion or fitness activity.",
         // Follow keeps running in the background on when-in-use permission alone.
         isIosBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
+        androidForegroundServiceIcon: NOTIFICATION_ICON,
       },
     ],
     [
@@ -101,11 +118,16 @@ const config: ExpoConfig = {
   },
 };
 
-export default withGradleProperties(config, (gradleConfig) => {
-  const key = "AsyncStorage_db_size_in_MB";
-  gradleConfig.modResults = [
-    ...gradleConfig.modResults.filter((item) => item.type !== "property" || item.key !== key),
-    { type: "property", key, value: String(ANDROID_ASYNC_STORAGE_MB) },
-  ];
-  return gradleConfig;
-});
+// A development build takes its settings from the dev entry. EAS sets the profile on its builders.
+if (["preview", "production"].includes(process.env.EAS_BUILD_PROFILE ?? "")) {
+  parseAppConfig(config.extra);
+}
+
+const LOCAL_PLUGINS = [
+  withAndroidBackupRules,
+  withAsyncStorageSize,
+  withPrivacyManifest,
+  withoutUnusedIosCapabilities,
+];
+
+export default LOCAL_PLUGINS.reduce((result, applyPlugin) => applyPlugin(result), config);
