@@ -14,6 +14,8 @@ export const editSchema = z.object({
   sequence: z.number().int().positive(),
   /** The server revision that the branch started from; 0 for a new record. */
   baseRevision: revisionSchema,
+  /** True when the branch holds only recomputed data, such as routed legs. */
+  isDerived: z.boolean().optional(),
 });
 export type Edit = z.infer<typeof editSchema>;
 

@@ -19,11 +19,16 @@ export type WriteDecision =
  * discards unsynced work on another.
  */
 export function decideWrite(stored: SyncMetadata | null, write: Write): WriteDecision {
-  const { branchId, sequence, baseRevision } = write.edit;
+  const { branchId, sequence, baseRevision, isDerived } = write.edit;
   const recentEdits = stored?.recentEdits ?? [];
   const appliedEdit = recentEdits.find((edit) => edit.branchId === branchId);
   if (appliedEdit && appliedEdit.sequence >= sequence) {
     return { action: "acknowledge", revision: appliedEdit.revision };
+  }
+
+  if (stored?.isDeleted && isDerived) {
+    // Not a restoration. With its revision unchanged, the phone pulls the deletion next.
+    return { action: "acknowledge", revision: baseRevision };
   }
 
   const continuesStoredBranch = recentEdits[0]?.branchId === branchId;

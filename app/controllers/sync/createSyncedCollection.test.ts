@@ -65,6 +65,19 @@ test("recomputed data never causes a conflict copy", async () => {
   expect(listTitles(secondPhone)).toEqual(["Gibb in May"]);
 });
 
+test("recomputed data does not restore a trip that another phone deleted", async () => {
+  const { id } = await createTrip("Gibb");
+  const secondPhone = await launchSecondPhone();
+  await phone.itineraries.deleteTrip(id);
+  await secondPhone.itineraries.applyDerivedEdit(id, (trip) => ({ ...trip, totalKm: 700 }));
+  await jest.runAllTimersAsync();
+
+  await secondPhone.relaunch();
+  await jest.runAllTimersAsync();
+
+  expect(listTitles(secondPhone)).toEqual([]);
+});
+
 test("a lost reply followed by another edit makes no copy", async () => {
   await jest.runAllTimersAsync();
   phone.lostReplyCount = 1;

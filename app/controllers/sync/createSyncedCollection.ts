@@ -77,8 +77,8 @@ export function createSyncedCollection<Value extends { id: string }>(
   async function pushRecord(id: string) {
     const sent = replica.getLocal(id);
     if (!sent?.pendingEdit) return;
-    const { branchId, sequence } = sent.pendingEdit;
-    const edit = { branchId, sequence, baseRevision: sent.revision };
+    const { branchId, sequence, hasUserChange } = sent.pendingEdit;
+    const edit = { branchId, sequence, baseRevision: sent.revision, isDerived: !hasUserChange };
     const result = await remote.write(id, sent.record, edit);
     await runExclusive(async () => {
       if (!pullTask.isStarted()) return;
