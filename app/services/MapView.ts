@@ -45,6 +45,8 @@ export interface MapViewProps {
   camera?: MapCamera;
   /** The camera's target and the map's logo and attribution stay clear of these. */
   insets?: MapInsets;
+  /** Replaces `insets.bottom` for the logo and attribution only, so the camera does not move. */
+  attributionInset?: number;
   lines?: readonly MapLine[];
   selectedLineId?: string | null;
   /** Where markers would overlap, the later ones are drawn as dots until the user zooms in. */

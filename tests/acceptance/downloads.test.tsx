@@ -7,7 +7,7 @@ import {
   openDownloadSheet,
   renderDownloadedTrip,
 } from "../support/downloads";
-import { loadMap, longPressMap } from "../support/map";
+import { loadMap, longPressMap, zoomMapTo } from "../support/map";
 import { NativeTileStore } from "../support/NativeTileStore";
 import { renderApp } from "../support/renderApp";
 import { openProfile } from "../support/signInSteps";
@@ -85,6 +85,7 @@ test("a guest's download routes the trip on the phone", async () => {
   await loadMap();
   longPressMap(TOWNS.marree);
   await screen.findByLabelText(/^Stop 1, /);
+  zoomMapTo(TOWNS.williamCreek);
   longPressMap(TOWNS.williamCreek);
   await screen.findByText("1 leg is an estimate");
 

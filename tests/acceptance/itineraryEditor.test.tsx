@@ -1,6 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { TOWNS } from "../../dev/stack/trips";
-import { dragPin, loadMap, longPressMap } from "../support/map";
+import { dragPin, loadMap, longPressMap, zoomMapTo } from "../support/map";
 import {
   listStopLabels,
   openTrip,
@@ -22,6 +22,7 @@ async function openEditor(tripOptions = {}) {
 
 test("a dropped pin is labelled from the nearest locality", async () => {
   await openEditor();
+  zoomMapTo(NORTH_OF_MARREE);
   longPressMap(NORTH_OF_MARREE);
   expect(await screen.findByLabelText("Stop 4, 12 km north of Marree")).toBeOnTheScreen();
 });
@@ -37,6 +38,14 @@ test("a dragged pin takes the name of its new position", async () => {
   await openEditor();
   dragPin("Pin 3, William Creek", TOWNS.oodnadatta);
   expect(await screen.findByLabelText("Stop 3, Oodnadatta")).toBeOnTheScreen();
+});
+
+test("Undo returns a dragged pin to its stop", async () => {
+  await openEditor();
+  dragPin("Pin 3, William Creek", TOWNS.oodnadatta);
+  await screen.findByLabelText("Stop 3, Oodnadatta");
+  await pressButton("Undo");
+  expect(await screen.findByLabelText("Stop 3, William Creek")).toBeOnTheScreen();
 });
 
 test("a pin at sea gets a clear message", async () => {

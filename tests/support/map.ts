@@ -27,11 +27,11 @@ export async function loadMap(screen = latestScreen): Promise<void> {
   fireEvent(getNativeMap(screen), "didFinishLoadingStyle");
 }
 
-/** Reports that the style failed to load, and lays out the plain map that replaces it. */
+/** Reports that the style failed to load, and loads the plain map that replaces it. */
 export async function failStyleLoad(screen = latestScreen): Promise<void> {
   await layOutMap(screen);
   fireEvent(getNativeMap(screen), "mapLoadingError");
-  await layOutMap(screen);
+  await loadMap(screen);
 }
 
 /** The props of the focused screen's map. It need not be laid out. */
@@ -41,7 +41,13 @@ export function getMapProps(screen = latestScreen): MapViewProps {
   return node.props;
 }
 
-/** Requires `loadMap`. */
+/** Reports that the map has come to rest on `point`, at street level. Requires `loadMap`. */
+export function zoomMapTo(point: LatLng, screen = latestScreen): void {
+  const properties = { center: toPosition(point), zoom: 14 };
+  fireEvent(screen.getByTestId("mapbox-map"), "mapIdle", { properties });
+}
+
+/** Requires `loadMap`. A press on a pin is ignored: near one, call `zoomMapTo` first. */
 export function longPressMap(point: LatLng, screen = latestScreen): void {
   fireEvent(getNativeMap(screen), "longPress", createPointEvent(point));
 }

@@ -42,8 +42,8 @@ interface MapSheetLayoutProps {
   restingPercent: number;
   /** The height that the expanded sheet leaves uncovered. */
   topInset?: number;
-  /** `bottomInset` is the height of the map that the sheet covers, at most its resting height. */
-  renderMap: (bottomInset: number) => ReactNode;
+  /** The sheet covers `coveredHeight` of the map. `bottomInset` is at most its resting height. */
+  renderMap: (bottomInset: number, coveredHeight: number) => ReactNode;
   sheetRef?: Ref<BottomSheet>;
   children: ReactNode;
 }
@@ -57,16 +57,18 @@ export function MapSheetLayout({
   children,
 }: MapSheetLayoutProps) {
   const [height, setHeight] = useState(0);
-  const [isCollapsed, setIsCollapsed] = useState(false);
+  const [sheetIndex, setSheetIndex] = useState<number>(SHEET_INDEX.resting);
   const snapPoints = useMemo(
     () => [COLLAPSED_HEIGHT, `${restingPercent}%`, "100%"],
     [restingPercent],
   );
-  const restingHeight = (Math.max(0, height - topInset) * restingPercent) / 100;
+  const expandedHeight = Math.max(0, height - topInset);
+  const restingHeight = (expandedHeight * restingPercent) / 100;
+  const bottomInset = sheetIndex === SHEET_INDEX.collapsed ? COLLAPSED_HEIGHT : restingHeight;
 
   return (
     <View style={styles.layout} onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>
-      {renderMap(isCollapsed ? COLLAPSED_HEIGHT : restingHeight)}
+      {renderMap(bottomInset, sheetIndex === SHEET_INDEX.expanded ? expandedHeight : bottomInset)}
       <BottomSheet
         ref={sheetRef}
         accessible={false}
@@ -78,7 +80,7 @@ export function MapSheetLayout({
         enableDynamicSizing={false}
         handleComponent={ToggleHandle}
         backgroundComponent={SheetBackground}
-        onChange={(index) => setIsCollapsed(index === SHEET_INDEX.collapsed)}
+        onChange={setSheetIndex}
       >
         {children}
       </BottomSheet>

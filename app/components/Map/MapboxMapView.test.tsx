@@ -59,6 +59,26 @@ test("reports the coordinate of a long press", async () => {
   expect(onLongPress).toHaveBeenCalledWith(LYNDHURST);
 });
 
+test("ignores a long press on a pin", async () => {
+  const onLongPress = jest.fn();
+  renderMap({ onLongPress });
+  await loadMap();
+  longPressMap(MARREE);
+  expect(onLongPress).not.toHaveBeenCalled();
+});
+
+test("adds no pin before the style has loaded", async () => {
+  renderMap();
+  await layOutMap();
+  expect(screen.queryByLabelText("Pin 1, Hawker")).toBeNull();
+});
+
+test("keeps the attribution above attributionInset", async () => {
+  renderMap({ insets: { bottom: 300 }, attributionInset: 600 });
+  await loadMap();
+  expect(getNativeMap().props.attributionPosition.bottom).toBeGreaterThan(600);
+});
+
 test("reports where a pin was dropped", async () => {
   const onStopDragEnd = jest.fn();
   renderMap({ onStopDragEnd });

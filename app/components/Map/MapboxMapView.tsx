@@ -2,6 +2,7 @@ import { Camera, MapView } from "@rnmapbox/maps";
 import { useRef, type ComponentRef } from "react";
 import { StyleSheet } from "react-native";
 
+import type { LatLng } from "../../../domain/schemas/common";
 import { RADIUS, SPACING } from "../../constants/layout";
 import { MAP_STYLE_URL } from "../../constants/map";
 import { useTheme } from "../../contexts/ThemeContext";
@@ -52,8 +53,13 @@ function MapboxCanvas({ size, ...props }: MapViewProps & { size: Size }) {
       animationMode: "easeTo",
     });
   });
-  const ornamentBottom = (insets?.bottom ?? 0) + SPACING.sm;
+  const ornamentBottom = (props.attributionInset ?? insets?.bottom ?? 0) + SPACING.sm;
   const ornamentLeft = (insets?.left ?? 0) + SPACING.sm;
+
+  function handleLongPress(point: LatLng) {
+    // Android also reports a press that holds a pin before dragging it.
+    if (!scene.isOnPin(point)) props.onLongPress?.(point);
+  }
 
   function handleStyleLoad() {
     mapStyle.handleLoad();
@@ -82,7 +88,7 @@ function MapboxCanvas({ size, ...props }: MapViewProps & { size: Size }) {
         onDidFinishLoadingStyle={handleStyleLoad}
         onMapLoadingError={mapStyle.handleError}
         onPress={() => props.onPress?.()}
-        onLongPress={({ geometry }) => props.onLongPress?.(toLatLng(geometry.coordinates))}
+        onLongPress={({ geometry }) => handleLongPress(toLatLng(geometry.coordinates))}
         onCameraChanged={({ gestures }) => {
           if (!gestures.isGestureActive) return;
           cameraTarget.current = null;
@@ -100,15 +106,18 @@ function MapboxCanvas({ size, ...props }: MapViewProps & { size: Size }) {
           isDimmed={isDark && !mapStyle.hasFailed}
           onLinePress={props.onLinePress}
         />
-        <MapAnnotations
-          layout={scene.annotationLayout}
-          Marker={MapboxMarker}
-          PinMarker={MapboxPinMarker}
-          selectedStopId={props.selectedStopId}
-          onStopPress={props.onStopPress}
-          onStopDragEnd={props.onStopDragEnd}
-          onPlacePress={props.onPlacePress}
-        />
+        {/* The first pin creates the layer of all pins, which layers added later would cover. */}
+        {mapStyle.hasStyle && (
+          <MapAnnotations
+            layout={scene.annotationLayout}
+            Marker={MapboxMarker}
+            PinMarker={MapboxPinMarker}
+            selectedStopId={props.selectedStopId}
+            onStopPress={props.onStopPress}
+            onStopDragEnd={props.onStopDragEnd}
+            onPlacePress={props.onPlacePress}
+          />
+        )}
         {position && (
           <MapboxMarker point={position}>
             <PositionMarker heading={position.heading} />

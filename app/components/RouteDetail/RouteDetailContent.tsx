@@ -36,7 +36,7 @@ export function RouteDetailContent({ route, onBack }: RouteDetailContentProps) {
   );
   const { copyRoute, isCopying } = useRouteCopy(route, detailState);
 
-  const renderMap = (bottomInset: number) => (
+  const renderMap = (bottomInset: number, coveredHeight: number) => (
     <>
       <MapView
         camera={{ bounds }}
@@ -45,6 +45,7 @@ export function RouteDetailContent({ route, onBack }: RouteDetailContentProps) {
           left: SPACING.lg + TOUCH_TARGET.standard,
           bottom: bottomInset,
         }}
+        attributionInset={coveredHeight}
         lines={lines}
         stops={pins}
       />

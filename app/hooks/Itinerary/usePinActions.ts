@@ -5,6 +5,7 @@ import {
   insertStop,
   relocateStop,
   removeStop,
+  restoreStop,
   updateStop,
 } from "../../../domain/itinerary/editItinerary";
 import { findInsertionIndex } from "../../../domain/itinerary/findInsertionIndex";
@@ -55,8 +56,13 @@ export function usePinActions(tripId: string) {
     },
     async movePin(stopId: string, point: LatLng) {
       const pin = { ...point, label: formatCoordinates(point) };
-      const isSaved = await editTrip(tripId, (trip) => relocateStop(trip, stopId, pin));
-      if (isSaved) await nameStop(stopId, point);
+      const previous = itineraries.getTrip(tripId);
+      if (!previous || !(await editTrip(tripId, (trip) => relocateStop(trip, stopId, pin)))) return;
+      // On Android a pan that starts on a pin drags it, so a move can be accidental.
+      const onPress = () =>
+        editTrip(tripId, (trip) => restoreStop(removeStop(trip, stopId), previous, stopId));
+      showToast({ message: "Stop moved", action: { label: "Undo", onPress } });
+      await nameStop(stopId, point);
     },
   };
 }

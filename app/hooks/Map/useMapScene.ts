@@ -2,11 +2,19 @@ import { useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 
 import { AUSTRALIA_BOUNDS } from "../../../domain/geo/bounds";
+import { computeDistanceKm } from "../../../domain/geo/sphere";
 import { buildTripLine } from "../../../domain/geo/tripLine";
+import type { LatLng } from "../../../domain/schemas/common";
 import { layOutAnnotations } from "../../components/Map/annotationLayout";
 import { buildLineFeatures, buildPointFeatures } from "../../components/Map/mapFeatures";
 import { buildLineLayers } from "../../components/Map/mapLayers";
-import { computeViewport, type MapViewport, type Size } from "../../components/Map/mapViewport";
+import {
+  computeKmPerPoint,
+  computeViewport,
+  type MapViewport,
+  type Size,
+} from "../../components/Map/mapViewport";
+import { TOUCH_TARGET } from "../../constants/layout";
 import { MAP_CAMERA_DURATION_MS } from "../../constants/map";
 import { useTheme } from "../../contexts/ThemeContext";
 import type { MapViewProps } from "../../services/MapView";
@@ -29,6 +37,19 @@ export function useMapScene(props: MapViewProps, size: Size, moveCamera: MoveCam
     );
     return stopLine && buildTripLine(stopLine.paths);
   }, [lines, selectedLineId]);
+  const annotationLayout = useMemo(
+    () =>
+      layOutAnnotations({
+        stops: stops ?? [],
+        line,
+        places: places ?? [],
+        selectedStopId,
+        viewport,
+        size,
+        insets,
+      }),
+    [stops, line, places, selectedStopId, viewport, size, insets],
+  );
   const isGestureActive = useRef(false);
   const isMovedByUser = useRef(false);
 
@@ -49,19 +70,11 @@ export function useMapScene(props: MapViewProps, size: Size, moveCamera: MoveCam
     lineFeatures: useMemo(() => buildLineFeatures(lines ?? []), [lines]),
     lineLayers: useMemo(() => buildLineLayers(colors, selectedLineId), [colors, selectedLineId]),
     stopFeatures: useMemo(() => buildPointFeatures(stops ?? []), [stops]),
-    annotationLayout: useMemo(
-      () =>
-        layOutAnnotations({
-          stops: stops ?? [],
-          line,
-          places: places ?? [],
-          selectedStopId,
-          viewport,
-          size,
-          insets,
-        }),
-      [stops, line, places, selectedStopId, viewport, size, insets],
-    ),
+    annotationLayout,
+    isOnPin(point: LatLng) {
+      const radiusKm = (TOUCH_TARGET.standard / 2) * computeKmPerPoint(viewport);
+      return annotationLayout.pins.some(({ stop }) => computeDistanceKm(stop, point) <= radiusKm);
+    },
     handleGesture() {
       isMovedByUser.current = true;
       if (!isGestureActive.current) props.onUserGesture?.();

@@ -2,7 +2,7 @@ import { useEffect, useState } from "react";
 
 import { MAP_STYLE_TIMEOUT_MS } from "../../constants/map";
 
-type MapStyleStatus = "loading" | "loaded" | "failed";
+type MapStyleStatus = "loading" | "loaded" | "failed" | "fallback_loaded";
 
 /** Mapbox reports an error for a single tile too, so an error counts only before the style loads. */
 export function useMapStyleStatus() {
@@ -13,13 +13,15 @@ export function useMapStyleStatus() {
     return () => clearTimeout(timer);
   }, [status]);
 
-  const finishLoading = (result: MapStyleStatus) =>
-    setStatus((current) => (current === "loading" ? result : current));
+  const changeStatus = (transitions: Partial<Record<MapStyleStatus, MapStyleStatus>>) =>
+    setStatus((current) => transitions[current] ?? current);
 
   return {
-    hasFailed: status === "failed",
-    handleLoad: () => finishLoading("loaded"),
-    handleError: () => finishLoading("failed"),
+    hasFailed: status === "failed" || status === "fallback_loaded",
+    /** True once the map has a style, which may be the fallback. */
+    hasStyle: status === "loaded" || status === "fallback_loaded",
+    handleLoad: () => changeStatus({ loading: "loaded", failed: "fallback_loaded" }),
+    handleError: () => changeStatus({ loading: "failed" }),
     retryLoad: () => setStatus("loading"),
   };
 }
