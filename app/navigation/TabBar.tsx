@@ -24,7 +24,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         {
           backgroundColor: colors.background,
           borderTopColor: colors.border,
-          paddingBottom: Math.max(insets.bottom - SPACING.sm, SPACING.sm),
+          paddingBottom: Math.max(insets.bottom, SPACING.sm),
+          paddingLeft: insets.left + SPACING.lg,
+          paddingRight: insets.right + SPACING.lg,
         },
       ]}
     >
@@ -77,7 +79,6 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: "row",
     paddingTop: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
     borderTopWidth: 1,
   },
   tab: { flex: 1, alignItems: "center", gap: 2 },

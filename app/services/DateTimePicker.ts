@@ -1,3 +1,4 @@
+/** Memoise the callbacks: a new one resets the selection in an open Android dialog. */
 export interface DateTimePickerProps {
   /** Read by screen readers. */
   label: string;

@@ -1,5 +1,6 @@
 import SystemPicker from "@react-native-community/datetimepicker";
 import { format, parse } from "date-fns";
+import { useCallback } from "react";
 import { Platform, StyleSheet } from "react-native";
 
 import { useTheme } from "../contexts/ThemeContext";
@@ -20,6 +21,13 @@ export function NativeDateTimePicker({
 }: DateTimePickerProps) {
   const { colors, isDark } = useTheme();
   const isDialog = Platform.OS === "android";
+  const handleValueChange = useCallback(
+    (_event: unknown, date: Date) => {
+      if (isDialog) onClose();
+      onChange(format(date, VALUE_FORMATS[mode]));
+    },
+    [isDialog, mode, onChange, onClose],
+  );
   return (
     <SystemPicker
       accessibilityLabel={label}
@@ -28,10 +36,7 @@ export function NativeDateTimePicker({
       value={parse(value, VALUE_FORMATS[mode], REFERENCE_DATE)}
       accentColor={colors.primary}
       themeVariant={isDark ? "dark" : "light"}
-      onValueChange={(_event, date) => {
-        if (isDialog) onClose();
-        onChange(format(date, VALUE_FORMATS[mode]));
-      }}
+      onValueChange={handleValueChange}
       onDismiss={onClose}
       style={styles.picker}
     />

@@ -2,6 +2,7 @@ import { View } from "react-native";
 
 import type { ButtonAction } from "./Button";
 import { ListRow } from "./ListRow";
+import { runAfterModalDismissal } from "./runAfterModalDismissal";
 import { Sheet } from "./Sheet";
 
 export interface SheetAction extends ButtonAction {
@@ -20,8 +21,7 @@ interface ActionSheetProps {
 export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps) {
   function runAction(action: SheetAction) {
     sheetProps.onClose();
-    // iOS cannot present a dialog, picker or share sheet until this modal is dismissed.
-    requestAnimationFrame(() => action.onPress());
+    runAfterModalDismissal(() => action.onPress());
   }
 
   return (

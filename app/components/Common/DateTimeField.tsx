@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { View } from "react-native";
 
 import { formatClockTime, formatDate } from "../../../domain/format/dates";
@@ -22,6 +22,7 @@ function formatValue(mode: DateTimePickerProps["mode"], value: string | null): s
 export function DateTimeField({ label, mode, value, defaultValue, onChange }: DateTimeFieldProps) {
   const { DateTimePicker } = useServices();
   const [isOpen, setIsOpen] = useState(false);
+  const closePicker = useCallback(() => setIsOpen(false), []);
   const valueText = formatValue(mode, value);
   return (
     <View>
@@ -39,7 +40,7 @@ export function DateTimeField({ label, mode, value, defaultValue, onChange }: Da
           mode={mode}
           value={value ?? defaultValue}
           onChange={onChange}
-          onClose={() => setIsOpen(false)}
+          onClose={closePicker}
         />
       )}
     </View>

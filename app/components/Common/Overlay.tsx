@@ -23,6 +23,7 @@ export function Overlay({ align, onClose, children }: OverlayProps) {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={["portrait", "landscape"]}
       onRequestClose={() => onClose()}
     >
       <GestureHandlerRootView style={styles.fill} onAccessibilityEscape={onClose}>

@@ -21,7 +21,7 @@ interface ScreenProps {
   scroll?: boolean;
   /** Applies the screen margin and a 16 pt gap between children. Defaults to `scroll`. */
   padded?: boolean;
-  /** Safe-area edges to inset. A tab screen omits "bottom"; a full-screen map omits "top". */
+  /** Safe-area edges to inset, besides the sides. A tab screen omits "bottom"; a full-screen map omits "top". */
   edges?: ("top" | "bottom")[];
   contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -53,7 +53,12 @@ export function Screen({
       testID={testID}
       style={[
         styles.fill,
-        { backgroundColor: colors.background, paddingTop: edges.includes("top") ? insets.top : 0 },
+        {
+          backgroundColor: colors.background,
+          paddingTop: edges.includes("top") ? insets.top : 0,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
       ]}
     >
       {header}

@@ -69,6 +69,8 @@ function SheetPanel({
         {
           backgroundColor: colors.raised,
           marginTop: insets.top + SPACING.lg,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
           paddingBottom: Math.max(insets.bottom, SPACING.md),
         },
         slideStyle,

@@ -1,5 +1,6 @@
-import { useState, type ReactNode, type Ref } from "react";
+import { useEffect, useState, type ReactNode, type Ref } from "react";
 import {
+  AccessibilityInfo,
   StyleSheet,
   TextInput,
   View,
@@ -60,6 +61,11 @@ export function TextField({
   const focusBorderColor = isFocused ? fieldColors.focus : "transparent";
   const borderColor = error ? fieldColors.error : focusBorderColor;
 
+  // iOS has no live regions.
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(error);
+  }, [error]);
+
   return (
     <View style={[styles.container, containerStyle]}>
       {!hideLabel && (
@@ -95,12 +101,7 @@ export function TextField({
         {trailing}
       </View>
       {error ? (
-        <AppText
-          accessibilityRole="alert"
-          aria-live="polite"
-          variant="label"
-          color={fieldColors.error}
-        >
+        <AppText accessibilityRole="alert" variant="label" color={fieldColors.error}>
           {error}
         </AppText>
       ) : null}

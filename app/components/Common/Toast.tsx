@@ -26,6 +26,7 @@ export function Toast({ message, action, edge, onDismiss }: ToastProps) {
   const insets = useSafeAreaInsets();
   const position =
     edge === "top" ? { top: insets.top + SPACING.sm } : { bottom: insets.bottom + BOTTOM_OFFSET };
+  const sideMargins = { marginLeft: insets.left, marginRight: insets.right };
   const progress = useEntranceProgress();
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: (1 - progress.get()) * SPACING.lg }],
@@ -33,7 +34,13 @@ export function Toast({ message, action, edge, onDismiss }: ToastProps) {
 
   return (
     <Animated.View
-      style={[styles.toast, { backgroundColor: toast.background }, position, slideStyle]}
+      style={[
+        styles.toast,
+        { backgroundColor: toast.background },
+        position,
+        sideMargins,
+        slideStyle,
+      ]}
     >
       <AppText variant="label" color={toast.foreground} style={styles.message}>
         {message}

@@ -28,6 +28,15 @@ test("Android's back button closes a sheet", () => {
   expect(onClose).toHaveBeenCalledTimes(1);
 });
 
+test("a sheet keeps iOS in landscape", () => {
+  render(
+    <Sheet visible title="Rename" onClose={jest.fn()}>
+      {null}
+    </Sheet>,
+  );
+  expect(screen.UNSAFE_getByType(Modal).props.supportedOrientations).toContain("landscape");
+});
+
 test("Android's back button cancels a dialog", () => {
   const onCancel = jest.fn();
   render(

@@ -10,6 +10,7 @@ import { useUploadState } from "../../hooks/Journal/usePhoto";
 import { AppText } from "../Common/AppText";
 import { ConfirmDialog } from "../Common/ConfirmDialog";
 import { IconButton } from "../Common/IconButton";
+import { runAfterModalDismissal } from "../Common/runAfterModalDismissal";
 import { Tag } from "../Common/Tag";
 import { ZoomablePhoto } from "./ZoomablePhoto";
 
@@ -29,6 +30,7 @@ export function PhotoViewer({ photoKeys, initialIndex, onRemove, onClose }: Phot
   const [isConfirming, setIsConfirming] = useState(false);
   const index = Math.max(0, Math.min(scrolledIndex, photoKeys.length - 1));
   const uploadState = useUploadState(photoKeys[index]);
+  const sideMargins = { marginLeft: insets.left, marginRight: insets.right };
   const buttonProps = { variant: "translucent", style: styles.button } as const;
 
   function showPhoto(nextIndex: number) {
@@ -37,8 +39,11 @@ export function PhotoViewer({ photoKeys, initialIndex, onRemove, onClose }: Phot
   }
 
   function removePhoto() {
-    onClose();
-    onRemove?.(photoKeys[index]);
+    setIsConfirming(false);
+    runAfterModalDismissal(() => {
+      onClose();
+      onRemove?.(photoKeys[index]);
+    });
   }
 
   return (
@@ -69,7 +74,7 @@ export function PhotoViewer({ photoKeys, initialIndex, onRemove, onClose }: Phot
             setScrolledIndex(Math.round(event.nativeEvent.contentOffset.x / width))
           }
         />
-        <View style={[styles.bar, { top: insets.top + SPACING.sm }]}>
+        <View style={[styles.bar, sideMargins, { top: insets.top + SPACING.sm }]}>
           <IconButton icon="close" label="Close photo" onPress={onClose} {...buttonProps} />
           {uploadState && <Tag {...UPLOAD_STATES[uploadState]} />}
           {onRemove && (
@@ -81,7 +86,7 @@ export function PhotoViewer({ photoKeys, initialIndex, onRemove, onClose }: Phot
             />
           )}
         </View>
-        <View style={[styles.bar, { bottom: insets.bottom + SPACING.lg }]}>
+        <View style={[styles.bar, sideMargins, { bottom: insets.bottom + SPACING.lg }]}>
           <IconButton
             icon="chevron-back"
             label="Previous photo"

@@ -27,7 +27,10 @@ export function SignInBackdrop({ topBar, children }: SignInBackdropProps) {
       {isFocused && <StatusBar style="light" />}
       <Landscape kind="night" />
       {isCompact && <View style={styles.shade} />}
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.fill, { marginLeft: insets.left, marginRight: insets.right }]}
+      >
         <ScrollView
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}

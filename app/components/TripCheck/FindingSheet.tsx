@@ -3,6 +3,7 @@ import { SEVERITY_TONES, TOPIC_ICONS } from "../../constants/tripCheck";
 import { AppText } from "../Common/AppText";
 import { Button } from "../Common/Button";
 import { Notice } from "../Common/Notice";
+import { runAfterModalDismissal } from "../Common/runAfterModalDismissal";
 import { Sheet } from "../Common/Sheet";
 
 interface FindingSheetProps {
@@ -16,8 +17,7 @@ export function FindingSheet({ finding, onFix, onClose }: FindingSheetProps) {
 
   function closeAndFix(fix: Fix) {
     onClose();
-    // A fix can open another sheet, which iOS presents only after this one has gone.
-    requestAnimationFrame(() => onFix(fix));
+    runAfterModalDismissal(() => onFix(fix));
   }
 
   return (

@@ -10,6 +10,7 @@ import { Button } from "../Common/Button";
 import { ErrorState } from "../Common/ErrorState";
 import { Header } from "../Common/Header";
 import { IconButton } from "../Common/IconButton";
+import { runAfterModalDismissal } from "../Common/runAfterModalDismissal";
 import { Screen } from "../Common/Screen";
 import { DownloadSheet } from "../Downloads/DownloadSheet";
 import { CheckResults } from "./CheckResults";
@@ -31,7 +32,7 @@ export function TripCheckContent({ trip }: TripCheckContentProps) {
 
   function replacePlanWithDates() {
     setOverlay(null);
-    requestAnimationFrame(() => setOverlay("dates"));
+    runAfterModalDismissal(() => setOverlay("dates"));
   }
 
   return (
