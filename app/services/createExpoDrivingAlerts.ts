@@ -33,7 +33,7 @@ export function createExpoDrivingAlerts(): DrivingAlerts {
       }
       if (isInBackground) {
         await Notifications.scheduleNotificationAsync({
-          content: { title, body: message, sound: true },
+          content: { title, body: message, sound: true, interruptionLevel: "timeSensitive" },
           trigger: Platform.OS === "android" ? { channelId: CHANNEL_ID } : null,
         });
       } else {

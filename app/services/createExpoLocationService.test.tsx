@@ -72,3 +72,9 @@ test("a task that the system restored without a session stops itself", async () 
   await createService().deliverLocation({});
   expect(Location.stopLocationUpdatesAsync).toHaveBeenCalledTimes(1);
 });
+
+test("a restored task keeps running when a session starts during its first event", async () => {
+  const { service, deliverLocation } = createService();
+  await Promise.all([deliverLocation({}), service.startTracking(jest.fn())]);
+  expect(Location.stopLocationUpdatesAsync).not.toHaveBeenCalled();
+});

@@ -55,22 +55,22 @@ async function readAccess(): Promise<LocationAccess> {
   return isApproximate ? "approximate" : "granted";
 }
 
-async function stopTrackingTask(): Promise<void> {
-  if (await Location.hasStartedLocationUpdatesAsync(TRACKING_TASK_NAME)) {
-    await Location.stopLocationUpdatesAsync(TRACKING_TASK_NAME);
-  }
-}
-
 /** Call once, at module scope of the entry: expo-task-manager requires tasks to be defined there. */
 export function createExpoLocationService(reportError: (error: unknown) => void): LocationService {
   const accessRefreshers = new Set<() => void>();
   let trackingListener: FixListener | null = null;
 
+  async function stopUnusedTask() {
+    const isRunning = await Location.hasStartedLocationUpdatesAsync(TRACKING_TASK_NAME);
+    // After a relaunch, the restored session can start tracking during that call.
+    if (isRunning && !trackingListener) await Location.stopLocationUpdatesAsync(TRACKING_TASK_NAME);
+  }
+
   TaskManager.defineTask<{ locations: Location.LocationObject[] }>(
     TRACKING_TASK_NAME,
     async ({ data, error }) => {
       // The system restores the task of a killed process, which no session is listening to.
-      if (!trackingListener) return stopTrackingTask();
+      if (!trackingListener) return stopUnusedTask();
       // An error means that no position is available; the screen shows the age of the last fix.
       if (error) return;
       for (const location of data.locations) trackingListener?.(toPositionFix(location));
@@ -128,7 +128,7 @@ export function createExpoLocationService(reportError: (error: unknown) => void)
 
     async stopTracking() {
       trackingListener = null;
-      await stopTrackingTask();
+      await stopUnusedTask();
     },
   };
 }
