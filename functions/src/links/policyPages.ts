@@ -33,7 +33,10 @@ export function renderPrivacyPage(): Page {
       <ul>
         <li>Google Firebase runs sign-in, our server and our database, and logs IP addresses.</li>
         <li>Our mail provider delivers your sign-in e-mails.</li>
-        <li>Mapbox supplies the maps, so it learns which areas your phone loads.</li>
+        <li>
+          Mapbox supplies the maps, so it learns which areas your phone loads. It also collects
+          usage and location data, unless you opt out under the map's information button.
+        </li>
         <li>A weather provider, where one is connected, receives each forecast's location.</li>
         <li>Sentry receives crash reports.</li>
       </ul>
