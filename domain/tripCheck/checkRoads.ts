@@ -40,6 +40,23 @@ function sumKm(legKms: readonly RoadKms[], surface: Surface): number {
   return legKms.reduce((sum, kms) => sum + kms[surface], 0);
 }
 
+/**
+ * The legs to report for `surface`. Short legs that consist mostly of it count together, because
+ * an imported track divides one road into many of them.
+ */
+function findSurfaceLegs(
+  legKms: readonly RoadKms[],
+  surface: Exclude<Surface, "sealed">,
+): number[] {
+  const minKm = MIN_REPORTED_KM[surface];
+  const isMostlySurface = (kms: RoadKms) =>
+    kms[surface] > (kms.sealed + kms.gravel + kms["4wd_only"] + kms.unknown) / 2;
+  const reportsShortLegs = sumKm(legKms.filter(isMostlySurface), surface) >= minKm;
+  return legKms.flatMap((kms, legIndex) =>
+    kms[surface] >= minKm || (reportsShortLegs && isMostlySurface(kms)) ? [legIndex] : [],
+  );
+}
+
 function describeSurfaces(legKms: readonly RoadKms[]): string {
   const labels = { gravel: "of gravel", "4wd_only": "4WD only", unknown: "of unknown surface" };
   const parts = (["gravel", "4wd_only", "unknown"] as const).flatMap((surface) => {
@@ -62,9 +79,7 @@ function checkSurfaces(context: CheckContext): Finding {
   const legKms = listLegKms(trip);
   const roads = { id: "roads", topic: "roads", message: describeSurfaces(legKms) } as const;
 
-  const findLegs = (surface: keyof typeof MIN_REPORTED_KM) =>
-    legKms.flatMap((kms, legIndex) => (kms[surface] >= MIN_REPORTED_KM[surface] ? [legIndex] : []));
-  const report = (surface: Surface, legIndexes: number[]) => ({
+  const createReport = (surface: Surface, legIndexes: number[]) => ({
     ...roads,
     details: [
       ...legIndexes.map(
@@ -75,29 +90,33 @@ function checkSurfaces(context: CheckContext): Finding {
     fixes: listRerouteFixes(context),
   });
 
-  const trackLegs = findLegs("4wd_only");
+  const trackLegs = findSurfaceLegs(legKms, "4wd_only");
   if (trackLegs.length > 0 && (vehicleClass !== "4wd" || vehicle?.isTowing)) {
     const isTowing4wd = vehicleClass === "4wd";
     return {
-      ...report("4wd_only", trackLegs),
+      ...createReport("4wd_only", trackLegs),
       severity: isTowing4wd ? "warning" : "danger",
       title: isTowing4wd ? "Towing on a 4WD track" : `4WD tracks won't suit a ${className}`,
       tag: { label: isTowing4wd ? "Hard towing" : "Needs a 4WD", legIndexes: trackLegs },
     };
   }
-  const gravelLegs = findLegs("gravel");
+  const gravelLegs = findSurfaceLegs(legKms, "gravel");
   if (gravelLegs.length > 0 && vehicleClass !== "4wd") {
     const title = `Gravel in a ${className}: go only when it's dry`;
-    return { ...report("gravel", gravelLegs), severity: "warning", title };
+    return { ...createReport("gravel", gravelLegs), severity: "warning", title };
   }
   if (hasEstimatedLeg(trip)) {
     const title = "Can't check the roads";
     return { ...roads, severity: "unknown", title, message: ESTIMATED_LEG_MESSAGE };
   }
-  const unknownLegs = findLegs("unknown");
+  const unknownLegs = findSurfaceLegs(legKms, "unknown");
   if (unknownLegs.length > 0) {
     const severity = vehicleClass === "4wd" ? "info" : "unknown";
-    return { ...report("unknown", unknownLegs), severity, title: "Some surfaces are unknown" };
+    return {
+      ...createReport("unknown", unknownLegs),
+      severity,
+      title: "Some surfaces are unknown",
+    };
   }
   const title = `The roads suit ${vehicle ? "your vehicle" : `a ${className}`}`;
   return { ...roads, severity: "ok", title };

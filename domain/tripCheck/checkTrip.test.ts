@@ -29,6 +29,16 @@ describe("the road check", () => {
     expect(getFinding("roads", input).severity).toBe(expected);
   });
 
+  it.each([
+    ["gravel", "warning"],
+    ["unknown", "unknown"],
+  ])("rates a %s road that many short legs divide as %s", (surface, expected) => {
+    const trip = createHighwayTrip([0, 8, 16, 24, 32], buildHighwayGraph({ surface }));
+    const vehicle = createVehicle({ vehicleClass: "caravan" });
+
+    expect(getFinding("roads", { trip, vehicle }).severity).toBe(expected);
+  });
+
   it("gives the km of each surface", () => {
     expect(getFinding("roads", { trip: createTripOn("gravel") }).message).toBe("100 km of gravel.");
   });
