@@ -10,6 +10,7 @@ import { useTheme } from "../contexts/ThemeContext";
 import { RootNavigator } from "./RootNavigator";
 import type { RootStackParams } from "./routes";
 import { useAppLinks } from "./useAppLinks";
+import { useSignInReturn } from "./useSignInReturn";
 
 interface AppNavigationProps {
   onReady(): void;
@@ -29,6 +30,7 @@ export function AppNavigation({ onReady }: AppNavigationProps) {
   const navigation = useNavigationContainerRef<RootStackParams>();
   const [isReady, setIsReady] = useState(false);
   useAppLinks(isReady ? navigation : null);
+  const signInReturn = useSignInReturn();
 
   function handleReady() {
     setIsReady(true);
@@ -36,7 +38,7 @@ export function AppNavigation({ onReady }: AppNavigationProps) {
   }
 
   return (
-    <NavigationContainer ref={navigation} theme={theme} onReady={handleReady}>
+    <NavigationContainer ref={navigation} theme={theme} onReady={handleReady} {...signInReturn}>
       <StatusBar style={isDark ? "light" : "dark"} />
       <RootNavigator />
     </NavigationContainer>

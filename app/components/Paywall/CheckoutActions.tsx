@@ -30,7 +30,7 @@ export function CheckoutActions({ checkout, selectedPlan }: CheckoutActionsProps
   const notice = outcome && OUTCOME_NOTICES[outcome];
 
   if (!hasCredentials) {
-    return <Button label="Sign in to get Premium" onPress={() => navigation.replace("SignIn")} />;
+    return <Button label="Sign in to get Premium" onPress={() => navigation.navigate("SignIn")} />;
   }
   if (!isOnline) {
     return <Notice tone="warning" icon="cloud-offline" message="No signal. Try again in range." />;

@@ -1,3 +1,4 @@
+import type { NavigationState } from "@react-navigation/native";
 import { z } from "zod";
 import { createStore } from "zustand/vanilla";
 import { parseAppLink, type AppLink } from "../../../domain/account/links";
@@ -11,6 +12,8 @@ interface LinkState {
   incomingLink: AppLink | null;
   /** A shared trip to open once signed in. It survives a restart. */
   pendingShareToken: string | null;
+  /** The screens that a guest left for Sign in, to reopen once signed in. */
+  interruptedState?: NavigationState;
 }
 
 export function createLinkController(services: AppServices, storage: Storage) {
@@ -20,6 +23,8 @@ export function createLinkController(services: AppServices, storage: Storage) {
   return {
     store,
     clearIncomingLink: () => store.setState({ incomingLink: null }),
+    setInterruptedState: (interruptedState?: NavigationState) =>
+      store.setState({ interruptedState }),
     setPendingShareToken(token: string | null) {
       store.setState({ pendingShareToken: token });
       const write = token ? records.save(SHARE_TOKEN_ID, token) : records.remove(SHARE_TOKEN_ID);

@@ -1,4 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
+import { useEffect } from "react";
 import { useStore } from "zustand";
 import { isAwaitingRoute } from "../../../domain/itinerary/legs";
 import type { Itinerary } from "../../../domain/schemas/itinerary";
@@ -17,7 +18,10 @@ export function useLegRouting(trip: Itinerary) {
   const attemptSave = useSaveAttempt();
   const hasServerFailed = useStore(legs.store, (state) => state.hasServerFailed);
   const hasRoads = useStore(catalog.store, (state) => state.roadsStatus === "ready");
-  const phoneRouting = useMutation({ mutationFn: () => attemptSave(legs.routeOnPhone(trip)) });
+  const { mutate: routeOnPhone, isPending: isRoutingOnPhone } = useMutation({
+    mutationFn: (pendingTrip: Itinerary) => attemptSave(legs.routeOnPhone(pendingTrip)),
+  });
+  const roadsDownload = useMutation({ mutationFn: () => catalog.downloadRoads() });
   const pendingLegCount = trip.stops.filter((stop) => isAwaitingRoute(stop.leg)).length;
 
   function getStatus(): RoutingStatus {
@@ -27,12 +31,21 @@ export function useLegRouting(trip: Itinerary) {
     return hasServerFailed ? "failed" : "routing";
   }
 
+  const status = getStatus();
+  // The server routes only for accounts, so the phone takes its place for a guest.
+  const shouldRouteOnPhone = status === "guest" && hasRoads;
+  useEffect(() => {
+    if (shouldRouteOnPhone) routeOnPhone(trip);
+  }, [shouldRouteOnPhone, routeOnPhone, trip]);
+
   return {
-    status: getStatus(),
+    status,
     pendingLegCount,
     retryOnServer: legs.retry,
     /** Null until the roads are on this phone. */
-    routeOnPhone: hasRoads ? () => phoneRouting.mutate() : null,
-    isRoutingOnPhone: phoneRouting.isPending,
+    routeOnPhone: hasRoads ? () => routeOnPhone(trip) : null,
+    isRoutingOnPhone,
+    downloadRoads: () => roadsDownload.mutate(),
+    roadsDownloadStatus: roadsDownload.status,
   };
 }
