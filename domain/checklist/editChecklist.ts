@@ -64,17 +64,19 @@ export function setItemText(checklist: Checklist, itemId: string, text: string):
 }
 
 /** `doneChangedAt` always advances, so that a phone with a slow clock can still undo a tick. */
+function markItem(item: ChecklistItem, done: boolean, now: number): ChecklistItem {
+  return { ...item, done, doneChangedAt: Math.max(now, item.doneChangedAt + 1) };
+}
+
 export function setItemDone(checklist: Checklist, itemId: string, done: boolean, now: number) {
   const items = checklist.items.map((item) =>
-    item.id === itemId
-      ? { ...item, done, doneChangedAt: Math.max(now, item.doneChangedAt + 1) }
-      : item,
+    item.id === itemId ? markItem(item, done, now) : item,
   );
   return { ...checklist, items };
 }
 
 export function resetChecklist(checklist: Checklist, now: number): Checklist {
-  const items = checklist.items.map((item) => ({ ...item, done: false, doneChangedAt: now }));
+  const items = checklist.items.map((item) => markItem(item, false, now));
   return { ...checklist, items };
 }
 

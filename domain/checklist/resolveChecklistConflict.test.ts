@@ -16,37 +16,46 @@ const draft = { itineraryId: null, category: "other", title: "Camp" } as const;
 const base = createChecklist({ ...draft, itemTexts: ["Awning", "Step", "Gas"] }, 1);
 const [awning, step] = base.items;
 
-const merge = (local, remote) => resolveChecklistConflict(local, remote, "copy").merged;
+const mergeVersions = (local, remote) => resolveChecklistConflict(local, remote, "copy").merged;
 const listTexts = (checklist) => checklist.items.map(({ text }) => text);
 
 test("keeps both phones' ticks", () => {
-  const merged = merge(setItemDone(base, awning.id, true, 2), setItemDone(base, step.id, true, 3));
+  const merged = mergeVersions(
+    setItemDone(base, awning.id, true, 2),
+    setItemDone(base, step.id, true, 3),
+  );
   expect(merged.items.map(({ done }) => done)).toEqual([true, true, false]);
 });
 
 test("a reset clears an earlier tick on the other phone", () => {
-  const merged = merge(setItemDone(base, awning.id, true, 2), resetChecklist(base, 3));
+  const merged = mergeVersions(setItemDone(base, awning.id, true, 2), resetChecklist(base, 3));
   expect(merged.items[0].done).toBe(false);
 });
 
 test("an edit replaces the item that the other phone left alone", () => {
-  const merged = merge(setItemText(base, step.id, "Step up"), addItem(base, "Aerial"));
+  const merged = mergeVersions(setItemText(base, step.id, "Step up"), addItem(base, "Aerial"));
   expect(listTexts(merged)).toEqual(["Awning", "Step up", "Gas", "Aerial"]);
 });
 
 test("keeps both edits of one item", () => {
-  const merged = merge(setItemText(base, step.id, "Step up"), setItemText(base, step.id, "Steps"));
+  const merged = mergeVersions(
+    setItemText(base, step.id, "Step up"),
+    setItemText(base, step.id, "Steps"),
+  );
   expect(listTexts(merged)).toEqual(["Awning", "Step up", "Steps", "Gas"]);
 });
 
 test("a removed item stays removed", () => {
-  const merged = merge(removeItem(base, step.id), addItem(base, "Aerial"));
+  const merged = mergeVersions(removeItem(base, step.id), addItem(base, "Aerial"));
   expect(listTexts(merged)).toEqual(["Awning", "Gas", "Aerial"]);
 });
 
 test("takes a rename from either phone", () => {
   const renamed = renameChecklist(base, "Van");
-  expect([merge(renamed, base).title, merge(base, renamed).title]).toEqual(["Van", "Van"]);
+  expect([mergeVersions(renamed, base).title, mergeVersions(base, renamed).title]).toEqual([
+    "Van",
+    "Van",
+  ]);
 });
 
 test("keeps both checklists when both were renamed", () => {
@@ -78,18 +87,18 @@ test("no sequence of edits loses text that either phone wrote", () => {
     fc.property(editsArbitrary, editsArbitrary, (localEdits, remoteEdits) => {
       const versions = [applyEdits(localEdits, "local"), applyEdits(remoteEdits, "remote")];
       const writtenTexts = versions.flatMap(listTexts).filter((text) => /\d/.test(text));
-      const merged = checklistSchema.parse(merge(versions[0], versions[1]));
+      const merged = checklistSchema.parse(mergeVersions(versions[0], versions[1]));
       expect(listTexts(merged)).toEqual(expect.arrayContaining(writtenTexts));
     }),
     { seed: 1, numRuns: 200 },
   );
 });
 
-test("an untick on a phone with a slow clock survives the merge", () => {
-  const draft = { itineraryId: null, category: "water", title: "Water", itemTexts: ["Jerry can"] };
-  const created = createChecklist(draft, 0);
-  const itemId = created.items[0].id;
-  const ticked = setItemDone(created, itemId, true, 2_000);
-  const unticked = setItemDone(ticked, itemId, false, 1_000);
-  expect(resolveChecklistConflict(unticked, ticked, "copy").merged.items[0].done).toBe(false);
+test.each([
+  ["an untick", (checklist, now) => setItemDone(checklist, awning.id, false, now)],
+  ["a reset", resetChecklist],
+])("%s on a phone with a slow clock survives the merge", (_description, clearTick) => {
+  const ticked = setItemDone(base, awning.id, true, 2_000);
+
+  expect(mergeVersions(clearTick(ticked, 1_000), ticked).items[0].done).toBe(false);
 });
