@@ -41,6 +41,16 @@ test.each([
   expect(screen.getByText(/^No trips yet/)).toBeOnTheScreen();
 });
 
+test("a large file is announced before it is read", async () => {
+  const device = await renderApp();
+  const readText = () => new Promise<string>(() => {});
+  device.services.filesToPick.push({ name: "Trip.gpx", sizeBytes: 8_000_000, readText });
+
+  await pressButton("Import GPX");
+
+  expect(await screen.findByText(/^Reading 8 MB/)).toBeOnTheScreen();
+});
+
 test("at the free limit, import opens the Paywall instead of the picker", async () => {
   const { device } = await renderAppWithTrips([{}, { title: "Second" }]);
 

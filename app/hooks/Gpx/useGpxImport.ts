@@ -1,5 +1,6 @@
 import { useState } from "react";
 
+import { formatBytes } from "../../../domain/format/quantities";
 import { GpxError, type GpxErrorReason } from "../../../domain/gpx/GpxError";
 import { parseGpx } from "../../../domain/gpx/parseGpx";
 import { MAX_GPX_BYTES, MAX_STOP_COUNT } from "../../../domain/limits";
@@ -18,6 +19,10 @@ const ERROR_MESSAGES: Record<GpxErrorReason, string> = {
   too_many_points: `That file has more than ${MAX_STOP_COUNT} waypoints. Split it and try again.`,
 };
 
+/** Parsing takes about a second a megabyte on a phone, and blocks rendering meanwhile. */
+const LARGE_FILE_BYTES = 1_000_000;
+const TOAST_ENTRANCE_MS = 300;
+
 /** `importGpx` picks a GPX file and opens it as a new trip, within the free limit. */
 export function useGpxImport() {
   const { services, catalog } = useRuntime();
@@ -29,6 +34,12 @@ export function useGpxImport() {
   async function importFile(file: PickedFile) {
     if (file.sizeBytes > MAX_GPX_BYTES) return showToast({ message: ERROR_MESSAGES.too_large });
     setIsImporting(true);
+    if (file.sizeBytes > LARGE_FILE_BYTES) {
+      showToast({
+        message: `Reading ${formatBytes(file.sizeBytes)}. This can take a little while.`,
+      });
+      await new Promise((resolve) => setTimeout(resolve, TOAST_ENTRANCE_MS));
+    }
     const [xml, placeIndex] = await Promise.all([file.readText(), catalog.getPlaceIndex()]);
     const { title, stops } = parseGpx(xml, {
       defaultTitle: file.name.replace(/\.\w+$/, "").trim() || undefined,
