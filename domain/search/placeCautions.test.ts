@@ -40,3 +40,10 @@ test("notes omit the sentences that a caution repeats", () => {
   const place = createPlace({ name: "A", notes: "May be walk-in only. No dogs. Hours: 24/7." });
   expect(listNoteSentences({ type: "place", ...place })).toEqual(["No dogs.", "Hours: 24/7."]);
 });
+
+test("notes keep an editor's warning that starts like a standard sentence", () => {
+  const notes = "Check signs: a freshwater crocodile lives in the pool.";
+  const place = createPlace({ name: "A", category: "swimming_hole", notes });
+
+  expect(listNoteSentences({ type: "place", ...place })).toEqual([notes]);
+});

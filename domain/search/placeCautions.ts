@@ -67,8 +67,17 @@ export function listCautions(result: SearchResult): Caution[] {
 }
 
 /** The dataset's standard sentences that say what a caution says. */
-const CAUTION_SENTENCE_PATTERN =
-  /^(Swimming may be unsafe|Check signs.*crocodile|Emergency care not|No emergency department|Call (ahead, or )?000|Small clinic, not|May be walk-in only)/;
+const CAUTION_SENTENCES: ReadonlySet<string> = new Set([
+  "Swimming may be unsafe or not allowed.",
+  "Check signs and crocodile warnings.",
+  "Check signs, access and crocodile warnings before you swim.",
+  "Emergency care not confirmed.",
+  "No emergency department.",
+  "Call ahead, or 000 in an emergency.",
+  "Call 000 in an emergency.",
+  "Small clinic, not a hospital; hours may be limited.",
+  "May be walk-in only.",
+]);
 
 /** The sentences of a place's notes, without those that its cautions repeat. */
 export function listNoteSentences(result: SearchResult): string[] {
@@ -77,5 +86,5 @@ export function listNoteSentences(result: SearchResult): string[] {
   return result.notes
     .replace(/\. (?=[A-Z])/g, ".\n")
     .split("\n")
-    .filter((sentence) => sentence && !(hasCautions && CAUTION_SENTENCE_PATTERN.test(sentence)));
+    .filter((sentence) => sentence && !(hasCautions && CAUTION_SENTENCES.has(sentence)));
 }
