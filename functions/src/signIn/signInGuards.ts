@@ -4,6 +4,7 @@ import { MAX_SIGN_IN_CALLS_PER_CLIENT, SIGN_IN_RATE_WINDOW_MINUTES } from "../..
 import type { SignInRefusal } from "../../../domain/schemas/signIn";
 import type { PublicCallContext } from "../common/defineCallable";
 import { hashText } from "../common/tokens";
+import { getClientKey } from "./getClientKey";
 
 const WINDOW_MS = SIGN_IN_RATE_WINDOW_MINUTES * 60_000;
 
@@ -41,15 +42,6 @@ export async function enforceRateLimit(key: string, limit: number, context: Sign
     const message = `The limit is ${limit} calls in ${SIGN_IN_RATE_WINDOW_MINUTES} minutes.`;
     throw createRefusal("rate_limited", message);
   }
-}
-
-/**
- * Identifies the client by the last X-Forwarded-For entry, which Google's front end appends; the
- * client can forge the earlier ones. An IPv6 client is identified by its /64 prefix.
- */
-function getClientKey(forwardedFor = ""): string {
-  const address = forwardedFor.slice(forwardedFor.lastIndexOf(",") + 1).trim();
-  return address.split(":").slice(0, 4).join(":");
 }
 
 export function enforceClientRateLimit(functionName: string, context: PublicCallContext) {
