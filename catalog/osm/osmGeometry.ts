@@ -1,7 +1,7 @@
 import type { Geometry, Position } from "geojson";
 import simplify from "simplify-js";
-import { AUSTRALIA_BOUNDS, computeBounds } from "../../domain/geo/bounds";
-import { measurePolyline } from "../../domain/routing/polylineGeometry";
+import { AUSTRALIA_BOUNDS, computeBounds, isInsideBounds } from "../../domain/geo/bounds";
+import { computePolylineKm } from "../../domain/geo/polylineGeometry";
 import type { LatLng } from "../../domain/schemas/common";
 
 export function toLatLng([lng, lat]: Position): LatLng {
@@ -9,13 +9,12 @@ export function toLatLng([lng, lat]: Position): LatLng {
 }
 
 /** False in the external territories, which an extract of Australia also contains. */
-export function isInAustralia({ lat, lng }: LatLng): boolean {
-  const { west, south, east, north } = AUSTRALIA_BOUNDS;
-  return lat >= south && lat <= north && lng >= west && lng <= east;
+export function isInAustralia(point: LatLng): boolean {
+  return isInsideBounds(point, AUSTRALIA_BOUNDS);
 }
 
 export function computeLengthKm(positions: readonly Position[]): number {
-  return measurePolyline(positions.map(toLatLng))[positions.length - 1];
+  return computePolylineKm(positions.map(toLatLng));
 }
 
 /** Douglas-Peucker. Keeps the first and last positions exactly. */

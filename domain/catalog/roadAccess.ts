@@ -1,5 +1,5 @@
+import { projectOnPolyline } from "../geo/polylineGeometry";
 import { MAX_NOTE_LENGTH } from "../limits";
-import { projectOnPolyline } from "../routing/polylineGeometry";
 import { getEdgePoints, getEdgeSurface, type RoadGraph } from "../routing/roadGraph";
 import { findEdgesAround } from "../routing/snapToRoad";
 import type { Place, PlaceCategory } from "../schemas/place";

@@ -1,4 +1,6 @@
 import { MONTH_NAMES } from "../format/dates";
+import { getRoadKm } from "../itinerary/describeLeg";
+import { sumBy } from "../numbers";
 import { surfaceSchema, type Surface } from "../schemas/common";
 import type { CuratedRoute } from "../schemas/curatedRoute";
 
@@ -27,11 +29,7 @@ export function sumSurfaceKms({ segments }: CuratedRoute): { surface: Surface; k
   return surfaceSchema.options
     .map((surface) => ({
       surface,
-      km: segments.reduce(
-        (sum, { leg }) =>
-          sum + leg.surfaceKm[surface] - (surface === "unknown" ? leg.offRoadKm : 0),
-        0,
-      ),
+      km: sumBy(segments, ({ leg }) => getRoadKm(leg, surface)),
     }))
     .filter(({ km }) => km >= 1)
     .sort((first, second) => second.km - first.km);

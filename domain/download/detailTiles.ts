@@ -1,6 +1,7 @@
-import { AUSTRALIA_BOUNDS, expandBounds } from "../geo/bounds";
+import { AUSTRALIA_BOUNDS, computeBoundsAround, isInsideBounds } from "../geo/bounds";
 import { getLegLine } from "../geo/legLine";
 import type { Point } from "../geo/mercator";
+import { memoizeByIdentity } from "../memoizeByIdentity";
 import type { LatLng } from "../schemas/common";
 import type { LegPath } from "../schemas/leg";
 import { findEnclosingBox, getBoxBounds, listTiles, projectToGrid } from "./tileBoxes";
@@ -13,18 +14,14 @@ export interface LineTile extends Point {
   isSealed: boolean;
 }
 
-const lineTilesByPath = new WeakMap<LegPath, LineTile[]>();
-
-export function isDownloadable({ lat, lng }: LatLng): boolean {
-  const { west, south, east, north } = NATIONAL_BOUNDS;
-  return lng >= west && lng <= east && lat >= south && lat <= north;
+export function isDownloadable(point: LatLng): boolean {
+  return isInsideBounds(point, NATIONAL_BOUNDS);
 }
 
 /** The detail tiles within `radiusKm` of `point`. */
 export function listTilesAround(point: LatLng, radiusKm: number): Point[] {
   if (!isDownloadable(point)) return [];
-  const bounds = { west: point.lng, south: point.lat, east: point.lng, north: point.lat };
-  return listTiles(findEnclosingBox(expandBounds(bounds, radiusKm), "detail"));
+  return listTiles(findEnclosingBox(computeBoundsAround(point, radiusKm), "detail"));
 }
 
 /** The tiles that the segment enters after the tile of `from`, in order. */
@@ -68,8 +65,4 @@ function tracePath(path: LegPath): LineTile[] {
 }
 
 /** The detail tiles that a leg drives through, in order, with repeats. A ferry has none. */
-export function listLineTiles(path: LegPath): LineTile[] {
-  const tiles = lineTilesByPath.get(path) ?? tracePath(path);
-  lineTilesByPath.set(path, tiles);
-  return tiles;
-}
+export const listLineTiles = memoizeByIdentity(tracePath);

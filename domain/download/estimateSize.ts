@@ -1,3 +1,4 @@
+import { sumBy } from "../numbers";
 import type { TileBox } from "../schemas/download";
 import { collectPackKeys, WORLD_PACK_KEY } from "./tileBoxes";
 
@@ -17,7 +18,6 @@ export function estimateTileBytes(
   storedBoxes: readonly TileBox[] = [],
 ): number {
   const storedKeys = collectPackKeys(storedBoxes);
-  return [...collectPackKeys(boxes)]
-    .filter((key) => !storedKeys.has(key))
-    .reduce((sum, key) => sum + estimatePackBytes(key), 0);
+  const missingKeys = [...collectPackKeys(boxes)].filter((key) => !storedKeys.has(key));
+  return sumBy(missingKeys, estimatePackBytes);
 }

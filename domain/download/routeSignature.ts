@@ -1,10 +1,9 @@
+import { memoizeByIdentity } from "../memoizeByIdentity";
 import type { Itinerary } from "../schemas/itinerary";
 import type { LegPath } from "../schemas/leg";
 
 const FNV_OFFSET_BASIS = 0x811c9dc5;
 const FNV_PRIME = 0x01000193;
-
-const hashByPath = new WeakMap<LegPath, string>();
 
 /** 32-bit FNV-1a. */
 function hashPolyline(polyline: string): string {
@@ -15,11 +14,7 @@ function hashPolyline(polyline: string): string {
   return (hash >>> 0).toString(36);
 }
 
-function getPathHash(path: LegPath): string {
-  const hash = hashByPath.get(path) ?? hashPolyline(path.polyline);
-  hashByPath.set(path, hash);
-  return hash;
-}
+const getPathHash = memoizeByIdentity((path: LegPath) => hashPolyline(path.polyline));
 
 /**
  * Changes exactly when the trip's line does. Unlike `geometryVersion`, it does not depend on which

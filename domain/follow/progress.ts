@@ -1,3 +1,4 @@
+import { getDrivingKm } from "../geo/legLine";
 import type { LinePass } from "../geo/lineIndex";
 import { computeDistanceKm } from "../geo/sphere";
 import type { TripLine } from "../geo/tripLine";
@@ -63,8 +64,9 @@ export function skipNextStop(progress: Progress): Progress {
 /** The length of the unmapped span at `pass`, or 0 on a mapped road. */
 function getUnmappedKm(line: TripLine, pass: LinePass): number {
   let startKm = line.stopKms[pass.legIndex];
-  for (const { kind, km } of line.legs[pass.legIndex].path.spans) {
-    const endKm = kind === "ferry" ? startKm : startKm + km;
+  for (const span of line.legs[pass.legIndex].path.spans) {
+    const { kind, km } = span;
+    const endKm = startKm + getDrivingKm(span);
     const isAtPass = pass.km >= startKm - ARRIVAL_KM && pass.km <= endKm + ARRIVAL_KM;
     if (isAtPass && km > ON_ROUTE_KM && UNMAPPED_SPAN_KINDS.includes(kind)) return km;
     startKm = endKm;

@@ -1,4 +1,5 @@
 import { getOutletName } from "../fuel/outlets";
+import { getDrivingKm } from "../geo/legLine";
 import type { TripLine } from "../geo/tripLine";
 import { computeDurationMin } from "../routing/travelCosts";
 import { MS_PER_MINUTE } from "../schedule/calendar";
@@ -49,7 +50,7 @@ function computeRemainingMin({ trip, line }: FollowRoute, legIndex: number, km: 
   let remainingWeight = 0;
   for (const span of line.legs[legIndex].path.spans) {
     const weight = computeSpanWeight(trip.vehicleClass, span);
-    const endKm = span.kind === "ferry" ? startKm : startKm + span.km;
+    const endKm = startKm + getDrivingKm(span);
     totalWeight += weight;
     if (km <= startKm) remainingWeight += weight;
     else if (km < endKm) remainingWeight += (weight * (endKm - km)) / span.km;

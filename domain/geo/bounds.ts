@@ -24,6 +24,14 @@ export function computeBounds(points: readonly LatLng[]): Bounds | null {
   return bounds;
 }
 
+export function isInsideBounds({ lat, lng }: LatLng, bounds: Bounds): boolean {
+  return lng >= bounds.west && lng <= bounds.east && lat >= bounds.south && lat <= bounds.north;
+}
+
+export function areBoundsOverlapping(a: Bounds, b: Bounds): boolean {
+  return a.west <= b.east && b.west <= a.east && a.south <= b.north && b.south <= a.north;
+}
+
 /** The result contains every point within `marginKm` of `bounds`. */
 export function expandBounds(bounds: Bounds, marginKm: number): Bounds {
   const latMargin = marginKm / KM_PER_DEGREE;
@@ -35,4 +43,9 @@ export function expandBounds(bounds: Bounds, marginKm: number): Bounds {
     east: bounds.east + lngMargin,
     north: bounds.north + latMargin,
   };
+}
+
+/** The result contains every point within `radiusKm` of the centre. */
+export function computeBoundsAround({ lat, lng }: LatLng, radiusKm: number): Bounds {
+  return expandBounds({ west: lng, south: lat, east: lng, north: lat }, radiusKm);
 }

@@ -1,4 +1,5 @@
-import type { LegPath } from "../schemas/leg";
+import { memoizeByIdentity } from "../memoizeByIdentity";
+import type { LegPath, Span } from "../schemas/leg";
 import { computeBounds, type Bounds } from "./bounds";
 import { decodePolyline } from "./polyline";
 import { computeHaversineKm } from "./sphere";
@@ -14,15 +15,11 @@ export interface LegLine {
 }
 
 /** An edit keeps the `LegPath` objects of unchanged legs, so only changed legs are decoded. */
-const legLineByPath = new WeakMap<LegPath, LegLine>();
+export const getLegLine = memoizeByIdentity(decodeLegLine);
 
-export function getLegLine(path: LegPath): LegLine {
-  let line = legLineByPath.get(path);
-  if (!line) {
-    line = decodeLegLine(path);
-    legLineByPath.set(path, line);
-  }
-  return line;
+/** The km that `span` adds to the line. A ferry is not driven. */
+export function getDrivingKm({ kind, km }: Span): number {
+  return kind === "ferry" ? 0 : km;
 }
 
 function decodeLegLine(path: LegPath): LegLine {
@@ -41,7 +38,7 @@ function decodeLegLine(path: LegPath): LegLine {
       polylineKm += computeHaversineKm(lats[index - 1], lngs[index - 1], lats[index], lngs[index]);
       kms[index] = polylineKm;
     }
-    const drivingKm = span.kind === "ferry" ? 0 : span.km;
+    const drivingKm = getDrivingKm(span);
     for (let index = startIndex + 1; index <= endIndex; index++) {
       kms[index] = kms[startIndex] + drivingKm * (polylineKm > 0 ? kms[index] / polylineKm : 1);
     }

@@ -1,3 +1,4 @@
+import { memoizeByIdentity } from "../memoizeByIdentity";
 import type { Bounds } from "./bounds";
 import type { LegLine } from "./legLine";
 
@@ -16,16 +17,9 @@ export interface SegmentNode extends Bounds {
   right: SegmentNode | null;
 }
 
-const treeByLeg = new WeakMap<LegLine, SegmentNode>();
-
-export function getSegmentTree(leg: LegLine): SegmentNode {
-  let tree = treeByLeg.get(leg);
-  if (!tree) {
-    tree = buildNode(leg, 0, leg.lats.length - 1);
-    treeByLeg.set(leg, tree);
-  }
-  return tree;
-}
+export const getSegmentTree = memoizeByIdentity((leg: LegLine) =>
+  buildNode(leg, 0, leg.lats.length - 1),
+);
 
 function buildNode(leg: LegLine, startIndex: number, endIndex: number): SegmentNode {
   if (endIndex - startIndex <= MAX_LEAF_SEGMENT_COUNT) return buildLeaf(leg, startIndex, endIndex);

@@ -1,7 +1,7 @@
 import type { LatLng } from "../schemas/common";
 import type { LegPath, SpanKind } from "../schemas/leg";
 import type { Bounds } from "./bounds";
-import { getLegLine, type LegLine } from "./legLine";
+import { getDrivingKm, getLegLine, type LegLine } from "./legLine";
 import { computeBearing } from "./sphere";
 
 export interface TripSpan {
@@ -28,9 +28,9 @@ export function buildTripLine(geometry: readonly LegPath[]): TripLine {
   const spans: TripSpan[] = [];
   legs.forEach((leg, legIndex) => {
     let startKm = stopKms[legIndex];
-    for (const { kind, km } of leg.path.spans) {
-      const endKm = kind === "ferry" ? startKm : startKm + km;
-      spans.push({ kind, legIndex, startKm, endKm });
+    for (const span of leg.path.spans) {
+      const endKm = startKm + getDrivingKm(span);
+      spans.push({ kind: span.kind, legIndex, startKm, endKm });
       startKm = endKm;
     }
     stopKms.push(stopKms[legIndex] + leg.lengthKm);

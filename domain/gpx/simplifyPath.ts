@@ -1,4 +1,6 @@
-import { computeDistanceKm, KM_PER_DEGREE, RADIANS_PER_DEGREE } from "../geo/sphere";
+import { computePolylineKm } from "../geo/polylineGeometry";
+import { KM_PER_DEGREE, RADIANS_PER_DEGREE } from "../geo/sphere";
+import { clamp } from "../numbers";
 import type { LatLng } from "../schemas/common";
 
 const MIN_TOLERANCE_KM = 0.1;
@@ -37,10 +39,8 @@ function measureSection(points: readonly LatLng[], startIndex: number, endIndex:
 }
 
 function computeToleranceKm(points: readonly LatLng[]): number {
-  const pathKm = points
-    .slice(1)
-    .reduce((sum, point, index) => sum + computeDistanceKm(points[index], point), 0);
-  return Math.min(MAX_TOLERANCE_KM, Math.max(MIN_TOLERANCE_KM, pathKm * TOLERANCE_PER_PATH_KM));
+  const toleranceKm = computePolylineKm(points) * TOLERANCE_PER_PATH_KM;
+  return clamp(toleranceKm, MIN_TOLERANCE_KM, MAX_TOLERANCE_KM);
 }
 
 /**

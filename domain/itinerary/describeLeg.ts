@@ -1,5 +1,5 @@
 import { formatDuration, formatKm } from "../format/quantities";
-import { surfaceSchema, type VehicleClass } from "../schemas/common";
+import { type Surface, surfaceSchema, type VehicleClass } from "../schemas/common";
 import type { Leg, LegProblem, SpanKind } from "../schemas/leg";
 
 /** The last metres from the road to a pin are not worth a tag. */
@@ -25,15 +25,19 @@ export function formatLeg(leg: Leg): string {
   return `${prefix}${formatKm(leg.distanceKm)} · ${formatDuration(leg.durationMin)}`;
 }
 
+/** The km of road with `surface`. `leg.surfaceKm.unknown` also includes the off-road km. */
+export function getRoadKm(leg: Leg, surface: Surface): number {
+  return leg.surfaceKm[surface] - (surface === "unknown" ? leg.offRoadKm : 0);
+}
+
 /** What the leg consists of. Unknown surface is never counted as sealed. */
 export function listLegParts(leg: Leg): LegPart[] {
   if (leg.isEstimate) return [{ kind: "estimate", km: null }];
-  const roadKm = { ...leg.surfaceKm, unknown: leg.surfaceKm.unknown - leg.offRoadKm };
   const minKm = Math.min(MIN_SURFACE_KM, leg.distanceKm / 10);
-  const surfaces = surfaceSchema.options.filter((kind) => roadKm[kind] > minKm);
+  const surfaces = surfaceSchema.options.filter((kind) => getRoadKm(leg, kind) > minKm);
   const parts: LegPart[] = surfaces.map((kind) => ({
     kind,
-    km: surfaces.length === 1 ? null : roadKm[kind],
+    km: surfaces.length === 1 ? null : getRoadKm(leg, kind),
   }));
   if (leg.offRoadKm >= MIN_OFF_ROAD_KM) parts.push({ kind: "off_road", km: leg.offRoadKm });
   if (leg.ferryKm > 0) parts.push({ kind: "ferry", km: null });

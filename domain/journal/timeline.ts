@@ -1,4 +1,5 @@
 import { formatCount, formatInteger } from "../format/quantities";
+import { sumBy } from "../numbers";
 import type { JournalEntry } from "../schemas/journal";
 
 export interface JournalTotals {
@@ -18,7 +19,7 @@ export function sortEntries(entries: readonly JournalEntry[]): JournalEntry[] {
 
 export function computeTotals(entries: readonly JournalEntry[]): JournalTotals {
   return {
-    km: entries.reduce((sum, entry) => sum + (entry.km ?? 0), 0),
+    km: sumBy(entries, (entry) => entry.km ?? 0),
     dayCount: new Set(entries.map((entry) => entry.date)).size,
     photoCount: new Set(entries.flatMap((entry) => entry.photoKeys)).size,
   };

@@ -1,4 +1,5 @@
 import FlatQueue from "flatqueue";
+import { computeOffsets } from "../snapshot/encoding";
 import { getEdgeCost, type Hierarchy, type RoadNetwork } from "./roadGraph";
 import type { CostProfile } from "./travelCosts";
 
@@ -104,11 +105,9 @@ export function buildHierarchy(network: RoadNetwork, profile: CostProfile): Hier
   });
   contractNodes(arcsByNode);
 
-  const offsets = new Uint32Array(arcsByNode.length + 1);
-  arcsByNode.forEach((arcs, node) => (offsets[node + 1] = offsets[node] + arcs.length));
   const arcs = arcsByNode.flat();
   return {
-    offsets,
+    offsets: computeOffsets(arcsByNode),
     targets: Uint32Array.from(arcs, (arc) => arc.target),
     costs: Uint32Array.from(arcs, (arc) => arc.cost),
     sources: Int32Array.from(arcs, (arc) => arc.source),

@@ -1,22 +1,13 @@
 import Flatbush from "flatbush";
 import { computeBounds } from "../geo/bounds";
+import { computePolylineKm } from "../geo/polylineGeometry";
 import type { Coordinate, Road } from "../schemas/road";
+import { computeOffsets, toUnits } from "../snapshot/encoding";
 import { findComponents } from "./findComponents";
-import { measurePolyline } from "./polylineGeometry";
-import { ROAD_CLASSES, SURFACES, UNITS_PER_DEGREE, type RoadNetwork } from "./roadGraph";
+import { ROAD_CLASSES, SURFACES, type RoadNetwork } from "./roadGraph";
 
 const MAX_DELTA = 32_000;
 const MAX_STRETCH_PERCENT = 255;
-
-function toUnits(degrees: number): number {
-  return Math.round(degrees * UNITS_PER_DEGREE);
-}
-
-function computeOffsets(lengths: readonly number[]): Uint32Array {
-  const offsets = new Uint32Array(lengths.length + 1);
-  lengths.forEach((length, index) => (offsets[index + 1] = offsets[index] + length));
-  return offsets;
-}
 
 function encodeTopology(roads: readonly Road[]) {
   const nodeByKey = new Map<string, number>();
@@ -83,7 +74,7 @@ function measureEdges(roads: readonly Road[]) {
     const points = road.coordinates.map(([lng, lat]) => ({ lat, lng }));
     const { west, south, east, north } = computeBounds(points)!;
     index.add(toUnits(west), toUnits(south), toUnits(east), toUnits(north));
-    const stretch = road.km / measurePolyline(points)[points.length - 1];
+    const stretch = road.km / computePolylineKm(points);
     edgeStretches[edge] = Math.min(MAX_STRETCH_PERCENT, Math.round(stretch * 100) || 100);
   });
   index.finish();
@@ -101,7 +92,7 @@ export function buildRoadNetwork(
   const topology = encodeTopology(roads);
   const coastPoints = coastlines.flat();
   const land = {
-    landOffsets: computeOffsets(coastlines.map((ring) => ring.length)),
+    landOffsets: computeOffsets(coastlines),
     landLats: Int32Array.from(coastPoints, ([, lat]) => toUnits(lat)),
     landLngs: Int32Array.from(coastPoints, ([lng]) => toUnits(lng)),
   };

@@ -1,9 +1,10 @@
 import { encodePolyline } from "../geo/polyline";
+import { slicePolyline } from "../geo/polylineGeometry";
 import { computeDistanceKm } from "../geo/sphere";
+import { sumBy } from "../numbers";
 import type { LatLng, VehicleClass } from "../schemas/common";
 import type { Leg, RoutedLeg, Span, SpanKind, SurfaceKm } from "../schemas/leg";
 import { getTraversalKm, type RoadPath, type Traversal } from "./findRoadPath";
-import { slicePolyline } from "./polylineGeometry";
 import { getEdgeClass, getEdgePoints, getEdgeSurface, type RoadNetwork } from "./roadGraph";
 import { computeDurationMin, OFF_ROAD_SPEED_KMH } from "./travelCosts";
 
@@ -98,7 +99,7 @@ function joinParts(parts: readonly LegPart[]): { points: LatLng[]; spans: Span[]
 
 function summarizeSpans(spans: readonly Span[], durationMin: number): Leg {
   const sumKm = (...kinds: SpanKind[]) =>
-    roundKm(spans.reduce((sum, span) => (kinds.includes(span.kind) ? sum + span.km : sum), 0));
+    roundKm(sumBy(spans, (span) => (kinds.includes(span.kind) ? span.km : 0)));
   const surfaceKm: SurfaceKm = {
     sealed: sumKm("sealed"),
     gravel: sumKm("gravel"),
@@ -125,7 +126,7 @@ export function describeLeg(
 ): RoutedLeg {
   const parts = listParts(network, from, to, path, vehicleClass);
   const { points, spans } = joinParts(parts);
-  const durationMin = parts.reduce((sum, part) => sum + part.durationMin, 0);
+  const durationMin = sumBy(parts, (part) => part.durationMin);
   return {
     leg: summarizeSpans(spans, durationMin),
     path: { polyline: encodePolyline(points), spans },

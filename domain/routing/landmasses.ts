@@ -1,7 +1,8 @@
+import { projectOnPolyline } from "../geo/polylineGeometry";
 import { KM_PER_DEGREE } from "../geo/sphere";
 import type { LatLng } from "../schemas/common";
-import { projectOnPolyline } from "./polylineGeometry";
-import { UNITS_PER_DEGREE, type RoadNetwork } from "./roadGraph";
+import { UNITS_PER_DEGREE } from "../snapshot/encoding";
+import type { RoadNetwork } from "./roadGraph";
 
 /** The coastline is drawn at 1:10,000,000, so land can lie this far outside it. */
 const COAST_TOLERANCE_KM = 3;

@@ -2,10 +2,9 @@ import Flatbush from "flatbush";
 import { surfaceSchema, type LatLng, type Surface } from "../schemas/common";
 import { roadClassSchema, type RoadClass } from "../schemas/road";
 import { openSections, SnapshotError, type Sections } from "../snapshot/container";
+import { UNITS_PER_DEGREE } from "../snapshot/encoding";
 import { computeCost, type CostProfile } from "./travelCosts";
 
-/** Coordinates are stored as integers of this many units per degree (about 1 m each). */
-export const UNITS_PER_DEGREE = 100_000;
 export const ROAD_CLASSES = roadClassSchema.options;
 export const SURFACES = surfaceSchema.options;
 

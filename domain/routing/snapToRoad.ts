@@ -1,10 +1,11 @@
-import { AUSTRALIA_BOUNDS, expandBounds } from "../geo/bounds";
+import { AUSTRALIA_BOUNDS, computeBoundsAround } from "../geo/bounds";
+import { measurePolyline, type Projection, projectOnPolyline } from "../geo/polylineGeometry";
 import { computeDistanceKm } from "../geo/sphere";
 import type { LatLng } from "../schemas/common";
 import type { LegProblem } from "../schemas/leg";
+import { UNITS_PER_DEGREE } from "../snapshot/encoding";
 import { findLandmass } from "./landmasses";
-import { measurePolyline, projectOnPolyline, type Projection } from "./polylineGeometry";
-import { getEdgeClass, getEdgePoints, UNITS_PER_DEGREE, type RoadGraph } from "./roadGraph";
+import { getEdgeClass, getEdgePoints, type RoadGraph } from "./roadGraph";
 
 /** A point this close to a road is on land, whatever the coastline says. */
 const ROADSIDE_RADIUS_KM = 0.5;
@@ -19,8 +20,8 @@ export interface RoadPosition {
 }
 
 /** The edges whose bounding box can be within `radiusKm` of the point. */
-export function findEdgesAround({ edgeIndex }: RoadGraph, { lat, lng }: LatLng, radiusKm: number) {
-  const box = expandBounds({ west: lng, south: lat, east: lng, north: lat }, radiusKm);
+export function findEdgesAround({ edgeIndex }: RoadGraph, point: LatLng, radiusKm: number) {
+  const box = computeBoundsAround(point, radiusKm);
   return edgeIndex.search(
     box.west * UNITS_PER_DEGREE,
     box.south * UNITS_PER_DEGREE,

@@ -1,4 +1,4 @@
-import type { Bounds } from "../geo/bounds";
+import { type Bounds, isInsideBounds } from "../geo/bounds";
 import type { LatLng, TimeZone } from "../schemas/common";
 
 type Polygon = readonly (readonly [lng: number, lat: number])[];
@@ -48,10 +48,6 @@ const VICTORIA: Polygon = [
   [144.75, -36.12], [145, -35.85], [145.55, -35.82], [146, -36], [146.9, -36.1], [147.95, -36],
   [148.2, -36.8], [149.98, -37.5], [181, -37.5], [181, -40], [140, -40],
 ];
-
-function isInsideBounds({ lat, lng }: LatLng, bounds: Bounds): boolean {
-  return lng >= bounds.west && lng <= bounds.east && lat >= bounds.south && lat <= bounds.north;
-}
 
 function isInsidePolygon({ lat, lng }: LatLng, polygon: Polygon): boolean {
   const crossedEdges = polygon.filter(([startLng, startLat], index) => {

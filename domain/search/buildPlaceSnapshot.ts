@@ -3,6 +3,7 @@ import KDBush from "kdbush";
 import type { AustralianState, LatLng } from "../schemas/common";
 import type { Ford, Locality, Place } from "../schemas/place";
 import { packSections, type Sections } from "../snapshot/container";
+import { computeOffsets, toUnits } from "../snapshot/encoding";
 import { computeLocalityImportances, computePlaceImportance } from "./importance";
 import { findAccessRestriction, type AccessRestriction } from "./placeAccess";
 import * as layout from "./placeSnapshotLayout";
@@ -44,10 +45,6 @@ function encodeFlags(place: Place): number {
     (restriction ? FLAG_BY_RESTRICTION[restriction] : 0) |
     layout.combineFacilityFlags(place.facilities)
   );
-}
-
-function toUnits(degrees: number): number {
-  return Math.round(degrees * layout.UNITS_PER_DEGREE);
 }
 
 function createPlaceEntry(place: Place): Entry {
@@ -99,8 +96,7 @@ function flattenLists<Values extends Uint8Array | Uint32Array>(
   lists: readonly ArrayLike<number>[],
   ArrayType: new (length: number) => Values,
 ) {
-  const offsets = new Uint32Array(lists.length + 1);
-  lists.forEach((list, index) => (offsets[index + 1] = offsets[index] + list.length));
+  const offsets = computeOffsets(lists);
   const values = new ArrayType(offsets[lists.length]);
   lists.forEach((list, index) => values.set(list, offsets[index]));
   return { values, offsets };

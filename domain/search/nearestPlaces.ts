@@ -1,4 +1,4 @@
-import { expandBounds } from "../geo/bounds";
+import { computeBoundsAround } from "../geo/bounds";
 import { computeDistanceKm } from "../geo/sphere";
 import type { LatLng } from "../schemas/common";
 import type { Place } from "../schemas/place";
@@ -32,9 +32,8 @@ export function findEntriesWithin(
   radiusKm: number,
   isIncluded: EntryPredicate,
 ): NearbyEntry[] {
-  const pointBounds = { west: point.lng, south: point.lat, east: point.lng, north: point.lat };
   return layer
-    .findItems(expandBounds(pointBounds, radiusKm))
+    .findItems(computeBoundsAround(point, radiusKm))
     .filter(isIncluded)
     .map((entry) => ({ entry, distanceKm: computeDistanceKm(point, layer.getPoint(entry)) }))
     .filter(({ distanceKm }) => distanceKm <= radiusKm)

@@ -1,4 +1,4 @@
-import { AUSTRALIA_BOUNDS } from "../geo/bounds";
+import { AUSTRALIA_BOUNDS, isInsideBounds } from "../geo/bounds";
 import type { LatLng } from "../schemas/common";
 
 interface Angle {
@@ -82,7 +82,6 @@ export function parseCoordinates(text: string): LatLng | null {
   const { degrees: lat } = latitude;
   const { degrees: lng } = longitude;
   if (Math.abs(lat) > 90 || Math.abs(lng) > 180) return null;
-  const { west, south, east, north } = AUSTRALIA_BOUNDS;
-  const isMirrored = lng >= west && lng <= east && -lat >= south && -lat <= north;
+  const isMirrored = isInsideBounds({ lat: -lat, lng }, AUSTRALIA_BOUNDS);
   return { lat: isMirrored && !latitude.hemisphere ? -lat : lat, lng };
 }

@@ -4,6 +4,7 @@ import type { Bounds } from "../geo/bounds";
 import type { LatLng } from "../schemas/common";
 import { facilitySchema, type Ford, type Locality, type Place } from "../schemas/place";
 import { openSections, SnapshotError, type Sections } from "../snapshot/container";
+import { UNITS_PER_DEGREE } from "../snapshot/encoding";
 import { buildPlaceSnapshot, type PlaceRecords } from "./buildPlaceSnapshot";
 import * as layout from "./placeSnapshotLayout";
 
@@ -31,7 +32,6 @@ export interface PlaceIndex {
   listFords(): Ford[];
 }
 
-const { UNITS_PER_DEGREE } = layout;
 const FACILITY_FLAGS = facilitySchema.options.map(layout.getFacilityFlag);
 
 function openTree(bytes: Uint8Array): KDBush {

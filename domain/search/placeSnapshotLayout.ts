@@ -45,9 +45,6 @@ export type PlaceRow = [
 ];
 export type LocalityRow = [name: string, kind: string, population: number | null];
 
-/** `lats` and `lngs` are stored in units of about one metre. */
-export const UNITS_PER_DEGREE = 1e5;
-
 /** A category or state code is an index into these lists, so values may only be appended. */
 export const CATEGORIES = placeCategorySchema.options;
 export const STATES = stateSchema.options;

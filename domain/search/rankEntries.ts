@@ -1,8 +1,8 @@
 import { KM_PER_DEGREE, RADIANS_PER_DEGREE } from "../geo/sphere";
 import type { LatLng } from "../schemas/common";
+import { UNITS_PER_DEGREE } from "../snapshot/encoding";
 import type { EntryPredicate } from "./placeFilter";
 import type { PlaceIndex } from "./placeIndex";
-import { UNITS_PER_DEGREE } from "./placeSnapshotLayout";
 import { EXACT_PENALTY, type QueryTerm } from "./queryTerms";
 
 /** An entry's score is its importance, plus its nearness bonus, plus its text score. */

@@ -1,5 +1,6 @@
 import { formatCount, formatKm } from "../format/quantities";
 import { isEstimatedLeg } from "../geo/lineScale";
+import { sumBy } from "../numbers";
 import type { Surface } from "../schemas/common";
 import type { Itinerary } from "../schemas/itinerary";
 import { findFordsAlongLine } from "../search/alongLine";
@@ -37,7 +38,7 @@ function listLegKms({ stops }: Itinerary): RoadKms[] {
 }
 
 function sumKm(legKms: readonly RoadKms[], surface: Surface): number {
-  return legKms.reduce((sum, kms) => sum + kms[surface], 0);
+  return sumBy(legKms, (kms) => kms[surface]);
 }
 
 /**
@@ -129,7 +130,7 @@ function checkOffRoad({ trip }: CheckContext): Finding[] {
     .map(({ leg }, legIndex) => ({ legIndex, km: leg?.offRoadKm ?? 0 }))
     .filter(({ km }) => km >= MIN_OFF_ROAD_KM);
   if (legs.length === 0) return [];
-  const totalKm = legs.reduce((sum, { km }) => sum + km, 0);
+  const totalKm = sumBy(legs, ({ km }) => km);
   return [
     {
       id: "off-road",

@@ -1,4 +1,4 @@
-import type { Bounds } from "../geo/bounds";
+import { areBoundsOverlapping } from "../geo/bounds";
 import { getLegLine, type LegLine } from "../geo/legLine";
 import { findLegPasses } from "../geo/lineIndex";
 import { isEstimatedLeg } from "../geo/lineScale";
@@ -32,16 +32,12 @@ const sampleSegment = memoizeByLeg((segmentLine: LegLine, grading: Grading): Lat
   return (isUnsealed ? unsealedKms : kms).map((km) => getPointAtKm(line, km));
 });
 
-function overlaps(a: Bounds, b: Bounds): boolean {
-  return a.west <= b.east && b.west <= a.east && a.south <= b.north && b.south <= a.north;
-}
-
 export const findLegOverlaps = memoizeByLeg((leg: LegLine, routes: readonly CuratedRoute[]) => {
   if (isEstimatedLeg(leg)) return [];
   return routes.flatMap((route) =>
     route.segments.flatMap((segment) => {
       const segmentLine = getLegLine(segment.path);
-      if (!overlaps(leg.bounds, segmentLine.bounds)) return [];
+      if (!areBoundsOverlapping(leg.bounds, segmentLine.bounds)) return [];
       const sharedSamples = sampleSegment(segmentLine, segment.grading).filter(
         (sample) => findLegPasses(leg, sample, SAME_ROAD_KM).length > 0,
       );

@@ -1,5 +1,5 @@
 import { encodePolyline } from "../../domain/geo/polyline";
-import { computeDistanceKm } from "../../domain/geo/sphere";
+import { computePolylineKm } from "../../domain/geo/polylineGeometry";
 import type { LatLng } from "../../domain/schemas/common";
 import type { LegPath } from "../../domain/schemas/leg";
 import type { Locality, Place } from "../../domain/schemas/place";
@@ -38,9 +38,7 @@ export function createPlaceIndex(records: Partial<PlaceRecords>): PlaceIndex {
 
 /** A sealed leg through `points`. */
 export function createLegPath(points: readonly LatLng[]): LegPath {
-  const km = points
-    .slice(1)
-    .reduce((sum, point, index) => sum + computeDistanceKm(points[index], point), 0);
+  const km = computePolylineKm(points);
   return {
     polyline: encodePolyline(points),
     spans: [{ kind: "sealed", endIndex: points.length - 1, km }],

@@ -1,8 +1,9 @@
 import createGraph from "ngraph.graph";
 import { aStar } from "ngraph.path";
 import { findRoadPath } from "../../domain/routing/findRoadPath";
-import { getEdgeCost, UNITS_PER_DEGREE, type RoadGraph } from "../../domain/routing/roadGraph";
+import { getEdgeCost, type RoadGraph } from "../../domain/routing/roadGraph";
 import type { CostProfile } from "../../domain/routing/travelCosts";
+import { UNITS_PER_DEGREE } from "../../domain/snapshot/encoding";
 
 /** Returns ngraph.path's least cost between two nodes, or null when they are not connected. */
 export function createReferenceRouter({ network }: RoadGraph, profile: CostProfile) {

@@ -1,6 +1,6 @@
+import { computePolylineKm } from "../../domain/geo/polylineGeometry";
 import { buildRoadNetwork } from "../../domain/routing/buildRoadNetwork";
 import { buildRoadSnapshot } from "../../domain/routing/buildRoadSnapshot";
-import { measurePolyline } from "../../domain/routing/polylineGeometry";
 import { openRoadGraph } from "../../domain/routing/roadGraph";
 import type { LatLng } from "../../domain/schemas/common";
 import type { Coordinate, Road } from "../../domain/schemas/road";
@@ -25,7 +25,7 @@ export function createRoad(points: LatLng[], fields: Partial<Road> = {}): Road {
     name: null,
     roadClass: "secondary",
     surface: "sealed",
-    km: measurePolyline(points)[points.length - 1],
+    km: computePolylineKm(points),
     coordinates: points.map(({ lat, lng }) => [lng, lat]),
     ...fields,
   };

@@ -1,5 +1,6 @@
 import type { Firestore } from "firebase-admin/firestore";
 import { createHash } from "node:crypto";
+import { sumBy } from "../../../domain/numbers";
 import { CHUNK_COLLECTION, getChunkPath, type SnapshotPart } from "../../../domain/schemas/catalog";
 import { assembleChunks, compressChunks } from "../../../domain/snapshot/chunks";
 
@@ -24,7 +25,7 @@ export async function writePart(
     hash,
     chunkCount: chunks.length,
     byteLength: bytes.length,
-    compressedBytes: chunks.reduce((sum, chunk) => sum + chunk.length, 0),
+    compressedBytes: sumBy(chunks, (chunk) => chunk.length),
   };
   const createdAt = Date.now();
   await Promise.all(

@@ -1,5 +1,5 @@
-import { findIntervalIndex } from "../geo/tripLine";
-import { computeDistanceKm, KM_PER_DEGREE, RADIANS_PER_DEGREE } from "../geo/sphere";
+import { findIntervalIndex } from "./tripLine";
+import { computeDistanceKm, KM_PER_DEGREE, RADIANS_PER_DEGREE } from "./sphere";
 import type { LatLng } from "../schemas/common";
 
 export interface Projection {
@@ -54,6 +54,11 @@ export function measurePolyline(points: readonly LatLng[]): number[] {
     kms.push(kms[index - 1] + computeDistanceKm(points[index - 1], points[index]));
   }
   return kms;
+}
+
+export function computePolylineKm(points: readonly LatLng[]): number {
+  const kms = measurePolyline(points);
+  return kms[kms.length - 1];
 }
 
 /** The part between two fractions of the polyline's length, reversed if `from` exceeds `to`. */
