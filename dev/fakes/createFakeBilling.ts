@@ -5,10 +5,10 @@ import {
   type BillingPlan,
   type PurchaseOutcome,
 } from "../../app/services/Billing";
+import { MS_PER_DAY } from "../../domain/schedule/calendar";
 import type { EmulatorConnection } from "../connectEmulators";
 import { PROJECT_ID } from "../ports";
 
-const DAY_MS = 24 * 3_600_000;
 const PERIOD_DAYS = { month: 30, year: 365 };
 const SAMPLE_PLANS: BillingPlan[] = [
   { id: "yearly", period: "year", priceLabel: "$49.99" },
@@ -60,7 +60,7 @@ export function createFakeBilling(firebase: EmulatorConnection) {
     async purchase({ period }) {
       const outcome = await simulateStoreRequest();
       if (outcome === "purchased")
-        await setPremium(true, Date.now() + PERIOD_DAYS[period] * DAY_MS);
+        await setPremium(true, Date.now() + PERIOD_DAYS[period] * MS_PER_DAY);
       return outcome;
     },
     async restore() {

@@ -4,8 +4,8 @@
  */
 
 export const MS_PER_MINUTE = 60_000;
-export const MINUTES_PER_DAY = 1_440;
-export const MS_PER_DAY = MINUTES_PER_DAY * MS_PER_MINUTE;
+export const MS_PER_HOUR = 60 * MS_PER_MINUTE;
+export const MS_PER_DAY = 24 * MS_PER_HOUR;
 
 /** The timestamp of 00:00 UTC on `date`. */
 export function parseCalendarDate(date: string): number {

@@ -1,7 +1,7 @@
 import { formatDate, formatTimeWithZone } from "../format/dates";
 import { formatCount, formatKm } from "../format/quantities";
 import type { DrivingDay, Schedule } from "../schedule/buildSchedule";
-import { MS_PER_MINUTE } from "../schedule/calendar";
+import { MS_PER_HOUR } from "../schedule/calendar";
 import { getZonedDate } from "../schedule/zonedTime";
 import type { TimeZone } from "../schemas/common";
 import type { Itinerary } from "../schemas/itinerary";
@@ -46,7 +46,7 @@ function describeParty(trip: Itinerary, vehicle: Vehicle | null): string[] {
 }
 
 export function computeAlarmTime({ days }: Schedule, alarmDelayHours: number): number {
-  return days[days.length - 1].arrivalAt + alarmDelayHours * 60 * MS_PER_MINUTE;
+  return days[days.length - 1].arrivalAt + alarmDelayHours * MS_PER_HOUR;
 }
 
 /** The text of "Tell someone your plan". The alarm comes first, so that a preview shows it. */

@@ -7,6 +7,7 @@ import { readInbox } from "../../dev/inbox/readInbox";
 import { readSignInMail } from "../../dev/inbox/readSignInMail";
 import { createAccount, createUniqueEmail } from "../../dev/stack/accounts";
 import { getEmulatorAdmin } from "../../dev/stack/admin";
+import { MS_PER_DAY } from "../../domain/schedule/calendar";
 import {
   requestSignInCodeContract,
   startProviderSignInContract,
@@ -15,8 +16,6 @@ import {
 } from "../../domain/schemas/signIn";
 import { handleActiveDay } from "../../functions/src/accounts/handleActiveDay";
 import { callFunction } from "./callFunction";
-
-const DAY_MS = 24 * 3_600_000;
 
 export async function requestCode(email: string) {
   const messageCount = (await readInbox(email)).length + 1;
@@ -73,7 +72,7 @@ export function recordActiveDayAt(userId: string, now: number) {
 /** Records the days numbered `firstDay` to `lastDay`, where day 1 is 1 June 2030. */
 export async function recordActiveDays(userId: string, firstDay: number, lastDay: number) {
   for (let day = firstDay; day <= lastDay; day++) {
-    await recordActiveDayAt(userId, Date.parse("2030-05-31T12:00+10:00") + day * DAY_MS);
+    await recordActiveDayAt(userId, Date.parse("2030-05-31T12:00+10:00") + day * MS_PER_DAY);
   }
 }
 

@@ -1,8 +1,9 @@
 import { Timestamp, type Firestore, type Transaction } from "firebase-admin/firestore";
 import { HttpsError } from "firebase-functions/https";
+import { MS_PER_DAY } from "../../../domain/schedule/calendar";
 
 /** Longer than the hour for which a deleted account's ID token stays valid. */
-const TOMBSTONE_LIFETIME_MS = 24 * 3_600_000;
+const TOMBSTONE_LIFETIME_MS = MS_PER_DAY;
 
 export function getTombstoneReference(firestore: Firestore, userId: string) {
   return firestore.doc(`deletedAccounts/${userId}`);

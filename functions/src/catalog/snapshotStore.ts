@@ -1,12 +1,13 @@
 import type { Firestore } from "firebase-admin/firestore";
 import { createHash } from "node:crypto";
 import { sumBy } from "../../../domain/numbers";
+import { MS_PER_HOUR } from "../../../domain/schedule/calendar";
 import { CHUNK_COLLECTION, getChunkPath, type SnapshotPart } from "../../../domain/schemas/catalog";
 import { assembleChunks, compressChunks } from "../../../domain/snapshot/chunks";
 
 const HASH_LENGTH = 32;
 /** Outlasts a rebuild that has uploaded its chunks but not yet switched versions. */
-const CHUNK_RETENTION_MS = 60 * 60 * 1000;
+const CHUNK_RETENTION_MS = MS_PER_HOUR;
 
 function listChunkPaths(part: SnapshotPart): string[] {
   return Array.from({ length: part.chunkCount }, (_, index) => getChunkPath(part, index));

@@ -1,4 +1,6 @@
-const WINDOW_MS = 60_000;
+import { MS_PER_MINUTE } from "../../../domain/schedule/calendar";
+
+const WINDOW_MS = MS_PER_MINUTE;
 
 /** Returns a function that counts a call and reports whether `key` is within the limit. */
 export function createCallRateLimiter(maxCallsPerMinute: number) {

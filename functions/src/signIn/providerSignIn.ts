@@ -3,6 +3,7 @@ import { logger } from "firebase-functions";
 import { z } from "zod";
 import { OAUTH_REDIRECT_URL } from "../../../domain/account/links";
 import { SIGN_IN_CODE_LIFETIME_MINUTES } from "../../../domain/limits";
+import { MS_PER_MINUTE } from "../../../domain/schedule/calendar";
 import {
   startProviderSignInContract,
   type finishProviderSignInContract,
@@ -23,7 +24,7 @@ type Grant = z.infer<typeof grantSchema>;
 /** Stores `data` under the hash of a new single-use token, and returns the token. */
 async function issueToken(collection: string, data: object, { firestore, now }: SignInContext) {
   const token = generateToken();
-  const expiresAt = Timestamp.fromMillis(now + SIGN_IN_CODE_LIFETIME_MINUTES * 60_000);
+  const expiresAt = Timestamp.fromMillis(now + SIGN_IN_CODE_LIFETIME_MINUTES * MS_PER_MINUTE);
   await firestore.doc(`${collection}/${hashText(token)}`).create({ ...data, expiresAt });
   return token;
 }

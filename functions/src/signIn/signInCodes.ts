@@ -5,6 +5,7 @@ import {
   MAX_ATTEMPTS_PER_SIGN_IN_CODE,
   SIGN_IN_CODE_LIFETIME_MINUTES,
 } from "../../../domain/limits";
+import { MS_PER_MINUTE } from "../../../domain/schedule/calendar";
 import { generateCode, generateToken, hashText } from "../common/tokens";
 import { createRefusal, type SignInContext } from "./signInGuards";
 
@@ -27,7 +28,7 @@ export async function issueSignInCode(email: string, { firestore, now }: SignInC
     codeHash: await hashCode(code, salt),
     salt,
     attemptCount: 0,
-    expiresAt: Timestamp.fromMillis(now + SIGN_IN_CODE_LIFETIME_MINUTES * 60_000),
+    expiresAt: Timestamp.fromMillis(now + SIGN_IN_CODE_LIFETIME_MINUTES * MS_PER_MINUTE),
   });
   return code;
 }

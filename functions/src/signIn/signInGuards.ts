@@ -1,12 +1,13 @@
 import { FieldValue, Timestamp, type Firestore } from "firebase-admin/firestore";
 import { HttpsError, type FunctionsErrorCode } from "firebase-functions/https";
 import { MAX_SIGN_IN_CALLS_PER_CLIENT, SIGN_IN_RATE_WINDOW_MINUTES } from "../../../domain/limits";
+import { MS_PER_MINUTE } from "../../../domain/schedule/calendar";
 import type { SignInRefusal } from "../../../domain/schemas/signIn";
 import type { PublicCallContext } from "../common/defineCallable";
 import { hashText } from "../common/tokens";
 import { getClientKey } from "./getClientKey";
 
-const WINDOW_MS = SIGN_IN_RATE_WINDOW_MINUTES * 60_000;
+const WINDOW_MS = SIGN_IN_RATE_WINDOW_MINUTES * MS_PER_MINUTE;
 
 export interface SignInContext {
   firestore: Firestore;
