@@ -22,11 +22,33 @@ const packageZones = [
   { target: ["./catalog", "./functions"], from: "./app" },
   { target: "./app", from: ["./catalog", "./functions"] },
   {
-    target: ["./index.ts", "./app", "./bench", "./catalog", "./domain", "./functions"],
+    target: ["./index.ts", "./app", "./bench", "./catalog", "./domain", "./functions", "./plugins"],
     from: ["./dev", "./tests"],
     message: "Only dev/ and tests import dev/ and tests/.",
   },
 ];
+
+/** Node and browsers provide these, so tests pass; Hermes and React Native may not. */
+const NON_HERMES_GLOBALS = [
+  "Buffer",
+  "crypto",
+  "document",
+  "Intl",
+  "localStorage",
+  "navigator",
+  "window",
+  "Worker",
+];
+const NON_HERMES_PROPERTIES = [
+  "fromAsync",
+  "groupBy",
+  "throwIfAborted",
+  "toReversed",
+  "toSorted",
+  "toSpliced",
+  "withResolvers",
+];
+const NON_HERMES_MESSAGE = "It is missing or unreliable in Hermes and React Native.";
 
 module.exports = defineConfig([
   globalIgnores(["build/", "**/dist/", "**/.expo/", "functions/lib/", "android/", "ios/"]),
@@ -56,6 +78,20 @@ module.exports = defineConfig([
     // Part of the entries: it assembles services, one of which is the map component.
     files: ["app/services/createPhoneServices.ts"],
     rules: { "import/no-restricted-paths": ["error", { zones: packageZones }] },
+  },
+  {
+    files: ["index.ts", "app/**", "domain/**"],
+    ignores: TEST_FILES,
+    rules: {
+      "no-restricted-globals": [
+        "error",
+        ...NON_HERMES_GLOBALS.map((name) => ({ name, message: NON_HERMES_MESSAGE })),
+      ],
+      "no-restricted-properties": [
+        "error",
+        ...NON_HERMES_PROPERTIES.map((property) => ({ property, message: NON_HERMES_MESSAGE })),
+      ],
+    },
   },
   {
     files: ["domain/**"],
