@@ -49,12 +49,14 @@ export function readCsv<Schema extends z.ZodObject>(
   const text = readText(filePath).replace(/\r\n?/g, "\n");
   const columns = Object.keys(schema.shape);
   const { delimiter, rowIndex: headerIndex, names } = findHeader(text, columns);
-  const locate = (rowIndex: number) => `${filePath}, row ${rowIndex + 1}`;
-  throwIfAny(listHeaderProblems(names, columns).map((issue) => `${locate(headerIndex)}, ${issue}`));
+  const describeRow = (rowIndex: number) => `${filePath}, row ${rowIndex + 1}`;
+  throwIfAny(
+    listHeaderProblems(names, columns).map((issue) => `${describeRow(headerIndex)}, ${issue}`),
+  );
 
   const { data, errors } = Papa.parse<string[]>(text, { delimiter });
   if (errors.length > 0) {
-    throw new CatalogError([`${locate(errors[0].row ?? headerIndex)}: ${errors[0].message}`]);
+    throw new CatalogError([`${describeRow(errors[0].row ?? headerIndex)}: ${errors[0].message}`]);
   }
   const minCellCount = Math.max(...columns.map((column) => names.indexOf(column))) + 1;
   const rows: CsvRow<z.output<Schema>>[] = [];
@@ -63,7 +65,9 @@ export function readCsv<Schema extends z.ZodObject>(
     const cells = data[rowIndex].map((cell) => cell.trim().normalize());
     if (cells.every((cell) => cell === "")) continue;
     if (cells.length < minCellCount || cells.slice(names.length).some((cell) => cell !== "")) {
-      problems.push(`${locate(rowIndex)}: ${cells.length} cells under ${names.length} columns`);
+      problems.push(
+        `${describeRow(rowIndex)}: ${cells.length} cells under ${names.length} columns`,
+      );
       continue;
     }
     const record = Object.fromEntries(names.map((name, index) => [name, cells[index]]));
@@ -71,7 +75,7 @@ export function readCsv<Schema extends z.ZodObject>(
     if (result.success) rows.push({ rowNumber: rowIndex + 1, value: result.data });
     for (const { path, message } of result.error?.issues ?? []) {
       const column = String(path[0]);
-      problems.push(`${locate(rowIndex)}, ${column}: ${message} (found "${record[column]}")`);
+      problems.push(`${describeRow(rowIndex)}, ${column}: ${message} (found "${record[column]}")`);
     }
   }
   throwIfAny(problems);

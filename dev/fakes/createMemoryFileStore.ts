@@ -18,7 +18,7 @@ export function createMemoryFileStore(readSource = rejectSource): MemoryFileStor
   const bytesByKey = new Map<string, Uint8Array>();
   let freeBytes = 32_000_000_000;
 
-  async function write(key: string, content: string | Uint8Array) {
+  async function writeContent(key: string, content: string | Uint8Array) {
     const bytes = typeof content === "string" ? strToU8(content) : content.slice();
     if (bytes.length > freeBytes) throw new Error(`ENOSPC: no space left to write key=${key}`);
     bytesByKey.set(key, bytes);
@@ -30,10 +30,10 @@ export function createMemoryFileStore(readSource = rejectSource): MemoryFileStor
       const bytes = bytesByKey.get(key);
       return bytes ? strFromU8(bytes) : null;
     },
-    write,
+    write: writeContent,
     async importFile(key, sourceUri) {
       const ownBytes = bytesByKey.get(sourceUri.replace(URI_PREFIX, ""));
-      await write(key, ownBytes ?? (await readSource(sourceUri)));
+      await writeContent(key, ownBytes ?? (await readSource(sourceUri)));
     },
     remove: async (key) => void bytesByKey.delete(key),
     list: async (directoryKey) =>

@@ -58,7 +58,7 @@ export async function startIdentityProvider(options: {
   const getIssuer = (provider: string) =>
     `http://${options.publicHost}:${options.port}/${provider}`;
 
-  function approve(parameters: FormFields): FormFields {
+  function approveRequest(parameters: FormFields): FormFields {
     const { state, email, cancel, claims = "{}" } = parameters;
     if (cancel) return { state, error: "access_denied" };
     const code = generateToken();
@@ -99,7 +99,7 @@ export async function startIdentityProvider(options: {
   /** Approves without a browser, and returns where the links function then sends the browser. */
   async function completeAuthorization(request: Request, response: Response) {
     const parameters: FormFields = request.body;
-    const reply = new URLSearchParams(approve(parameters));
+    const reply = new URLSearchParams(approveRequest(parameters));
     const { redirect_uri: redirectUri, response_mode: responseMode } = parameters;
     const returned = await (responseMode === "form_post"
       ? fetch(redirectUri, { method: "POST", body: reply, redirect: "manual" })
@@ -123,7 +123,9 @@ export async function startIdentityProvider(options: {
     .get("/:provider/authorize", (request, response) => {
       response.send(renderConsentPage(request.params.provider, request.query as FormFields).markup);
     })
-    .post("/:provider/approve", ({ body }, response) => sendReply(response, body, approve(body)))
+    .post("/:provider/approve", ({ body }, response) =>
+      sendReply(response, body, approveRequest(body)),
+    )
     .post("/:provider/authorize", completeAuthorization)
     .post("/:provider/token", issueTokens)
     .post("/:provider/revoke", (request, response) => {

@@ -67,11 +67,11 @@ export function startProcessGroup(options: ProcessGroupOptions): ProcessGroup {
     if (isRunning && child.pid) process.kill(-child.pid, signal);
   }
 
-  async function stop() {
+  async function stopGroup() {
     sendSignal("SIGINT");
     await Promise.race([exited, delay(SHUTDOWN_TIMEOUT_MS, undefined, { ref: false })]);
     sendSignal("SIGKILL");
   }
 
-  return { exited, waitForOutput, createExitError, stop };
+  return { exited, waitForOutput, createExitError, stop: stopGroup };
 }

@@ -7,7 +7,7 @@ function readPortOffset(): number {
   const offset = Number(process.env.PORT_OFFSET ?? 0);
   if (!Number.isInteger(offset) || offset < 0 || offset > MAX_PORT_OFFSET) {
     throw new Error(
-      `PORT_OFFSET must be an integer from 0 to ${MAX_PORT_OFFSET}, got "${process.env.PORT_OFFSET}".`,
+      `PORT_OFFSET must be an integer from 0 to ${MAX_PORT_OFFSET}, but is "${process.env.PORT_OFFSET}".`,
     );
   }
   return offset;

@@ -12,7 +12,7 @@ import { openDataset, packDataset } from "./packedDataset";
 
 const dataset = openDataset(packDataset(createDataset(), SYNTHETIC_COASTLINES));
 
-function build(routeSources, roadOverrides = []) {
+function buildWithContent(routeSources, roadOverrides = []) {
   return buildCatalog(dataset, { routeSources, roadOverrides });
 }
 
@@ -22,26 +22,29 @@ function listSurfaces({ graph }) {
 }
 
 test("a segment's grading sets the surface of its roads, except a sealed highway", () => {
-  expect(listSurfaces(build([createRouteSource("a")]))).toEqual(["sealed", "gravel"]);
+  expect(listSurfaces(buildWithContent([createRouteSource("a")]))).toEqual(["sealed", "gravel"]);
 });
 
 test("a segment that lies wholly on a sealed highway regrades it", () => {
   const source = createRouteSource("a", { stops: [TOWN, TURNOFF] });
-  expect(listSurfaces(build([source]))).toEqual(["gravel", "unknown"]);
+  expect(listSurfaces(buildWithContent([source]))).toEqual(["gravel", "unknown"]);
 });
 
 test("the rougher grading wins where segments disagree", () => {
   const sources = [createRouteSource("a", { grading: "4wd_only" }), createRouteSource("b")];
-  expect(listSurfaces(build(sources))).toEqual(["sealed", "4wd_only"]);
+  expect(listSurfaces(buildWithContent(sources))).toEqual(["sealed", "4wd_only"]);
 });
 
 test("a named-road override wins over a segment, in any letter case", () => {
   const overrides = [{ roadName: "STATION road", surface: "4wd_only" }];
-  expect(listSurfaces(build([createRouteSource("a")], overrides))).toEqual(["sealed", "4wd_only"]);
+  expect(listSurfaces(buildWithContent([createRouteSource("a")], overrides))).toEqual([
+    "sealed",
+    "4wd_only",
+  ]);
 });
 
 test("a route's distance and fuel stops come from the router", () => {
-  expect(build([createRouteSource("a")]).routes[0].route).toMatchObject({
+  expect(buildWithContent([createRouteSource("a")]).routes[0].route).toMatchObject({
     distanceKm: expect.closeTo(201.6, 0),
     fuelStopKms: [50],
     longestFuelGapKm: expect.closeTo(151.2, 0),
@@ -49,22 +52,26 @@ test("a route's distance and fuel stops come from the router", () => {
 });
 
 test("the public route has no stops, via points or tips", () => {
-  const { route } = build([createRouteSource("a")]).routes[0];
+  const { route } = buildWithContent([createRouteSource("a")]).routes[0];
   expect(JSON.stringify(route)).not.toMatch(/"(stops|via|tips)"/);
 });
 
 test("a route with a stop at sea is skipped with the reason", () => {
   const stops = [TOWN, { label: "Reef", lat: -35, lng: 130 }];
-  const catalog = build([createRouteSource("a", { stops })]);
+  const catalog = buildWithContent([createRouteSource("a", { stops })]);
   expect(catalog.routes).toEqual([]);
   expect(catalog.routeErrors.get("a").message).toMatch(/Town to Reef.*at sea/);
 });
 
 test("a route with a stop far from every road is skipped as missing roads", () => {
   const stops = [TOWN, { label: "Dune", lat: -27, lng: 135 }];
-  expect(build([createRouteSource("a", { stops })]).routeErrors.get("a").isMissingRoads).toBe(true);
+  expect(
+    buildWithContent([createRouteSource("a", { stops })]).routeErrors.get("a").isMissingRoads,
+  ).toBe(true);
 });
 
 test("the same inputs give the same bytes", () => {
-  expect(build([createRouteSource("a")]).parts).toEqual(build([createRouteSource("a")]).parts);
+  expect(buildWithContent([createRouteSource("a")]).parts).toEqual(
+    buildWithContent([createRouteSource("a")]).parts,
+  );
 });

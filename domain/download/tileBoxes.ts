@@ -38,10 +38,10 @@ export function findEnclosingBox({ west, south, east, north }: Bounds, level: Ti
 
 export function getBoxBounds({ level, minX, minY, maxX, maxY }: TileBox): Bounds {
   const tileCount = 2 ** TILE_LEVELS[level].packZoom;
-  const unproject = (x: number, y: number) =>
+  const unprojectCorner = (x: number, y: number) =>
     unprojectMercator({ x: x / tileCount, y: y / tileCount });
-  const northWest = unproject(minX + REGION_INSET, minY + REGION_INSET);
-  const southEast = unproject(maxX + 1 - REGION_INSET, maxY + 1 - REGION_INSET);
+  const northWest = unprojectCorner(minX + REGION_INSET, minY + REGION_INSET);
+  const southEast = unprojectCorner(maxX + 1 - REGION_INSET, maxY + 1 - REGION_INSET);
   return { west: northWest.lng, south: southEast.lat, east: southEast.lng, north: northWest.lat };
 }
 

@@ -87,6 +87,6 @@ export function describeArrival(stops: readonly ItineraryStop[]): FollowAlert {
 /** Speech engines differ on whether they expand "km". */
 export function toSpeech({ title, message }: FollowAlert): string {
   return `${title}. ${message}`
-    .replace(/(^|\s)1 km\b/g, "$11 kilometre")
+    .replace(/(^1|\s1) km\b/g, "$1 kilometre")
     .replace(/(\d) km\b/g, "$1 kilometres");
 }

@@ -54,9 +54,9 @@ export function isDraftEmpty({ note, kmText, photoKeys }: JournalDraft): boolean
 }
 
 export function hasSameContent(first: JournalDraft, second: JournalDraft): boolean {
-  const serialize = ({ date, note, kmText, photoKeys }: JournalDraft) =>
+  const serializeContent = ({ date, note, kmText, photoKeys }: JournalDraft) =>
     JSON.stringify([date, note, kmText, photoKeys]);
-  return serialize(first) === serialize(second);
+  return serializeContent(first) === serializeContent(second);
 }
 
 /**

@@ -2,7 +2,7 @@ import fc from "fast-check";
 import { createJournalEntry } from "../../dev/fakes/createJournalEntry";
 import { resolveEntryConflict } from "./resolveEntryConflict";
 
-function resolve(localFields, remoteFields) {
+function resolveEdits(localFields, remoteFields) {
   const base = createJournalEntry({ note: "Emus." });
   return resolveEntryConflict({ ...base, ...localFields }, { ...base, ...remoteFields }, "copy");
 }
@@ -10,16 +10,16 @@ function resolve(localFields, remoteFields) {
 const createKeys = (prefix, count) => Array.from({ length: count }, (_, index) => prefix + index);
 
 test("takes the note that extends the other", () => {
-  expect(resolve({}, { note: "Emus. And a dingo." }).merged.note).toBe("Emus. And a dingo.");
+  expect(resolveEdits({}, { note: "Emus. And a dingo." }).merged.note).toBe("Emus. And a dingo.");
 });
 
 test("keeps each phone's new lines, and shared lines once", () => {
-  const { merged } = resolve({ note: "Emus.\nFlat tyre." }, { note: "Emus.\nPub dinner." });
+  const { merged } = resolveEdits({ note: "Emus.\nFlat tyre." }, { note: "Emus.\nPub dinner." });
   expect(merged.note).toBe("Emus.\nPub dinner.\n\nFlat tyre.");
 });
 
 test("records the other phone's date and distance in the note", () => {
-  expect(resolve({ km: 310 }, { km: 312.5, date: "2027-06-08" }).merged).toMatchObject({
+  expect(resolveEdits({ km: 310 }, { km: 312.5, date: "2027-06-08" }).merged).toMatchObject({
     km: 310,
     note: "Emus.\n\n(Another phone had 8 June 2027 and 312.5 km.)",
   });
@@ -27,7 +27,7 @@ test("records the other phone's date and distance in the note", () => {
 
 test("keeps both entries, and counts the distance once, when the photos exceed the limit", () => {
   const photoKeys = createKeys("local", 12);
-  expect(resolve({ photoKeys }, { photoKeys: createKeys("remote", 12) })).toMatchObject({
+  expect(resolveEdits({ photoKeys }, { photoKeys: createKeys("remote", 12) })).toMatchObject({
     copy: { id: "copy", photoKeys, km: null },
   });
 });
@@ -39,7 +39,7 @@ test("never loses a line or a photo of either phone", () => {
   });
   fc.assert(
     fc.property(fieldsArbitrary, fieldsArbitrary, (local, remote) => {
-      const { merged, copy } = resolve(local, remote);
+      const { merged, copy } = resolveEdits(local, remote);
       const survivors = merged ? [merged] : [remote, copy];
       const survivingText = survivors.map(({ note }) => note).join("\n");
       for (const line of `${local.note}\n${remote.note}`.split("\n")) {

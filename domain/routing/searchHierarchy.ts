@@ -26,7 +26,7 @@ function searchUpward(hierarchy: Hierarchy, terminals: readonly Terminal[]): Map
   const labels = new Map<number, Label>();
   const queue = new FlatQueue<Label>();
 
-  function relax(node: number, cost: number, parent: Label | null): void {
+  function relaxLabel(node: number, cost: number, parent: Label | null): void {
     const previous = labels.get(node);
     if (previous && previous.cost <= cost) return;
     const label = { node, cost, parent };
@@ -34,12 +34,12 @@ function searchUpward(hierarchy: Hierarchy, terminals: readonly Terminal[]): Map
     queue.push(label, cost);
   }
 
-  for (const { node, cost } of terminals) relax(node, cost, null);
+  for (const { node, cost } of terminals) relaxLabel(node, cost, null);
   for (let label = queue.pop(); label; label = queue.pop()) {
     if (labels.get(label.node) !== label) continue;
     const endArc = offsets[label.node + 1];
     for (let arc = offsets[label.node]; arc < endArc; arc++) {
-      relax(targets[arc], label.cost + costs[arc], label);
+      relaxLabel(targets[arc], label.cost + costs[arc], label);
     }
   }
   return labels;

@@ -8,7 +8,7 @@ import { listNearestServices, summariseNearestServices } from "./nearestServices
 const ORIGIN = { lat: -25, lng: 135 };
 
 /** Each entry is a category and its distance north of `ORIGIN`, in degrees. */
-function summarise(offsetByCategory) {
+function summarizeOffsets(offsetByCategory) {
   const places = Object.entries<number>(offsetByCategory).map(([category, offset]) =>
     createPlace({ name: category, category, lat: ORIGIN.lat + offset, lng: ORIGIN.lng }),
   );
@@ -41,25 +41,25 @@ test("equals a brute-force scan of the seed, for each category", () => {
 });
 
 test("sorts the summary by distance", () => {
-  const services = summarise({ hospital: 2, mechanic: 3, roadhouse: 1 });
+  const services = summarizeOffsets({ hospital: 2, mechanic: 3, roadhouse: 1 });
   expect(listCategories(services)).toEqual(["roadhouse", "hospital", "mechanic"]);
 });
 
 test("includes a clinic that is nearer than the hospital", () => {
-  const services = summarise({ hospital: 2, remote_clinic: 1 });
+  const services = summarizeOffsets({ hospital: 2, remote_clinic: 1 });
   expect(listCategories(services)).toEqual(["remote_clinic", "hospital"]);
 });
 
 test("omits a clinic that is further than the hospital", () => {
-  expect(listCategories(summarise({ hospital: 1, remote_clinic: 2 }))).toEqual(["hospital"]);
+  expect(listCategories(summarizeOffsets({ hospital: 1, remote_clinic: 2 }))).toEqual(["hospital"]);
 });
 
 test("gives the bearing from the traveller to the service", () => {
-  expect(summarise({ hospital: -1 })[0].bearing).toBeCloseTo(180);
+  expect(summarizeOffsets({ hospital: -1 })[0].bearing).toBeCloseTo(180);
 });
 
 test("has no road distance without roads", () => {
-  expect(summarise({ hospital: 1 })[0].roadKm).toBeNull();
+  expect(summarizeOffsets({ hospital: 1 })[0].roadKm).toBeNull();
 });
 
 test("adds the road distance with roads", () => {

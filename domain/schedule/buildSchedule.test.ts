@@ -12,20 +12,20 @@ const createStop = (town, hours, nights = 0) => ({
   nights,
   leg: hours === null ? null : { durationMin: hours * 60, distanceKm: hours * 90 },
 });
-const schedule = (stops, startDate = "2027-01-15") =>
+const scheduleStops = (stops, startDate = "2027-01-15") =>
   buildSchedule({ startDate, departureTime: "08:00", stops }, TODAY);
-const listDates = (stops) => schedule(stops).days.map((day) => day.date);
+const listDates = (stops) => scheduleStops(stops).days.map((day) => day.date);
 
 describe("buildSchedule", () => {
   const start = createStop(NORSEMAN, null);
 
   it("gives an arrival in the zone of its stop", () => {
-    const { stops } = schedule([start, createStop(EUCLA, 8)]);
+    const { stops } = scheduleStops([start, createStop(EUCLA, 8)]);
     expect(formatTime(stops[1].arrivalAt, EUCLA.timeZone)).toBe("4:45 pm");
   });
 
   it("arrives at the start time plus the legs when there are no nights", () => {
-    const { stops } = schedule([start, createStop(EUCLA, 8), createStop(ADELAIDE, 20)]);
+    const { stops } = scheduleStops([start, createStop(EUCLA, 8), createStop(ADELAIDE, 20)]);
     expect(stops[2].arrivalAt - stops[0].departureAt).toBe(28 * 3_600_000);
   });
 
@@ -43,17 +43,17 @@ describe("buildSchedule", () => {
 
   it("leaves at the same clock time after daylight saving starts", () => {
     const stops = [createStop(ADELAIDE, null), createStop(ADELAIDE, 1, 1), createStop(ADELAIDE, 1)];
-    const [first, second] = schedule(stops, "2027-10-02").days;
+    const [first, second] = scheduleStops(stops, "2027-10-02").days;
     expect(second.departureAt - first.departureAt).toBe(23 * 3_600_000);
   });
 
   it("gives the sunset at the day's last stop", () => {
-    const [day] = schedule([start, createStop(ADELAIDE, 2)], "2027-06-21").days;
+    const [day] = scheduleStops([start, createStop(ADELAIDE, 2)], "2027-06-21").days;
     expect(formatTime(day.sunsetAt, ADELAIDE.timeZone)).toMatch(/^5:1\d pm$/);
   });
 
   it("starts today when the trip has no date", () => {
-    expect(schedule([start], null)).toMatchObject({ hasStartDate: false, startDate: TODAY });
+    expect(scheduleStops([start], null)).toMatchObject({ hasStartDate: false, startDate: TODAY });
   });
 
   const anyStops = fc
@@ -67,7 +67,7 @@ describe("buildSchedule", () => {
     fc.assert(
       fc.property(anyStops, (stops) => {
         const legs = stops.slice(1).map((stop) => stop.leg);
-        const { days } = schedule(stops);
+        const { days } = scheduleStops(stops);
         expect(sum(days, "distanceKm")).toBe(sum(legs, "distanceKm"));
         expect(sum(days, "durationMin")).toBe(sum(legs, "durationMin"));
       }),
@@ -78,7 +78,7 @@ describe("buildSchedule", () => {
   it("never leaves a stop before arriving", () => {
     fc.assert(
       fc.property(anyStops, (stops) =>
-        schedule(stops)
+        scheduleStops(stops)
           .stops.slice(1, -1)
           .every((stop) => stop.departureAt >= stop.arrivalAt),
       ),

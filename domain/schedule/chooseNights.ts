@@ -31,7 +31,10 @@ function computeDayCost(amount: number, limit: number): number {
   return ratio > 1 ? EXCESS_COST * ratio : 1 + SLACK_COST * (1 - ratio) ** 2;
 }
 
-function thinOptions<Option extends NightOption>(options: readonly Option[], limit: number) {
+function selectBestPerBucket<Option extends NightOption>(
+  options: readonly Option[],
+  limit: number,
+) {
   const bestByBucket = new Map<number, Option>();
   for (const option of options) {
     const bucket = Math.floor((option.position / limit) * BUCKETS_PER_DAY);
@@ -50,7 +53,7 @@ export function chooseNights<Option extends NightOption>(
   options: readonly Option[],
   limit: number,
 ): Option[] {
-  const candidates = thinOptions(options, limit);
+  const candidates = selectBestPerBucket(options, limit);
   const nodes = [start, ...candidates, end];
   const costs = new Float64Array(nodes.length).fill(Infinity, 1);
   const previousIndexes = new Int32Array(nodes.length);

@@ -14,7 +14,7 @@ const TRIP = createHighwayTrip([0, 800]);
 const createCamp = (km, category = "free_camp", northKm = 0) =>
   createPlace({ name: `Camp ${km}`, category, ...getHighwayPoint(km, northKm) });
 
-function split(places, { trip = TRIP, graph = null, ...options } = {}) {
+function splitTrip(places, { trip = TRIP, graph = null, ...options } = {}) {
   const splitOptions = { unit: "km", limit: 300, style: "free_camps", ...options };
   return splitIntoDays(trip, createPlaceIndex({ places }), graph, splitOptions);
 }
@@ -24,26 +24,29 @@ const listLabels = (days) => days.map((day) => day.label);
 describe("splitIntoDays", () => {
   it("proposes the fewest nights, in even days", () => {
     const camps = [100, 270, 298, 400, 530, 595].map((km) => createCamp(km));
-    expect(listLabels(split(camps))).toEqual(["Camp 270", "Camp 530", "Km 800"]);
+    expect(listLabels(splitTrip(camps))).toEqual(["Camp 270", "Camp 530", "Km 800"]);
   });
 
   it("limits hours as well as km", () => {
     const camps = [200, 400, 600].map((km) => createCamp(km));
-    expect(listLabels(split(camps, { unit: "hours", limit: 6 }))).toEqual(["Camp 400", "Km 800"]);
+    expect(listLabels(splitTrip(camps, { unit: "hours", limit: 6 }))).toEqual([
+      "Camp 400",
+      "Km 800",
+    ]);
   });
 
   it("prefers the travel style", () => {
     const camps = [createCamp(400), createCamp(320, "caravan_park")];
-    expect(split(camps, { limit: 500, style: "caravan_parks" })[0].label).toBe("Camp 320");
+    expect(splitTrip(camps, { limit: 500, style: "caravan_parks" })[0].label).toBe("Camp 320");
   });
 
   it("marks a night of another style when the chosen style has none", () => {
-    const [day] = split([createCamp(400, "roadhouse")], { limit: 500 });
+    const [day] = splitTrip([createCamp(400, "roadhouse")], { limit: 500 });
     expect(day.night).toMatchObject({ isPreferred: false });
   });
 
   it("marks the day on which no stop was found", () => {
-    expect(split([createCamp(250), createCamp(700)]).map((day) => day.isOverLimit)).toEqual([
+    expect(splitTrip([createCamp(250), createCamp(700)]).map((day) => day.isOverLimit)).toEqual([
       false,
       true,
       false,
@@ -52,19 +55,19 @@ describe("splitIntoDays", () => {
 
   it("keeps an existing night, and adds none to a day within the limit", () => {
     const trip = createHighwayTrip([0, createHighwayStop(250, 2), 800]);
-    const days = split([createCamp(120), createCamp(520)], { trip });
+    const days = splitTrip([createCamp(120), createCamp(520)], { trip });
     expect(listLabels(days)).toEqual(["Km 250", "Camp 520", "Km 800"]);
   });
 
   it("drops a camp that the road graph cannot reach", () => {
     const camps = [createCamp(400, "free_camp", 4), createCamp(480, "campground")];
-    expect(split(camps, { limit: 500, graph: highwayGraph })[0].label).toBe("Camp 480");
+    expect(splitTrip(camps, { limit: 500, graph: highwayGraph })[0].label).toBe("Camp 480");
   });
 
   it("has days that sum to the trip's distance", () => {
     fc.assert(
       fc.property(fc.uniqueArray(fc.nat(800)), fc.integer({ min: 50, max: 900 }), (kms, limit) => {
-        const days = split(
+        const days = splitTrip(
           kms.map((km) => createCamp(km)),
           { limit },
         );
@@ -78,7 +81,7 @@ describe("splitIntoDays", () => {
 
 describe("addNights", () => {
   function acceptSplit(trip) {
-    const days = split([createCamp(270), createCamp(530)], { trip });
+    const days = splitTrip([createCamp(270), createCamp(530)], { trip });
     const { stops } = addNights(
       trip,
       days.flatMap((day) => day.night ?? []),

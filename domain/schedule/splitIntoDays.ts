@@ -77,16 +77,18 @@ function chooseRoutedNights(
   for (let round = 1; ; round++) {
     const chosen = chooseNights(start, end, options, limit);
     const replacements = new Map(
-      chosen.filter((option) => !routedOptions.has(option)).map((o) => [o, routeOption(o)]),
+      chosen
+        .filter((option) => !routedOptions.has(option))
+        .map((option) => [option, routeOption(option)]),
     );
-    const replace = (list: readonly DayEnd[]) =>
+    const replaceOptions = (list: readonly DayEnd[]) =>
       list.flatMap((option) =>
         replacements.has(option) ? (replacements.get(option) ?? []) : option,
       );
     const isSettled = [...replacements].every(([option, routed]) => option === routed);
-    if (isSettled || round === MAX_ROUTING_ROUND_COUNT) return replace(chosen);
+    if (isSettled || round === MAX_ROUTING_ROUND_COUNT) return replaceOptions(chosen);
     replacements.forEach((routed) => routed && routedOptions.add(routed));
-    options = replace(options);
+    options = replaceOptions(options);
   }
 }
 

@@ -52,7 +52,7 @@ function hasPrefix(vocabulary: readonly string[], prefix: string): boolean {
 function visitEdits(
   vocabulary: readonly string[],
   word: string,
-  visit: (edit: string, penalty: number) => void,
+  visitEdit: (edit: string, penalty: number) => void,
 ): void {
   for (let index = 0; index <= word.length; index++) {
     const head = word.slice(0, index);
@@ -61,12 +61,12 @@ function visitEdits(
     const tail = word.slice(index + 1);
     const penalty = index === 0 ? FIRST_LETTER_TYPO_PENALTY : TYPO_PENALTY;
     const isCommonDeletion = rest[0] === word[index - 1] || rest === "s";
-    if (rest) visit(head + tail, isCommonDeletion ? COMMON_TYPO_PENALTY : penalty);
-    if (tail) visit(head + tail[0] + rest[0] + tail.slice(1), penalty);
+    if (rest) visitEdit(head + tail, isCommonDeletion ? COMMON_TYPO_PENALTY : penalty);
+    if (tail) visitEdit(head + tail[0] + rest[0] + tail.slice(1), penalty);
     for (const letter of LETTERS) {
       const isCommonInsertion = letter === word[index - 1] || letter + rest === "s";
-      visit(head + letter + rest, isCommonInsertion ? COMMON_TYPO_PENALTY : penalty);
-      if (rest) visit(head + letter + tail, penalty);
+      visitEdit(head + letter + rest, isCommonInsertion ? COMMON_TYPO_PENALTY : penalty);
+      if (rest) visitEdit(head + letter + tail, penalty);
     }
   }
 }

@@ -34,8 +34,8 @@ const index = createPlaceIndex({
   ],
 });
 
-const search = (text, options = {}) => searchIndex(index, { text, ...options }).results;
-const searchNames = (text, options = {}) => search(text, options).map((result) => result.name);
+const searchText = (text, options = {}) => searchIndex(index, { text, ...options }).results;
+const searchNames = (text, options = {}) => searchText(text, options).map((result) => result.name);
 
 test.each([
   ["mt isa", "Mount Isa"],
@@ -68,11 +68,11 @@ test.each([
   ["richmond n.s.w.", "NSW"],
   ["richmond new s", "NSW"],
 ])("%s ranks the one in %s first", (text, state) => {
-  expect(search(text)[0]).toMatchObject({ name: "Richmond", state });
+  expect(searchText(text)[0]).toMatchObject({ name: "Richmond", state });
 });
 
 test("ranks the nearer of two similar towns first", () => {
-  expect(search("richmond", { near: CANBERRA })[0]).toMatchObject({ state: "NSW" });
+  expect(searchText("richmond", { near: CANBERRA })[0]).toMatchObject({ state: "NSW" });
 });
 
 test("lists a town once when two sources record it", () => {
@@ -80,11 +80,11 @@ test("lists a town once when two sources record it", () => {
 });
 
 test.each(["zzzzqq", "???", "birdsxxlle"])("%s finds nothing", (text) => {
-  expect(search(text)).toEqual([]);
+  expect(searchText(text)).toEqual([]);
 });
 
 test("coordinates give one result that describes the position", () => {
-  expect(search("-29.542, 138.06")).toEqual([
+  expect(searchText("-29.542, 138.06")).toEqual([
     { type: "coordinates", name: "12 km north of Marree", lat: -29.542, lng: 138.06 },
   ]);
 });

@@ -19,8 +19,9 @@ function formatLabels(stops: readonly ItineraryStop[]): string {
 function describeStartDate(previous: string | null, current: string | null): string {
   if (current === null) return "The start date was taken off";
   if (previous === null) return `Starts ${formatDate(current)}`;
-  const format = previous.slice(0, 4) === current.slice(0, 4) ? formatDate : formatDateWithYear;
-  return `Starts ${format(current)}, not ${format(previous)}`;
+  const formatStart =
+    previous.slice(0, 4) === current.slice(0, 4) ? formatDate : formatDateWithYear;
+  return `Starts ${formatStart(current)}, not ${formatStart(previous)}`;
 }
 
 function describeSettings(previous: TripPlan, current: TripPlan): string[] {

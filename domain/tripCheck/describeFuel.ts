@@ -19,7 +19,7 @@ export function describeGap({ stops }: Itinerary, { from, to, distanceKm }: Fuel
   return `${ends} is ${formatKm(distanceKm)}.`;
 }
 
-/** "Your safe range on these roads is 490 km." */
+/** "Your safe range on that road is 490 km." */
 export function describeRange(vehicle: Vehicle, gap: FuelGap): string {
   const surfaceFactor =
     gap.distanceKm > 0 ? gap.sealedEquivalentKm / gap.distanceKm : SURFACE_FACTORS.sealed;

@@ -63,7 +63,7 @@ test.each([
   ["a nearby stop on a covered date", offsetPoint(TOWNS.marree, 10), "2027-06-07", true],
   ["a distant stop", TOWNS.williamCreek, "2027-06-07", false],
   ["a later date", TOWNS.marree, "2027-06-08", false],
-])("for %s, whether the forecast applies is as expected", (_, stop, date, isExpected) => {
+])("selects the forecast for %s", (_, stop, date, isExpected) => {
   const day = { date: "2027-06-07" };
   const forecast = { locations: [{ ...TOWNS.marree, days: [day] }] };
   expect(findDailyWeather(forecast, { date, stop })).toBe(isExpected ? day : null);

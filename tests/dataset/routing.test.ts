@@ -13,7 +13,7 @@ import { computePathCost, createReferenceRouter } from "../support/referenceRout
 const DISTANCES_PATH = path.join(REFERENCE_DIRECTORY, "distances.csv");
 const { graph, parts } = readCatalog(DATASET_DIRECTORY);
 
-function route([fromLat, fromLng], [toLat, toLng], vehicleClass) {
+function routeBetween([fromLat, fromLng], [toLat, toLng], vehicleClass) {
   const request = { from: { lat: fromLat, lng: fromLng }, to: { lat: toLat, lng: toLng }, via: [] };
   return routeLeg(graph, request, vehicleClass).leg;
 }
@@ -28,7 +28,7 @@ test("a 4WD's median distance error is at most 2%", () => {
 });
 
 test("a caravan from Derby to Kununurra takes the highway", () => {
-  const leg = route([-17.303, 123.629], [-15.774, 128.739], "caravan");
+  const leg = routeBetween([-17.303, 123.629], [-15.774, 128.739], "caravan");
   expect(Math.abs(leg.distanceKm - 905)).toBeLessThan(15);
   expect(leg.surfaceKm.sealed).toBeGreaterThan(890);
 });
@@ -36,7 +36,7 @@ test("a caravan from Derby to Kununurra takes the highway", () => {
 test.each(vehicleClassSchema.options)(
   "a %s goes from Oodnadatta to Birdsville by Marree, not across the Simpson Desert",
   (vehicleClass) => {
-    const leg = route([-27.546, 135.446], [-25.899, 139.352], vehicleClass);
+    const leg = routeBetween([-27.546, 135.446], [-25.899, 139.352], vehicleClass);
     expect(Math.abs(leg.distanceKm - 920)).toBeLessThan(20);
     expect(leg.surfaceKm["4wd_only"]).toBeLessThan(1);
   },
@@ -45,14 +45,14 @@ test.each(vehicleClassSchema.options)(
 test.each(vehicleClassSchema.options)(
   "86 km of Kimberley gravel takes a %s 75 to 121 min",
   (vehicleClass) => {
-    const { durationMin } = route([-16.6575, 125.9282], [-17.1497, 125.4567], vehicleClass);
+    const { durationMin } = routeBetween([-16.6575, 125.9282], [-17.1497, 125.4567], vehicleClass);
     expect(durationMin).toBeGreaterThanOrEqual(75);
     expect(durationMin).toBeLessThanOrEqual(121);
   },
 );
 
 test("a 2WD from Marree to William Creek gets a road route that names its gravel", () => {
-  const leg = route([-29.6456, 138.0636], [-28.907, 136.34], "2wd");
+  const leg = routeBetween([-29.6456, 138.0636], [-28.907, 136.34], "2wd");
   expect(leg).toMatchObject({ isEstimate: false, surfaceKm: { gravel: expect.closeTo(204, -1) } });
 });
 
@@ -61,18 +61,18 @@ test("the Anne Beadell Highway is 4WD only throughout", () => {
     [-28.635, 132.204],
     [-28.35, 127.517],
   ];
-  const leg = route(emuJunction, ilkurlka, "4wd");
+  const leg = routeBetween(emuJunction, ilkurlka, "4wd");
   expect(leg.surfaceKm["4wd_only"]).toBeCloseTo(leg.distanceKm - leg.offRoadKm, 1);
 });
 
 test("Melbourne to Hobart takes the ferry", () => {
-  expect(route([-37.814, 144.963], [-42.881, 147.325], "2wd").ferryKm).toBe(448);
+  expect(routeBetween([-37.814, 144.963], [-42.881, 147.325], "2wd").ferryKm).toBe(448);
 });
 
 test("Kangaroo Island has roads, but none from the mainland", () => {
   const kingscote = [-35.655, 137.639];
-  expect(route(kingscote, [-35.72, 137.94], "2wd").isEstimate).toBe(false);
-  expect(route([-34.928, 138.6], kingscote, "2wd").problem).toBe("no_road");
+  expect(routeBetween(kingscote, [-35.72, 137.94], "2wd").isEstimate).toBe(false);
+  expect(routeBetween([-34.928, 138.6], kingscote, "2wd").problem).toBe("no_road");
 });
 
 test.each(["fastest", "sealed"])("%s path costs equal ngraph.path's", (profile) => {

@@ -16,7 +16,7 @@ const MAX_COMPRESSED_BYTES = 3_800_000;
 const dataset = readDataset(DATASET_DIRECTORY);
 const bytes = buildPlaceSnapshot(dataset);
 const index = openPlaceIndex(bytes);
-const search = (text, options = {}) => searchIndex(index, { text, ...options }).results;
+const searchText = (text, options = {}) => searchIndex(index, { text, ...options }).results;
 const towns = dataset.localities.filter(({ kind }) => kind === "town" || kind === "city");
 
 function computeRecall(isFound) {
@@ -58,22 +58,26 @@ test.each([
   ["cradle mountain", "Cradle Mountain", "TAS"],
   ["Broken Hill NSW 2880", "Broken Hill", "NSW"],
 ])("%s ranks %s, %s first", (text, name, state) => {
-  expect(search(text)[0]).toMatchObject({ name, state });
+  expect(searchText(text)[0]).toMatchObject({ name, state });
 });
 
 test("nearness decides between namesakes", () => {
   const near = { lat: -41.43, lng: 147.14 };
-  expect(search("derby", { near })[0]).toMatchObject({ name: "Derby", state: "TAS" });
+  expect(searchText("derby", { near })[0]).toMatchObject({ name: "Derby", state: "TAS" });
 });
 
 test("a town's name and state rank it first", () => {
-  const recall = computeRecall(({ name, state }) => search(`${name} ${state}`)[0]?.name === name);
+  const recall = computeRecall(
+    ({ name, state }) => searchText(`${name} ${state}`)[0]?.name === name,
+  );
   expect(recall).toBeGreaterThan(0.99);
 });
 
 test("a town with its fourth letter left out is among the first five", () => {
   const recall = computeRecall(({ name }) =>
-    search(name.slice(0, 3) + name.slice(4), { limit: 5 }).some((result) => result.name === name),
+    searchText(name.slice(0, 3) + name.slice(4), { limit: 5 }).some(
+      (result) => result.name === name,
+    ),
   );
   expect(recall).toBeGreaterThan(0.9);
 });

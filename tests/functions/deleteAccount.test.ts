@@ -9,7 +9,7 @@ import { finishProviderSignInContract } from "../../domain/schemas/signIn";
 import { getSignInCodeReference } from "../../functions/src/signIn/signInCodes";
 import { callFunction, fetchIdToken } from "../support/callFunction";
 import {
-  authorize,
+  authorizeProvider,
   createMember,
   readDocument,
   recordActiveDays,
@@ -123,7 +123,7 @@ test("the address can sign up again as a new account", async () => {
 
 test("revokes the Sign in with Apple token", async () => {
   const member = await createMember();
-  await callFunction(finishProviderSignInContract, await authorize("apple", member), null);
+  await callFunction(finishProviderSignInContract, await authorizeProvider("apple", member), null);
   await deleteAccount(member);
   const response = await fetch(`http://${LOOPBACK_HOST}:${PORTS.identity}/revoked-tokens`);
   expect(await response.json()).toContain(`refresh:${member.email}`);

@@ -4,7 +4,7 @@ import { getEmulatorAdmin } from "../../dev/stack/admin";
 import { finishProviderSignInContract, identityProviderSchema } from "../../domain/schemas/signIn";
 import { callFunction } from "../support/callFunction";
 import {
-  authorize,
+  authorizeProvider,
   createMember,
   readDocument,
   signInByEmail,
@@ -20,13 +20,17 @@ function finishSignIn({ code, codeVerifier }) {
 
 describe.each(identityProviderSchema.options)("%s", (provider) => {
   test("returns to the app's scheme with the app's state and no ID token", async () => {
-    const { returnUrl, state, code } = await authorize(provider, { email: createUniqueEmail() });
+    const { returnUrl, state, code } = await authorizeProvider(provider, {
+      email: createUniqueEmail(),
+    });
     expect(returnUrl).toBe(`saltbush://oauth?state=${state}&code=${code}`);
   });
 
   test("links to the account that has the same verified address", async () => {
     const { email, userId } = await signInByEmail();
-    const reply = await finishSignIn(await authorize(provider, { email: email.toUpperCase() }));
+    const reply = await finishSignIn(
+      await authorizeProvider(provider, { email: email.toUpperCase() }),
+    );
     expect(reply.isNewAccount).toBe(false);
     const { providerData } = await auth.getUser(userId);
     expect(providerData.map(({ providerId }) => providerId)).toContain(`${provider}.com`);
@@ -35,13 +39,15 @@ describe.each(identityProviderSchema.options)("%s", (provider) => {
   test("accepts a referral code at sign-up", async () => {
     const referrer = await createMember();
     const email = createUniqueEmail();
-    await finishSignIn(await authorize(provider, { email }, referrer.referralCode.toLowerCase()));
+    await finishSignIn(
+      await authorizeProvider(provider, { email }, referrer.referralCode.toLowerCase()),
+    );
     const { uid } = await auth.getUserByEmail(email);
     expect(await readDocument(`users/${uid}`)).toMatchObject({ referredBy: referrer.userId });
   });
 
   test("reports a cancellation to the app", async () => {
-    const { returnUrl, state } = await authorize(provider, "cancel");
+    const { returnUrl, state } = await authorizeProvider(provider, "cancel");
     expect(returnUrl).toBe(`saltbush://oauth?state=${state}&error=access_denied`);
   });
 });
@@ -53,35 +59,35 @@ test("an unknown referral code is refused before the provider's page opens", asy
 });
 
 test("a wrong PKCE verifier is refused", async () => {
-  const { code } = await authorize("google", { email: createUniqueEmail() });
+  const { code } = await authorizeProvider("google", { email: createUniqueEmail() });
   await expect(finishSignIn({ code, codeVerifier: "x".repeat(64) })).rejects.toMatchObject(
     PROVIDER_FAILED,
   );
 });
 
 test("the app's code works once", async () => {
-  const grant = await authorize("google", { email: createUniqueEmail() });
+  const grant = await authorizeProvider("google", { email: createUniqueEmail() });
   await finishSignIn(grant);
   await expect(finishSignIn(grant)).rejects.toMatchObject(PROVIDER_FAILED);
 });
 
 test("a state that was already used does not return to the app", async () => {
   const email = createUniqueEmail();
-  const { authorizationUrl } = await authorize("google", { email });
+  const { authorizationUrl } = await authorizeProvider("google", { email });
   expect(await completeAuthorization(authorizationUrl, { email })).toBe("");
 });
 
 test.each([{ nonce: "another" }, { aud: "another" }, { iss: "https://another.example" }])(
   "an ID token with %j is refused",
   async (claims) => {
-    const grant = await authorize("google", { email: createUniqueEmail(), claims });
+    const grant = await authorizeProvider("google", { email: createUniqueEmail(), claims });
     await expect(finishSignIn(grant)).rejects.toMatchObject(PROVIDER_FAILED);
   },
 );
 
 test("an address that the provider has not verified is refused", async () => {
   const answer = { email: createUniqueEmail(), claims: { email_verified: "false" } };
-  await expect(finishSignIn(await authorize("apple", answer))).rejects.toMatchObject({
+  await expect(finishSignIn(await authorizeProvider("apple", answer))).rejects.toMatchObject({
     details: { reason: "email_not_verified" },
   });
 });

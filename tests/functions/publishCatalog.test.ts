@@ -23,7 +23,10 @@ const FIRST_PLACE_ID = "node%2F1";
 const NEW_PLACE = { name: "New", category: "lookout", lat: -25, lng: 134 };
 let app, firestore;
 
-function publish({ places = PLACES, routeSources = [createRouteSource("run")] } = {}, onProgress) {
+function publishDataset(
+  { places = PLACES, routeSources = [createRouteSource("run")] } = {},
+  onProgress,
+) {
   const content = { routeSources, roadOverrides: [] };
   return publishCatalog(firestore, createDataset(places), content, onProgress ?? jest.fn());
 }
@@ -42,7 +45,7 @@ beforeEach(async () => {
   const projectId = `demo-catalog-${randomUUID().slice(0, 8)}`;
   app = initializeApp({ projectId }, projectId);
   firestore = getFirestore(app);
-  await publish();
+  await publishDataset();
 });
 
 afterEach(() => deleteApp(app));
@@ -56,12 +59,12 @@ describe("publish", () => {
   });
 
   test("keeps the version when nothing has changed", async () => {
-    await publish();
+    await publishDataset();
     expect((await readDocument("catalog/manifest")).version).toBe(1);
   });
 
   test("applies the changes and removals in the files", async () => {
-    await publish({ places: [createRoadhouse("node/1", "Renamed")], routeSources: [] });
+    await publishDataset({ places: [createRoadhouse("node/1", "Renamed")], routeSources: [] });
     expect(await listPlaceNames()).toEqual(["Renamed"]);
     expect((await firestore.collection("datasetPlaces").get()).size).toBe(1);
     expect(await readDocument("curatedRoutes/run")).toBeUndefined();
@@ -69,12 +72,12 @@ describe("publish", () => {
 
   test("keeps the previous version when interrupted, and completes when repeated", async () => {
     const places = [createRoadhouse("node/1", "Renamed")];
-    const interrupt = (message) => {
+    const interruptBuild = (message) => {
       if (message === "Building the snapshot") throw new Error("Interrupted");
     };
-    await expect(publish({ places }, interrupt)).rejects.toThrow("Interrupted");
+    await expect(publishDataset({ places }, interruptBuild)).rejects.toThrow("Interrupted");
     expect(await listPlaceNames()).toEqual(["One", "Two"]);
-    await publish({ places });
+    await publishDataset({ places });
     expect(await listPlaceNames()).toEqual(["Renamed"]);
   });
 
@@ -82,16 +85,18 @@ describe("publish", () => {
     await firestore.doc(`datasetPlaces/${FIRST_PLACE_ID}`).update({ name: "Edited" });
     await firestore.doc("datasetPlaces/node%2F2").delete();
     await firestore.doc("places/new").set(NEW_PLACE);
-    await publish({ places: PLACES.map((place) => ({ ...place, notes: "Newer" })) });
+    await publishDataset({ places: PLACES.map((place) => ({ ...place, notes: "Newer" })) });
     expect(await listPlaceNames()).toEqual(["Edited", "New"]);
   });
 
   test("keeps the routes changed, added and deleted in the console", async () => {
-    await publish({ routeSources: [createRouteSource("run"), createRouteSource("deleted")] });
+    await publishDataset({
+      routeSources: [createRouteSource("run"), createRouteSource("deleted")],
+    });
     await firestore.doc("routeSources/run").update({ title: "Edited" });
     await firestore.doc("routeSources/deleted").delete();
     await firestore.doc("routeSources/added").set(createRouteSource("added", { title: "Added" }));
-    await publish({
+    await publishDataset({
       routeSources: ["run", "deleted"].map((id) => createRouteSource(id, { days: 2 })),
     });
     const { docs } = await firestore.collection("curatedRoutes").get();

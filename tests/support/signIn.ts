@@ -45,7 +45,7 @@ export async function startAuthorization(provider: IdentityProvider, referralCod
 }
 
 /** Does what the app and the traveller do up to the return to the app. */
-export async function authorize(
+export async function authorizeProvider(
   provider: IdentityProvider,
   answer: ConsentAnswer,
   referralCode: string = null,

@@ -1,15 +1,15 @@
 import { hashContent, isConsoleEdit } from "./editorDocuments";
 
-function publish(content) {
+function markPublished(content) {
   return { ...content, publishedHash: hashContent(content) };
 }
 
-const published = publish({ name: "One", lat: -25 });
+const published = markPublished({ name: "One", lat: -25 });
 const edited = { ...published, name: "Edited" };
 
 test.each([
   ["a creation by publish", undefined, published, false],
-  ["an update by publish", published, publish({ name: "Two", lat: -25 }), false],
+  ["an update by publish", published, markPublished({ name: "Two", lat: -25 }), false],
   ["a mark by a rebuild", edited, { ...edited, validationError: "lat", isEdited: true }, false],
   ["a creation in the console", undefined, { name: "New" }, true],
   ["an update in the console", published, edited, true],
