@@ -1,4 +1,5 @@
 import { rebuildIfNeeded } from "../../domain/itinerary/legs";
+import { curatedRouteDetailSchema } from "../../domain/schemas/curatedRoute";
 import { createPremiumController } from "../controllers/account/createPremiumController";
 import { createProfileController } from "../controllers/account/createProfileController";
 import { createChecklistController } from "../controllers/checklist/createChecklistController";
@@ -114,6 +115,7 @@ export function createAccountRuntime(runtime: AppRuntime, accountId: string | nu
     journal,
     weather,
     downloads,
+    routeDetailCache: storage.openRecords("routeDetails", curatedRouteDetailSchema),
     /** Sends pending writes, then fetches what changed elsewhere. Never rejects. */
     async refresh() {
       void premium.refreshStatus();

@@ -6,6 +6,7 @@ import {
 import { createSyncQueue } from "../controllers/sync/createSyncQueue";
 import { createOwnerRemoteCollection } from "../services/RemoteCollection";
 import { createLocalRecordSchema } from "../stores/localRecord";
+import type { RecordName } from "../stores/recordNames";
 import { createStorage } from "../stores/recordStorage";
 import type { AppRuntime } from "./createAppRuntime";
 
@@ -13,7 +14,7 @@ const GUEST_NAMESPACE = "guest";
 
 export interface OwnerCollectionOptions<Value> {
   /** The subcollection of `users/{accountId}`. */
-  name: string;
+  name: RecordName;
   schema: z.ZodType<Value>;
   resolveConflict: ConflictResolver<Value>;
 }

@@ -5,6 +5,7 @@ import { legPathSchema, type LegPath } from "../../domain/schemas/leg";
 import { SCHEMA_VERSION } from "../../domain/schemas/sync";
 import type { FileStore } from "../services/FileStore";
 import { createLocalRecordSchema, type LocalRecord } from "./localRecord";
+import type { RecordName } from "./recordNames";
 import type { LoadedRecords, Storage } from "./recordStorage";
 
 const geometryFileSchema = z.object({
@@ -26,7 +27,7 @@ interface GeometryFile {
  * Keeps each itinerary in AsyncStorage and its geometry in a file. New geometry goes to a new file
  * before the record refers to it, so an interruption leaves the previous pair intact.
  */
-export function openItineraryStorage(storage: Storage, fileStore: FileStore, name: string) {
+export function openItineraryStorage(storage: Storage, fileStore: FileStore, name: RecordName) {
   const records = storage.openRecords(name, createLocalRecordSchema(storedItinerarySchema));
   const fileById = new Map<string, GeometryFile>();
 

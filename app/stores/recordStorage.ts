@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { SCHEMA_VERSION } from "../../domain/schemas/sync";
 import type { KeyValueStore } from "../services/KeyValueStore";
+import type { RecordName } from "./recordNames";
 
 export interface LoadedRecords<Value> {
   records: Map<string, Value>;
@@ -19,7 +20,7 @@ export interface RecordStorage<Value> {
 }
 
 export interface Storage {
-  openRecords<Value>(name: string, schema: z.ZodType<Value>): RecordStorage<Value>;
+  openRecords<Value>(name: RecordName, schema: z.ZodType<Value>): RecordStorage<Value>;
   /** Moves every record of `sourceNamespace` here. Safe to repeat after an interruption. */
   importNamespace(sourceNamespace: string): Promise<void>;
   /** Removes every record. Later saves reject, so that a request in flight cannot restore one. */

@@ -9,6 +9,14 @@ import { PORTS, ROOT_DIRECTORY } from "../../dev/stack/settings";
 export const OWNER_ID = "owner";
 export const OTHER_USER_ID = "other-user";
 
+export function loadRules(projectId: string): Promise<RulesTestEnvironment> {
+  const rules = readFileSync(path.join(ROOT_DIRECTORY, "firestore.rules"), "utf8");
+  return initializeTestEnvironment({
+    projectId,
+    firestore: { host: LOOPBACK_HOST, port: PORTS.firestore, rules },
+  });
+}
+
 /** Loads firestore.rules into a project of the calling file's own, emptied before each test. */
 export function setUpRules() {
   let environment: RulesTestEnvironment;
@@ -16,14 +24,7 @@ export function setUpRules() {
   beforeAll(async () => {
     // The SDK logs each denied request, and denials are expected here.
     setLogLevel("silent");
-    environment = await initializeTestEnvironment({
-      projectId: `demo-rules-${randomUUID().slice(0, 8)}`,
-      firestore: {
-        host: LOOPBACK_HOST,
-        port: PORTS.firestore,
-        rules: readFileSync(path.join(ROOT_DIRECTORY, "firestore.rules"), "utf8"),
-      },
-    });
+    environment = await loadRules(`demo-rules-${randomUUID().slice(0, 8)}`);
   });
   beforeEach(() => environment.clearFirestore());
   afterAll(() => environment.cleanup());

@@ -3,11 +3,7 @@ import { useStore } from "zustand";
 
 import { isMatchingDetail } from "../../../domain/curatedRoutes/buildRouteCopy";
 import { canOpenRoute } from "../../../domain/entitlements/entitlements";
-import {
-  curatedRouteDetailSchema,
-  type CuratedRoute,
-  type CuratedRouteDetail,
-} from "../../../domain/schemas/curatedRoute";
+import type { CuratedRoute, CuratedRouteDetail } from "../../../domain/schemas/curatedRoute";
 import { useAccount, useRuntime } from "../../contexts/RuntimeContext";
 import { fetchRouteDetail } from "../../services/fetchCuratedRoutes";
 import { BackendError } from "../../services/runRequest";
@@ -22,7 +18,7 @@ export type RouteDetailState =
 /** A route's stops and tips. Those of a premium route are cached per account when it is opened. */
 export function useRouteDetail(route: CuratedRoute): RouteDetailState {
   const { services, curatedRoutes } = useRuntime();
-  const { storage } = useAccount();
+  const { routeDetailCache } = useAccount();
   const isOnline = useIsOnline();
   const isUnlocked = canOpenRoute(useIsPremium(), route.premiumPack);
   const freeDetail = useStore(curatedRoutes.store, ({ content }) =>
@@ -30,13 +26,12 @@ export function useRouteDetail(route: CuratedRoute): RouteDetailState {
   );
 
   async function loadDetail() {
-    const cache = storage.openRecords("routeDetails", curatedRouteDetailSchema);
     try {
       const detail = await fetchRouteDetail(services.firebase, route.id);
-      await cache.save(route.id, detail).catch(services.reportError);
+      await routeDetailCache.save(route.id, detail).catch(services.reportError);
       return detail;
     } catch (error) {
-      const cachedDetail = await cache.load(route.id);
+      const cachedDetail = await routeDetailCache.load(route.id);
       if (!cachedDetail || (error instanceof BackendError && error.isRejection)) throw error;
       return cachedDetail;
     }
