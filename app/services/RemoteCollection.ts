@@ -82,22 +82,34 @@ export function createOwnerRemoteCollection<Value>(
     async write(id, record, edit) {
       const ownerId = await assertSignedIn(firebase, accountId);
       const reference = doc(getOwnerCollection(firestore, ownerId, name), id);
-      return runRequest(() =>
-        runTransaction<WriteResult<Value>>(firestore, async (transaction) => {
-          const document = await transaction.get(reference);
-          const stored = document.exists() ? syncMetadataSchema.parse(document.data()) : null;
-          const decision = decideWrite(stored, { ownerId, edit, isDeletion: record === null });
-          if (decision.action === "acknowledge") {
-            return { status: "saved", revision: decision.revision };
-          }
-          if (decision.action === "conflict") {
-            const storedRecord = recordSchema.parse(document.get("record"));
-            return { status: "conflict", revision: decision.revision, record: storedRecord };
-          }
-          transaction.set(reference, { ...decision.metadata, record, syncedAt: serverTimestamp() });
-          return { status: "saved", revision: decision.metadata.revision };
-        }),
-      );
+      const commitWrite = () =>
+        runRequest(() =>
+          runTransaction<WriteResult<Value>>(firestore, async (transaction) => {
+            const document = await transaction.get(reference);
+            const stored = document.exists() ? syncMetadataSchema.parse(document.data()) : null;
+            const decision = decideWrite(stored, { ownerId, edit, isDeletion: record === null });
+            if (decision.action === "acknowledge") {
+              return { status: "saved", revision: decision.revision };
+            }
+            if (decision.action === "conflict") {
+              const storedRecord = recordSchema.parse(document.get("record"));
+              return { status: "conflict", revision: decision.revision, record: storedRecord };
+            }
+            transaction.set(reference, {
+              ...decision.metadata,
+              record,
+              syncedAt: serverTimestamp(),
+            });
+            return { status: "saved", revision: decision.metadata.revision };
+          }),
+        );
+      // When another phone commits first, the rules' revision check denies the write before the
+      // transaction can retry. The second attempt reads that revision and reports the conflict.
+      return commitWrite().catch((error: unknown) => {
+        if (error instanceof BackendError && error.code === "permission-denied")
+          return commitWrite();
+        throw error;
+      });
     },
     async listChanges(cursor) {
       const ownerId = await assertSignedIn(firebase, accountId);

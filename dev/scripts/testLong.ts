@@ -18,6 +18,7 @@ void runWithStack(async (stack) => {
     MODEL_SEQUENCE_COUNT: "10000",
     FUZZ_SEED: seed,
     FUZZ_RUN_MULTIPLIER: "20",
+    CONCURRENCY_TRAVELLER_COUNT: "50",
     CONCURRENCY_SECONDS: "60",
   };
   for (const [name, value] of Object.entries(defaults)) {

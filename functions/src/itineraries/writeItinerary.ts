@@ -27,14 +27,14 @@ async function assertBelowItineraryLimit(transaction: Transaction, context: Call
   // Every creation writes this document, so concurrent creations by one owner are serialised.
   const lockReference = firestore.doc(`itineraryLocks/${userId}`);
   await transaction.get(lockReference);
-  const itineraries = await transaction.get(
-    firestore
-      .collection("itineraries")
-      .where("ownerId", "==", userId)
-      .where("isDeleted", "==", false)
-      .select()
-      .limit(FREE_ITINERARY_LIMIT),
-  );
+  // The lock keeps this count valid, so the query stays outside the transaction and locks no range.
+  const itineraries = await firestore
+    .collection("itineraries")
+    .where("ownerId", "==", userId)
+    .where("isDeleted", "==", false)
+    .select()
+    .limit(FREE_ITINERARY_LIMIT)
+    .get();
   if (!canCreateItinerary(false, itineraries.size)) {
     const message = `A free account stores at most ${FREE_ITINERARY_LIMIT} itineraries.`;
     throw new HttpsError("failed-precondition", message, { reason: ITINERARY_LIMIT_REASON });
