@@ -1,6 +1,7 @@
 import { useRef } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import type { FlatList } from "react-native";
 import { useStore } from "zustand";
+import type { ChecklistItem } from "../../domain/schemas/checklist";
 import { AddItemField } from "../components/Checklist/AddItemField";
 import { ChecklistItems } from "../components/Checklist/ChecklistItems";
 import { ChecklistMenu } from "../components/Checklist/ChecklistMenu";
@@ -9,7 +10,6 @@ import { QuantityNotice } from "../components/Checklist/QuantityNotice";
 import { EmptyState } from "../components/Common/EmptyState";
 import { Header } from "../components/Common/Header";
 import { Screen } from "../components/Common/Screen";
-import { SCREEN_MARGIN, SPACING } from "../constants/layout";
 import { useAccount } from "../contexts/RuntimeContext";
 import { useTrip } from "../hooks/Itinerary/useTrip";
 import type { RootScreenProps } from "../navigation/routes";
@@ -18,7 +18,7 @@ export function ChecklistScreen({ navigation, route }: RootScreenProps<"Checklis
   const { checklists } = useAccount();
   const checklist = useStore(checklists.store, (state) => state.records[route.params.checklistId]);
   const trip = useTrip(checklist?.itineraryId ?? undefined);
-  const scrollViewRef = useRef<ScrollView>(null);
+  const listRef = useRef<FlatList<ChecklistItem>>(null);
 
   if (!checklist) {
     return (
@@ -33,7 +33,7 @@ export function ChecklistScreen({ navigation, route }: RootScreenProps<"Checklis
   }
 
   const { category } = checklist;
-  const scrollToEnd = () => requestAnimationFrame(() => scrollViewRef.current?.scrollToEnd());
+  const scrollToEnd = () => requestAnimationFrame(() => listRef.current?.scrollToEnd());
   return (
     <Screen
       testID="checklist-screen"
@@ -47,34 +47,18 @@ export function ChecklistScreen({ navigation, route }: RootScreenProps<"Checklis
       }
       footer={<AddItemField checklist={checklist} onAdded={scrollToEnd} />}
     >
-      <ScrollView
-        ref={scrollViewRef}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      >
-        {checklist.items.length > 0 ? (
-          <ChecklistProgress checklist={checklist} />
-        ) : (
-          <EmptyState
-            landscape="savannah"
-            title="Nothing to tick yet"
-            message="Add your first item below."
-          />
-        )}
-        {trip && (category === "water" || category === "fuel") && (
-          <QuantityNotice checklist={checklist} category={category} trip={trip} />
-        )}
-        <ChecklistItems checklist={checklist} />
-      </ScrollView>
+      <ChecklistItems
+        checklist={checklist}
+        listRef={listRef}
+        header={
+          <>
+            {checklist.items.length > 0 && <ChecklistProgress checklist={checklist} />}
+            {trip && (category === "water" || category === "fuel") && (
+              <QuantityNotice checklist={checklist} category={category} trip={trip} />
+            )}
+          </>
+        }
+      />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: {
-    flexGrow: 1,
-    gap: SPACING.sm,
-    paddingHorizontal: SCREEN_MARGIN,
-    paddingVertical: SPACING.lg,
-  },
-});

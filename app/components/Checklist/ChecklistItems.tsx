@@ -1,5 +1,5 @@
-import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { useState, type ReactNode, type Ref } from "react";
+import { FlatList, StyleSheet, View } from "react-native";
 import {
   insertItem,
   removeItem,
@@ -11,20 +11,25 @@ import {
   type Checklist,
   type ChecklistItem,
 } from "../../../domain/schemas/checklist";
-import { SPACING } from "../../constants/layout";
+import { SCREEN_MARGIN, SPACING } from "../../constants/layout";
 import { useTheme } from "../../contexts/ThemeContext";
 import { useToast } from "../../contexts/ToastContext";
 import { useChecklistEditor } from "../../hooks/Checklist/useChecklistEditor";
 import { Button } from "../Common/Button";
 import { Checkbox } from "../Common/Checkbox";
+import { EmptyState } from "../Common/EmptyState";
 import { IconButton } from "../Common/IconButton";
 import { TextEntrySheet } from "./TextEntrySheet";
 
+const INITIAL_ITEM_COUNT = 20;
+
 interface ChecklistItemsProps {
   checklist: Checklist;
+  header: ReactNode;
+  listRef: Ref<FlatList<ChecklistItem>>;
 }
 
-export function ChecklistItems({ checklist }: ChecklistItemsProps) {
+export function ChecklistItems({ checklist, header, listRef }: ChecklistItemsProps) {
   const { colors } = useTheme();
   const { showToast } = useToast();
   const editChecklist = useChecklistEditor(checklist.id);
@@ -38,28 +43,49 @@ export function ChecklistItems({ checklist }: ChecklistItemsProps) {
     showToast({ message: "Item deleted", action: { label: "Undo", onPress: restoreItem } });
   }
 
+  function renderItem(item: ChecklistItem) {
+    return (
+      <View style={[styles.row, { borderBottomColor: colors.border }]}>
+        <Checkbox
+          label={item.text}
+          checked={item.done}
+          onChange={(done) =>
+            editChecklist((current) => setItemDone(current, item.id, done, Date.now()))
+          }
+          style={styles.checkbox}
+        />
+        <IconButton
+          icon="create-outline"
+          label={`Edit ${item.text}`}
+          variant="plain"
+          color={colors.muted}
+          onPress={() => setEditedItem(item)}
+          style={styles.edit}
+        />
+      </View>
+    );
+  }
+
   return (
-    <View>
-      {checklist.items.map((item) => (
-        <View key={item.id} style={[styles.row, { borderBottomColor: colors.border }]}>
-          <Checkbox
-            label={item.text}
-            checked={item.done}
-            onChange={(done) =>
-              editChecklist((current) => setItemDone(current, item.id, done, Date.now()))
-            }
-            style={styles.checkbox}
+    <>
+      <FlatList
+        ref={listRef}
+        data={checklist.items}
+        keyExtractor={(item) => item.id}
+        renderItem={({ item }) => renderItem(item)}
+        initialNumToRender={INITIAL_ITEM_COUNT}
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={<View style={styles.header}>{header}</View>}
+        ListEmptyComponent={
+          <EmptyState
+            landscape="savannah"
+            title="Nothing to tick yet"
+            message="Add your first item below."
           />
-          <IconButton
-            icon="create-outline"
-            label={`Edit ${item.text}`}
-            variant="plain"
-            color={colors.muted}
-            onPress={() => setEditedItem(item)}
-            style={styles.edit}
-          />
-        </View>
-      ))}
+        }
+      />
       {editedItem && (
         <TextEntrySheet
           title="Edit item"
@@ -80,11 +106,13 @@ export function ChecklistItems({ checklist }: ChecklistItemsProps) {
           />
         </TextEntrySheet>
       )}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.lg },
+  header: { gap: SPACING.sm, marginBottom: SPACING.sm },
   row: { flexDirection: "row", alignItems: "center", borderBottomWidth: 1 },
   checkbox: { flex: 1, paddingVertical: SPACING.md },
   edit: { marginRight: -SPACING.sm },
