@@ -3,7 +3,6 @@ import { z } from "zod";
 import { computeLongestFuelGapKm } from "../../domain/fuel/fuelGaps";
 import { findFuelStops } from "../../domain/fuel/fuelStops";
 import { buildTripLine } from "../../domain/geo/tripLine";
-import { roundKm } from "../../domain/routing/describeLeg";
 import { routeLeg } from "../../domain/routing/routeLeg";
 import { latLngSchema, vehicleClassSchema } from "../../domain/schemas/common";
 import type { LegRequest } from "../../domain/schemas/leg";
@@ -46,7 +45,7 @@ export function runRoute(args: string[]): void {
     const line = buildTripLine([path]);
     const longestFuelGapKm = leg.isEstimate
       ? null
-      : roundKm(computeLongestFuelGapKm(line, findFuelStops(placeIndex, line, graph)));
+      : computeLongestFuelGapKm(line, findFuelStops(placeIndex, line, graph));
     console.log(JSON.stringify({ ...leg, longestFuelGapKm }));
   }
 }

@@ -6,7 +6,7 @@ import {
   getPointAtKm,
   type TripLine,
 } from "../../domain/geo/tripLine";
-import { clamp } from "../../domain/numbers";
+import { clampNumber } from "../../domain/numbers";
 import type { LegPath } from "../../domain/schemas/leg";
 import { createFakeLocation } from "../fakes/createFakeLocation";
 
@@ -39,7 +39,7 @@ export function createSimulatedDrive<Device extends LocationService>(deviceLocat
   function moveToKm(targetKm: number) {
     const { line, isOffRoute } = store.getState();
     if (!line) return;
-    const km = clamp(targetKm, 0, line.lengthKm);
+    const km = clampNumber(targetKm, 0, line.lengthKm);
     store.setState({ km });
     const { lat, lng } = getPointAtKm(line, km);
     const offset = isOffRoute ? OFF_ROUTE_DEGREES : 0;

@@ -2,7 +2,7 @@ import { computeLongestFuelGapKm } from "../fuel/fuelGaps";
 import { findFuelStops } from "../fuel/fuelStops";
 import { computeDistanceKm } from "../geo/sphere";
 import { buildTripLine } from "../geo/tripLine";
-import { describeLeg, roundKm } from "../routing/describeLeg";
+import { buildRoutedLeg, roundKm } from "../routing/buildRoutedLeg";
 import { findRoadPath } from "../routing/findRoadPath";
 import type { RoadGraph } from "../routing/roadGraph";
 import type { CuratedRoute, CuratedRouteDetail, CuratedRouteSource } from "../schemas/curatedRoute";
@@ -64,7 +64,7 @@ export function computeRoute(
   const segments = sourceSegments.map(({ via, ...notes }, order) => {
     const ends = { from: stops[order], to: stops[order + 1] };
     const { path } = tracedRoute.segments[order];
-    return { ...notes, order, ...describeLeg(graph.network, ends, path, summary.vehicleClass) };
+    return { ...notes, order, ...buildRoutedLeg(graph.network, ends, path, summary.vehicleClass) };
   });
   const line = buildTripLine(segments.map((segment) => segment.path));
   const fuelStops = findFuelStops(placeIndex, line, graph);
@@ -76,7 +76,7 @@ export function computeRoute(
       distanceKm: roundKm(line.lengthKm),
       segments,
       fuelStopKms: [...new Set(fuelStops.map((fuelStop) => Math.round(fuelStop.km)))],
-      longestFuelGapKm: roundKm(computeLongestFuelGapKm(line, fuelStops)),
+      longestFuelGapKm: computeLongestFuelGapKm(line, fuelStops),
     },
     detail: {
       id: summary.id,

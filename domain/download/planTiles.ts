@@ -2,7 +2,7 @@ import { computeBounds, expandBounds } from "../geo/bounds";
 import { getLegLine } from "../geo/legLine";
 import type { Point } from "../geo/mercator";
 import { MAX_TILE_PACKS_PER_DEVICE, MAX_TILE_PACKS_PER_TRIP } from "../limits";
-import { clamp } from "../numbers";
+import { clampNumber } from "../numbers";
 import type { LatLng } from "../schemas/common";
 import type { Coverage, TileBox } from "../schemas/download";
 import type { LegPath } from "../schemas/leg";
@@ -29,7 +29,7 @@ export interface TripShape {
 
 function clampToNation({ lat, lng }: LatLng): LatLng {
   const { west, south, east, north } = NATIONAL_BOUNDS;
-  return { lat: clamp(lat, south, north), lng: clamp(lng, west, east) };
+  return { lat: clampNumber(lat, south, north), lng: clampNumber(lng, west, east) };
 }
 
 function planOverview({ stops, geometry }: TripShape): TileBox {

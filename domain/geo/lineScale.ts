@@ -1,4 +1,4 @@
-import { clamp } from "../numbers";
+import { clampNumber } from "../numbers";
 import type { Span } from "../schemas/leg";
 import type { LegLine } from "./legLine";
 import { findIntervalIndex, type TripLine } from "./tripLine";
@@ -22,7 +22,7 @@ export function createLineScale(
     if (amounts.length === 0) return 0;
     const index = findIntervalIndex(boundaries, km);
     const spanKm = boundaries[index + 1] - boundaries[index];
-    const fraction = spanKm > 0 ? clamp((km - boundaries[index]) / spanKm, 0, 1) : 1;
+    const fraction = spanKm > 0 ? clampNumber((km - boundaries[index]) / spanKm, 0, 1) : 1;
     return totals[index] + amounts[index] * fraction;
   };
 }

@@ -1,6 +1,6 @@
 import { computePolylineKm } from "../geo/polylineGeometry";
 import { KM_PER_DEGREE, RADIANS_PER_DEGREE } from "../geo/sphere";
-import { clamp } from "../numbers";
+import { clampNumber } from "../numbers";
 import type { LatLng } from "../schemas/common";
 
 const MIN_TOLERANCE_KM = 0.1;
@@ -40,7 +40,7 @@ function measureSection(points: readonly LatLng[], startIndex: number, endIndex:
 
 function computeToleranceKm(points: readonly LatLng[]): number {
   const toleranceKm = computePolylineKm(points) * TOLERANCE_PER_PATH_KM;
-  return clamp(toleranceKm, MIN_TOLERANCE_KM, MAX_TOLERANCE_KM);
+  return clampNumber(toleranceKm, MIN_TOLERANCE_KM, MAX_TOLERANCE_KM);
 }
 
 /**

@@ -1,7 +1,7 @@
 import type { LinePass } from "../geo/lineIndex";
 import { computeDistanceKm } from "../geo/sphere";
 import { getPointAtKm, type TripLine } from "../geo/tripLine";
-import { clamp } from "../numbers";
+import { clampNumber } from "../numbers";
 import type { LatLng } from "../schemas/common";
 import type { RoadGraph } from "./roadGraph";
 import { computeRoadDistanceKm } from "./routeLeg";
@@ -66,7 +66,7 @@ export function measureDetour(
 
   const turnOffKm = (beforeKm + afterKm + inboundKm - outboundKm) / 2;
   return {
-    km: clamp(turnOffKm, beforeKm, afterKm),
+    km: clampNumber(turnOffKm, beforeKm, afterKm),
     detourKm: Math.max(offsetKm, (inboundKm + outboundKm - (afterKm - beforeKm)) / 2),
     isConfirmed: true,
   };

@@ -2,7 +2,7 @@ import { computeDistanceKm } from "../geo/sphere";
 import { estimateLeg } from "../itinerary/estimateLeg";
 import type { LatLng, VehicleClass } from "../schemas/common";
 import type { LegRequest, RoutedLeg } from "../schemas/leg";
-import { describeLeg, roundKm } from "./describeLeg";
+import { buildRoutedLeg, roundKm } from "./buildRoutedLeg";
 import { findRoadPath, getTraversalKm } from "./findRoadPath";
 import type { RoadGraph } from "./roadGraph";
 import { COST_PROFILES } from "./travelCosts";
@@ -16,7 +16,7 @@ export function routeLeg(
   const { from, to, via } = request;
   const path = findRoadPath(graph, [from, ...via, to], COST_PROFILES[vehicleClass]);
   if (typeof path === "string") return estimateLeg(from, to, path);
-  return describeLeg(graph.network, request, path, vehicleClass);
+  return buildRoutedLeg(graph.network, request, path, vehicleClass);
 }
 
 /** The length of the fastest route, with off-road and ferry parts. Null if no road connects. */

@@ -1,5 +1,6 @@
 import fc from "fast-check";
 import { formatTime } from "../format/dates";
+import { sumBy } from "../numbers";
 import { buildSchedule } from "./buildSchedule";
 
 const TODAY = "2027-01-10";
@@ -63,13 +64,13 @@ describe("buildSchedule", () => {
     .map((rows) => [start, ...rows.map((row) => createStop(...row))]);
 
   it("has days that sum to the trip's totals", () => {
-    const sum = (items, key) => items.reduce((total, item) => total + item[key], 0);
+    const sumField = (items, key) => sumBy(items, (item) => item[key]);
     fc.assert(
       fc.property(anyStops, (stops) => {
         const legs = stops.slice(1).map((stop) => stop.leg);
         const { days } = scheduleStops(stops);
-        expect(sum(days, "distanceKm")).toBe(sum(legs, "distanceKm"));
-        expect(sum(days, "durationMin")).toBe(sum(legs, "durationMin"));
+        expect(sumField(days, "distanceKm")).toBe(sumField(legs, "distanceKm"));
+        expect(sumField(days, "durationMin")).toBe(sumField(legs, "durationMin"));
       }),
       { seed: 5 },
     );

@@ -27,7 +27,7 @@ async function openKeptTrip() {
   await screen.findByTestId("shared-trip");
 }
 
-async function reconnect(device) {
+async function reconnectDevice(device) {
   await device.setOnline(false);
   await device.setOnline(true);
 }
@@ -75,7 +75,7 @@ test.each([
 test("reconnecting brings the owner's change and names it", async () => {
   const { device, trip } = await renderAppWithKeptTrip();
   await editStoredTrip(trip.id, removeMarree);
-  await reconnect(device);
+  await reconnectDevice(device);
   await screen.findByText(/Removed Marree/);
   expect(listSharedStopLabels()).toEqual(["Hawker", "William Creek"]);
 });
@@ -109,14 +109,14 @@ test("a server failure is not shown as a revocation", async () => {
   device.interceptRequests(async (url, sendRequest) =>
     url.endsWith("/getSharedTrip") ? new Response("", { status: 404 }) : sendRequest(),
   );
-  await reconnect(device);
+  await reconnectDevice(device);
   expect(await screen.findByText("Couldn't check for changes")).toBeOnTheScreen();
 });
 
 test("a new link to a revoked trip resumes its updates", async () => {
   const { device, trip, ownerId } = await renderAppWithKeptTrip();
   await deleteShareToken(trip.id);
-  await reconnect(device);
+  await reconnectDevice(device);
   await screen.findByText(/^You can still follow/);
   await editStoredTrip(trip.id, removeMarree);
   await openLink(buildShareLink(await storeShareToken(ownerId, trip.id)));

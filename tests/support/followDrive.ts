@@ -5,7 +5,7 @@ import { summarizeProgress } from "../../domain/follow/summary";
 import { KM_PER_DEGREE } from "../../domain/geo/sphere";
 import { getBearingAtKm, getPointAtKm } from "../../domain/geo/tripLine";
 import { createItinerary, type StopDraft } from "../../domain/itinerary/createItinerary";
-import { clamp } from "../../domain/numbers";
+import { clampNumber } from "../../domain/numbers";
 import type { RoadGraph } from "../../domain/routing/roadGraph";
 import { routeLeg } from "../../domain/routing/routeLeg";
 import type { LatLng } from "../../domain/schemas/common";
@@ -88,7 +88,7 @@ export class TestDrive {
 
   driveToKm(targetKm: number, stepKm = 0.1): void {
     do {
-      this.jumpToKm(this.km + clamp(targetKm - this.km, -stepKm, stepKm));
+      this.jumpToKm(this.km + clampNumber(targetKm - this.km, -stepKm, stepKm));
     } while (Math.abs(targetKm - this.km) > 1e-9);
   }
 

@@ -118,7 +118,7 @@ function summarizeSpans(spans: readonly Span[], durationMin: number): Leg {
 }
 
 /** Measures and draws the leg from `from` to `to` that follows `path`. */
-export function describeLeg(
+export function buildRoutedLeg(
   network: RoadNetwork,
   { from, to }: { from: LatLng; to: LatLng },
   path: RoadPath,
