@@ -8,13 +8,12 @@ import { loadMap, longPressMap } from "../support/map";
 import { renderApp } from "../support/renderApp";
 import {
   openProfile,
-  pressButton,
   requestMail,
   signInWithCode,
   submitCode,
   submitEmail,
 } from "../support/signInSteps";
-import { openTrip, startTrip, waitForRoutedLegs } from "../support/trips";
+import { openTrip, pressButton, startTrip, waitForRoutedLegs } from "../support/trips";
 
 test("a trip planned while the server is unreachable joins the account at sign-in", async () => {
   const account = await createAccount();

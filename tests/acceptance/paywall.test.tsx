@@ -3,8 +3,8 @@ import { createServerBilling } from "../../app/services/Billing";
 import { setEntitlement } from "../../dev/stack/accounts";
 import { renderApp } from "../support/renderApp";
 import { readDocument } from "../support/signIn";
-import { openProfile, pressButton } from "../support/signInSteps";
-import { renderAppWithTrips } from "../support/trips";
+import { openProfile } from "../support/signInSteps";
+import { pressButton, renderAppWithTrips } from "../support/trips";
 
 const SUBSCRIBE_LABEL = /^Subscribe/;
 

@@ -2,7 +2,8 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { getEmulatorAdmin } from "../../dev/stack/admin";
 import { renderApp } from "../support/renderApp";
 import { createMember, readDocument } from "../support/signIn";
-import { confirmSignOut, openProfile, pressButton, signInWithCode } from "../support/signInSteps";
+import { confirmSignOut, openProfile, signInWithCode } from "../support/signInSteps";
+import { pressButton } from "../support/trips";
 
 async function renderProfile() {
   const member = await createMember();

@@ -6,7 +6,8 @@ import {
 } from "../../dev/identity/completeAuthorization";
 import { createAccount, createUniqueEmail } from "../../dev/stack/accounts";
 import { renderApp } from "../support/renderApp";
-import { findHome, pressButton } from "../support/signInSteps";
+import { findHome } from "../support/signInSteps";
+import { pressButton } from "../support/trips";
 
 jest.mock("expo-web-browser", () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock("expo-crypto", () => {

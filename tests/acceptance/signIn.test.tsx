@@ -10,12 +10,12 @@ import {
   findHome,
   openLink,
   openProfile,
-  pressButton,
   requestMail,
   signInWithCode,
   submitCode,
   submitEmail,
 } from "../support/signInSteps";
+import { pressButton } from "../support/trips";
 
 async function enterReferralCode(code: string) {
   await pressButton(/referral code/i);

@@ -3,11 +3,7 @@ import { Linking } from "react-native";
 import { readInbox } from "../../dev/inbox/readInbox";
 import { readSignInMail } from "../../dev/inbox/readSignInMail";
 import { createUniqueEmail } from "../../dev/stack/accounts";
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  const button = await screen.findByRole("button", { name });
-  await act(async () => fireEvent.press(button));
-}
+import { pressButton } from "./trips";
 
 export async function submitEmail(email: string): Promise<void> {
   fireEvent.changeText(await screen.findByLabelText("Your e-mail"), email);
