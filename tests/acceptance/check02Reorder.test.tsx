@@ -1,26 +1,13 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { getMapProps } from "../support/map";
-import {
-  dropStop,
-  listStopLabels,
-  openTrip,
-  renderAppWithTrips,
-  waitForRoutedLegs,
-} from "../support/trips";
+import { dropStop, listStopLabels, openTrip, renderRoutedTrip } from "../support/trips";
 
 const REORDERED_LABELS = ["William Creek", "Hawker", "Marree"];
 
 const listPinLabels = () => getMapProps().stops.map((stop) => stop.label);
 
-async function openRoutedTrip(tripOptions = {}) {
-  const { device } = await renderAppWithTrips([tripOptions]);
-  await openTrip();
-  await waitForRoutedLegs();
-  return device;
-}
-
 test("dragging stop 3 to position 1 updates the legs and totals", async () => {
-  await openRoutedTrip();
+  await renderRoutedTrip();
   expect(screen.getByTestId("trip-totals")).toHaveTextContent(/^4[6-8]\d km/);
 
   dropStop(2, 0);
@@ -31,7 +18,7 @@ test("dragging stop 3 to position 1 updates the legs and totals", async () => {
 });
 
 test("the order persists after a relaunch with no signal", async () => {
-  const device = await openRoutedTrip();
+  const device = await renderRoutedTrip();
   dropStop(2, 0);
   await waitFor(() => expect(listPinLabels()).toEqual(REORDERED_LABELS));
 
@@ -45,7 +32,7 @@ test("twelve stops keep their order after a relaunch (field case 3)", async () =
   const labels = Array.from({ length: 12 }, (_, index) => `Camp ${index + 1}`);
   const stops = labels.map((label, index) => ({ label, lat: -31 + index / 10, lng: 138.4 }));
   const expectedLabels = [labels[0], labels[11], ...labels.slice(1, 11)];
-  const device = await openRoutedTrip({ stops });
+  const device = await renderRoutedTrip({ stops });
   dropStop(11, 1);
   await waitFor(() => expect(listPinLabels()).toEqual(expectedLabels));
 

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { renderDownloadedTrip } from "../support/downloads";
 import { openFollow, sendFixAtKm, startFollowing } from "../support/follow";
-import { failStyleLoad, getDrawnLines, getNativeMap } from "../support/map";
+import { failStyleLoad, getNativeMap, listDrawnKinds } from "../support/map";
 import { openTrip } from "../support/trips";
 
 test("a downloaded trip draws and guides from a cold start, with no network and no map style", async () => {
@@ -14,7 +14,7 @@ test("a downloaded trip draws and guides from a cold start, with no network and 
 
   expect(screen.getByText("Ready offline")).toBeOnTheScreen();
   expect(JSON.parse(getNativeMap().props.styleURL).sources).toEqual({});
-  const drawnKinds = getDrawnLines().map((line) => line.properties.kind);
+  const drawnKinds = listDrawnKinds();
   expect(new Set(drawnKinds)).toEqual(new Set(["sealed", "gravel"]));
   for (const label of ["Pin 1, Hawker", "Pin 2, Marree", "Pin 3, William Creek"]) {
     expect(screen.getByLabelText(label)).toBeOnTheScreen();

@@ -11,7 +11,7 @@ import {
   shareOpenTrip,
 } from "../support/sharing";
 import { findHome, openLink, requestMail, submitCode } from "../support/signInSteps";
-import { listStopLabels, openTrip, renderAppWithTrips, waitForRoutedLegs } from "../support/trips";
+import { listStopLabels, renderRoutedTrip } from "../support/trips";
 
 const STOPS = [TOWNS.cooberPedy, { ...TOWNS.marla, nights: 1 }, TOWNS.aliceSprings];
 const DEFAULT_LABELS = ["Hawker", "Marree", "William Creek"];
@@ -27,9 +27,7 @@ test.each(["2027-10-02", null])(
   "a second account in another zone sees the same stops and times (startDate %s)",
   async (startDate) => {
     setDeviceUtcOffset(13);
-    const { device } = await renderAppWithTrips([{ stops: STOPS, startDate }]);
-    await openTrip();
-    await waitForRoutedLegs();
+    const device = await renderRoutedTrip({ stops: STOPS, startDate });
     const link = await shareOpenTrip(device);
     const expected = { labels: listStopLabels(), times: listScheduleTexts() };
     await device.kill();

@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { getDrawnLines, loadMap } from "../support/map";
+import { listDrawnKinds, loadMap } from "../support/map";
 import { openTrip, renderAppWithTrips, waitForRoutedLegs } from "../support/trips";
 
 describe.each([{ geometry: null }, { geometryVersion: 0 }])("a route saved with %j", (fields) => {
@@ -9,7 +9,7 @@ describe.each([{ geometry: null }, { geometryVersion: 0 }])("a route saved with 
     await waitForRoutedLegs();
     await loadMap();
 
-    expect(getDrawnLines().map((line) => line.properties.kind)).toContain("gravel");
+    expect(listDrawnKinds()).toContain("gravel");
     expect(screen.queryByText(/Route data missing/i)).toBeNull();
   });
 
@@ -19,7 +19,7 @@ describe.each([{ geometry: null }, { geometryVersion: 0 }])("a route saved with 
     await openTrip();
     await loadMap();
 
-    expect(getDrawnLines().map((line) => line.properties.kind)).toEqual(["estimate", "estimate"]);
+    expect(listDrawnKinds()).toEqual(["estimate", "estimate"]);
     expect(device.reportedErrors).toEqual([]);
   });
 });

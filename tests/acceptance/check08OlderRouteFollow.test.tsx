@@ -1,11 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { openFollow, sendFixAtKm, startFollowing } from "../support/follow";
-import { getDrawnLines, loadMap } from "../support/map";
+import { listDrawnKinds, loadMap } from "../support/map";
 import { openTrip, renderAppWithTrips } from "../support/trips";
-
-function listDrawnKinds() {
-  return getDrawnLines().map((line) => line.properties.kind);
-}
 
 describe.each([{ geometry: null }, { geometryVersion: 0 }])("a route saved with %j", (fields) => {
   test("is drawn on real roads on Follow", async () => {

@@ -3,9 +3,8 @@ import { TOWNS } from "../../dev/stack/trips";
 import { dragPin, loadMap, longPressMap, zoomMapTo } from "../support/map";
 import {
   listStopLabels,
-  openTrip,
   pressButton,
-  renderAppWithTrips,
+  renderRoutedTrip,
   TRIP_TITLE,
   waitForRoutedLegs,
 } from "../support/trips";
@@ -13,9 +12,7 @@ import {
 const NORTH_OF_MARREE = { lat: TOWNS.marree.lat + 0.108, lng: TOWNS.marree.lng };
 
 async function openEditor(tripOptions = {}) {
-  const { device } = await renderAppWithTrips([tripOptions]);
-  await openTrip();
-  await waitForRoutedLegs();
+  const device = await renderRoutedTrip(tripOptions);
   await loadMap();
   return device;
 }

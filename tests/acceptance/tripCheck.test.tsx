@@ -1,15 +1,13 @@
 import { fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 import { listStoredTrips, TOWNS } from "../../dev/stack/trips";
 import { NativeDateTimePicker } from "../../app/services/NativeDateTimePicker";
-import { openTrip, pressButton, renderAppWithTrips, waitForRoutedLegs } from "../support/trips";
+import { openTrip, pressButton, renderRoutedTrip } from "../support/trips";
 import { saveVehicle } from "../support/vehicleSteps";
 
 const TANAMI_TRIP = { stops: [TOWNS.aliceSprings, TOWNS.hallsCreek], startDate: "2040-06-07" };
 
 async function openTripCheck(tripOptions) {
-  const { device } = await renderAppWithTrips([tripOptions]);
-  await openTrip();
-  await waitForRoutedLegs();
+  const device = await renderRoutedTrip(tripOptions);
   fireEvent.press(await screen.findByTestId("trip-check-row"));
   await screen.findByText(/km without fuel$/);
   return device;

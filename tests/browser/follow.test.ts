@@ -1,3 +1,4 @@
+import { pressButton } from "../../dev/browser/pressButton";
 import { SCREEN_SIZES } from "../../dev/browser/screenSizes";
 import { storeTrip, TOWNS } from "../../dev/stack/trips";
 import { setUpBrowser } from "../support/setUpBrowser";
@@ -10,7 +11,7 @@ async function openFollow(options) {
   await storeTrip(account.userId, { title: "North" });
   await page.reload();
   await page.getByText("North", { exact: true }).click();
-  await page.getByRole("button", { name: "Follow", exact: true }).click();
+  await pressButton(page, "Follow");
   await page.getByTestId("follow-screen").waitFor();
   return page;
 }
@@ -27,7 +28,7 @@ async function getBottom(locator) {
 test("after Start the map covers the screen and the controls clear the home bar", async () => {
   const page = await openFollow({ size: "medium", position: TOWNS.hawker });
   const { width, height, insets } = SCREEN_SIZES.medium;
-  await getButton(page, "Start").click();
+  await pressButton(page, "Start");
   await getButton(page, "Pause").waitFor();
 
   const map = page.getByTestId("follow-screen").getByTestId("map");
@@ -52,11 +53,11 @@ test.each([
 test("the developer controls drive along the trip", async () => {
   const page = await openFollow({ position: TOWNS.hawker });
   await page.getByLabel(/^Next fuel: \d/).waitFor();
-  await getButton(page, "Start").click();
-  await getButton(page, "Developer controls").click();
-  await getButton(page, "Drive the last trip shown").click();
+  await pressButton(page, "Start");
+  await pressButton(page, "Developer controls");
+  await pressButton(page, "Drive the last trip shown");
   await page.getByRole("radio", { name: "5 km/s" }).click();
-  for (let count = 0; count < 10; count++) await getButton(page, "Increase Position").click();
+  for (let count = 0; count < 10; count++) await pressButton(page, "Increase Position");
 
   const nextStop = page.getByTestId("next-stop-card").getByText("William Creek", { exact: true });
   await nextStop.waitFor();

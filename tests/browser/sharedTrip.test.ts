@@ -1,4 +1,5 @@
 import { readFile } from "node:fs/promises";
+import { pressButton } from "../../dev/browser/pressButton";
 import { createAccount } from "../../dev/stack/accounts";
 import { storeTrip, TOWNS } from "../../dev/stack/trips";
 import { setUpBrowser } from "../support/setUpBrowser";
@@ -19,7 +20,7 @@ test.each(["2027-10-02", null])(
     await owner.page.getByText(trip.title).click();
     const [download] = await Promise.all([
       owner.page.waitForEvent("download"),
-      owner.page.getByRole("button", { name: "Share", exact: true }).click(),
+      pressButton(owner.page, "Share"),
     ]);
     const [path] = /\/t\/[\w-]+$/.exec(await readFile(await download.path(), "utf8"));
     const expected = await listScheduleTexts(owner.page);

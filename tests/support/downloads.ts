@@ -1,6 +1,6 @@
 import { screen, within } from "@testing-library/react-native";
 import type { TripOptions } from "../../dev/stack/trips";
-import { openTrip, pressButton, renderAppWithTrips, waitForRoutedLegs } from "./trips";
+import { pressButton, renderRoutedTrip } from "./trips";
 
 export async function findInDownloadSheet(text: string | RegExp) {
   return within(await screen.findByTestId("download-sheet")).findByText(text);
@@ -21,9 +21,7 @@ export async function downloadOpenTrip() {
 
 /** Launches the app, and leaves it in the Editor of the default trip, which is ready offline. */
 export async function renderDownloadedTrip(otherTrips: TripOptions[] = []) {
-  const { device } = await renderAppWithTrips([{}, ...otherTrips]);
-  await openTrip();
-  await waitForRoutedLegs();
+  const device = await renderRoutedTrip({}, otherTrips);
   await downloadOpenTrip();
   return device;
 }

@@ -5,7 +5,7 @@ import type { PositionFix } from "../../domain/schemas/position";
 import { TOWNS } from "./followDrive";
 import { getMapProps } from "./map";
 import type { TestDevice } from "./renderApp";
-import { openTrip, pressButton, renderAppWithTrips, waitForRoutedLegs } from "./trips";
+import { pressButton, renderRoutedTrip } from "./trips";
 
 export const TANAMI_STOPS = [TOWNS.aliceSprings, TOWNS.yuendumu, TOWNS.hallsCreek];
 
@@ -19,9 +19,7 @@ export async function openFollow() {
 export async function renderFollow(
   trip: TripOptions = { stops: TANAMI_STOPS },
 ): Promise<TestDevice> {
-  const { device } = await renderAppWithTrips([trip]);
-  await openTrip();
-  await waitForRoutedLegs();
+  const device = await renderRoutedTrip(trip);
   await openFollow();
   await screen.findByLabelText(/^Next fuel: \d/);
   return device;

@@ -3,6 +3,7 @@ import { MapboxMapView } from "../../app/components/Map/MapboxMapView";
 import { toPosition } from "../../app/components/Map/mapFeatures";
 import type { MapViewProps } from "../../app/services/MapView";
 import type { LatLng } from "../../domain/schemas/common";
+import { listDrawnKinds } from "./map";
 
 const LAYOUT_EVENT = { nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 700 } } };
 
@@ -67,4 +68,9 @@ export function getDrawnLines(screen = latestScreen) {
     (node) => String(node.type) === "RNMBXShapeSource" && node.props.id === "saltbush-lines",
   );
   return JSON.parse(source.props.shape).features;
+}
+
+/** The surface of each line that Mapbox was given. Requires `loadMap`. */
+export function listDrawnKinds(): string[] {
+  return listDrawnKinds();
 }

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 import { openExplore } from "./explore";
-import { openTrip, pressButton, renderAppWithTrips, waitForRoutedLegs } from "./trips";
+import { pressButton, renderRoutedTrip } from "./trips";
 
 export async function openSearchFromExplore() {
   await openExplore();
@@ -14,9 +14,7 @@ export function waitForSnapshot() {
 
 /** Launches the app and opens the Editor of a routed trip through `stops`. */
 export async function renderEditor(stops) {
-  const { device } = await renderAppWithTrips([{ stops }]);
-  await openTrip();
-  await waitForRoutedLegs();
+  const device = await renderRoutedTrip({ stops });
   return device;
 }
 

@@ -1,4 +1,5 @@
 import type { Page } from "playwright-core";
+import { pressButton } from "../../dev/browser/pressButton";
 import { readInbox } from "../../dev/inbox/readInbox";
 import { readSignInMail } from "../../dev/inbox/readSignInMail";
 import { createUniqueEmail } from "../../dev/stack/accounts";
@@ -16,7 +17,7 @@ export async function requestSignInMail(page: Page, email: string) {
 export async function signInThroughInbox(page: Page, email = createUniqueEmail()): Promise<string> {
   const { code } = await requestSignInMail(page, email);
   await page.getByLabel("Sign-in code").fill(code);
-  await page.getByRole("button", { name: "Sign in", exact: true }).click();
+  await pressButton(page, "Sign in");
   await page.getByRole("tab", { name: "Trips" }).waitFor();
   return email;
 }

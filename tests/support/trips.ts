@@ -40,6 +40,14 @@ export async function waitForRoutedLegs() {
   await waitFor(() => expect(screen.getByTestId("trip-totals")).toHaveTextContent(/^[1-9]/));
 }
 
+/** Launches the app and opens the Editor of `trip`, once its legs are routed. */
+export async function renderRoutedTrip(trip: TripOptions = {}, otherTrips: TripOptions[] = []) {
+  const { device } = await renderAppWithTrips([trip, ...otherTrips]);
+  await openTrip();
+  await waitForRoutedLegs();
+  return device;
+}
+
 /** The labels in the open Editor's list, which renders all of them only for a short trip. */
 export function listStopLabels(): string[] {
   return screen
