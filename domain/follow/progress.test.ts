@@ -1,12 +1,10 @@
 import fc from "fast-check";
 import { createRoutedTrip, offsetPoint, TestDrive, TOWNS } from "../../tests/support/followDrive";
-import { seedGraph } from "../../tests/support/seedCatalog";
+import { routeOnSeed, seedGraph } from "../../tests/support/seedCatalog";
 import { getPointAtKm } from "../geo/tripLine";
 import { createItinerary, createStop } from "../itinerary/createItinerary";
 import { insertStop, removeStop } from "../itinerary/editItinerary";
-import { applyRoutedLegs, getLegKey, listPendingLegRequests } from "../itinerary/legs";
 import { reverseItinerary } from "../itinerary/reverseItinerary";
-import { routeLeg } from "../routing/routeLeg";
 import { MS_PER_MINUTE } from "../schedule/calendar";
 import { buildFollowRoute } from "./followRoute";
 import { alignSession, createSession, finishSession, skipStop } from "./session";
@@ -28,14 +26,6 @@ function startDrive(stops, noiseKm = 0, seed = 1) {
 function editTrip(drive, edit) {
   drive.route = buildFollowRoute(edit(drive.route.trip), NO_DATA);
   drive.session = alignSession(drive.route, drive.session, drive.now);
-}
-
-function routePendingLegs(trip) {
-  const answers = listPendingLegRequests(trip).map((request) => [
-    getLegKey(request),
-    routeLeg(seedGraph, request, "4wd"),
-  ]);
-  return applyRoutedLegs(trip, "4wd", new Map(answers));
 }
 
 function listRemainingLabels(drive) {
@@ -238,7 +228,7 @@ describe("after an edit under way", () => {
 
   test.each([
     ["estimated", (trip) => trip],
-    ["routed", routePendingLegs],
+    ["routed", routeOnSeed],
   ])("a visited stop does not return when the new legs are %s", (_, updateLegs) => {
     const drive = passWilliamCreek();
     editTrip(drive, (trip) => insertStop(trip, createStop(oodnadatta), 2));
@@ -250,7 +240,7 @@ describe("after an edit under way", () => {
     const drive = passWilliamCreek();
     const point = getPointAtKm(drive.route.line, drive.route.line.stopKms[1] + 3);
     editTrip(drive, (trip) =>
-      routePendingLegs(insertStop(trip, createStop({ ...point, label: "Camp" }), 2)),
+      routeOnSeed(insertStop(trip, createStop({ ...point, label: "Camp" }), 2)),
     );
     expect(listRemainingLabels(drive)).toEqual(["Camp", "Marla"]);
   });
@@ -270,7 +260,7 @@ describe("after an edit under way", () => {
 
   test("reversing the trip leads back through the visited stops", () => {
     const drive = passWilliamCreek();
-    editTrip(drive, (trip) => routePendingLegs(reverseItinerary(trip)));
+    editTrip(drive, (trip) => routeOnSeed(reverseItinerary(trip)));
     expect(listRemainingLabels(drive)).toEqual(["William Creek", "Marree"]);
   });
 });

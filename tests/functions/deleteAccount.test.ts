@@ -2,12 +2,12 @@ import { randomUUID } from "node:crypto";
 import { LOOPBACK_HOST } from "../../dev/ports";
 import { getEmulatorAdmin } from "../../dev/stack/admin";
 import { PORTS } from "../../dev/stack/settings";
-import { createItinerary } from "../../domain/itinerary/createItinerary";
 import { saveItineraryContract } from "../../domain/schemas/itinerary";
 import { deleteAccountContract, recordActiveDayContract } from "../../domain/schemas/profile";
 import { finishProviderSignInContract } from "../../domain/schemas/signIn";
 import { getSignInCodeReference } from "../../functions/src/signIn/signInCodes";
 import { callFunction, fetchIdToken } from "../support/callFunction";
+import { createEdit, createEmptyTrip } from "../support/itineraryCalls";
 import {
   authorizeProvider,
   createMember,
@@ -101,8 +101,8 @@ test("a still-valid ID token does not store a trip", async () => {
   const headers = await deleteAccountKeepingToken(member);
   const request = {
     ownerId: member.userId,
-    itinerary: createItinerary({ title: "Gibb", vehicleClass: "4wd" }, Date.now()),
-    edit: { branchId: "branch", sequence: 1, baseRevision: 0 },
+    itinerary: createEmptyTrip(),
+    edit: createEdit(),
   };
   const call = callFunction(saveItineraryContract, request, null, headers);
   await expect(call).rejects.toMatchObject({ code: "unauthenticated" });

@@ -1,24 +1,11 @@
 import { createAccount, setEntitlement } from "../../dev/stack/accounts";
-import { createId } from "../../domain/createId";
-import { createItinerary } from "../../domain/itinerary/createItinerary";
-import { deleteItineraryContract, saveItineraryContract } from "../../domain/schemas/itinerary";
+import { saveItineraryContract } from "../../domain/schemas/itinerary";
 import { callFunction } from "../support/callFunction";
-
-const createTrip = () => createItinerary({ title: "Gibb", vehicleClass: "4wd" }, 0);
-const createEdit = (baseRevision = 0) => ({ branchId: createId(), sequence: 1, baseRevision });
-
-function saveTrip(account, itinerary = createTrip(), edit = createEdit()) {
-  return callFunction(saveItineraryContract, { ownerId: account.userId, edit, itinerary }, account);
-}
-
-function deleteTrip(account, itineraryId, edit = createEdit(1)) {
-  const request = { ownerId: account.userId, edit, itineraryId };
-  return callFunction(deleteItineraryContract, request, account);
-}
+import { createEdit, createEmptyTrip, deleteTrip, saveTrip } from "../support/itineraryCalls";
 
 async function createAccountWithTrips(tripCount, options = {}) {
   const account = await createAccount(options);
-  const trips = Array.from({ length: tripCount }, createTrip);
+  const trips = Array.from({ length: tripCount }, createEmptyTrip);
   for (const trip of trips) await saveTrip(account, trip);
   return { account, trips };
 }
@@ -63,7 +50,7 @@ test("a third trip stays editable after premium lapses", async () => {
 
 test("a repeated call writes once", async () => {
   const account = await createAccount();
-  const [trip, edit] = [createTrip(), createEdit()];
+  const [trip, edit] = [createEmptyTrip(), createEdit()];
   await saveTrip(account, trip, edit);
   expect(await saveTrip(account, trip, edit)).toEqual({ status: "saved", revision: 1 });
 });
@@ -85,7 +72,7 @@ test.each([
 });
 
 test("a write queued by another account is refused", async () => {
-  const request = { ownerId: "previous-account", edit: createEdit(), itinerary: createTrip() };
+  const request = { ownerId: "previous-account", edit: createEdit(), itinerary: createEmptyTrip() };
   const call = callFunction(saveItineraryContract, request, await createAccount());
   await expect(call).rejects.toMatchObject({ httpStatus: 401 });
 });

@@ -3,8 +3,6 @@ import { createAccount } from "../../dev/stack/accounts";
 import { getEmulatorAdmin } from "../../dev/stack/admin";
 import { editStoredTrip } from "../../dev/stack/sharedTrips";
 import { storeTrip, TOWNS } from "../../dev/stack/trips";
-import { createId } from "../../domain/createId";
-import { deleteItineraryContract, saveItineraryContract } from "../../domain/schemas/itinerary";
 import {
   createShareTokenContract,
   getSharedTripContract,
@@ -12,11 +10,11 @@ import {
 } from "../../domain/schemas/sharing";
 import { writeTombstone } from "../../functions/src/accounts/deletedAccounts";
 import { callFunction, getFunctionUrl } from "../support/callFunction";
+import { createEdit, deleteTrip, saveTrip } from "../support/itineraryCalls";
 
 const LINK_ENDED = { httpStatus: 404, details: { reason: "link_ended" } };
 const UNKNOWN_TOKEN = "a".repeat(43);
 
-const createEdit = (baseRevision) => ({ branchId: createId(), sequence: 1, baseRevision });
 const fetchPage = (token) => fetch(`${getFunctionUrl("links")}/t/${token}`);
 
 async function createToken(account, trip) {
@@ -29,11 +27,6 @@ function revokeToken(account, trip) {
 
 function getSharedTrip(account, token, knownRevision = null) {
   return callFunction(getSharedTripContract, { token, knownRevision }, account);
-}
-
-function deleteTrip(owner, trip) {
-  const request = { ownerId: owner.userId, edit: createEdit(1), itineraryId: trip.id };
-  return callFunction(deleteItineraryContract, request, owner);
 }
 
 async function shareTrip(options = {}) {
@@ -62,7 +55,7 @@ describe("createShareToken", () => {
 
   test("refuses a deleted trip", async () => {
     const { owner, trip } = await shareTrip();
-    await deleteTrip(owner, trip);
+    await deleteTrip(owner, trip.id);
     await expect(createToken(owner, trip)).rejects.toMatchObject({ httpStatus: 404 });
   });
 
@@ -174,9 +167,8 @@ describe("getSharedTrip", () => {
 
   test("refuses the link of a trip that was deleted and then restored", async () => {
     const { owner, member, trip, token } = await shareTrip();
-    await deleteTrip(owner, trip);
-    const request = { ownerId: owner.userId, edit: createEdit(1), itinerary: trip };
-    expect(await callFunction(saveItineraryContract, request, owner)).toMatchObject({
+    await deleteTrip(owner, trip.id);
+    expect(await saveTrip(owner, trip, createEdit(1))).toMatchObject({
       status: "saved",
     });
     await expect(getSharedTrip(member, token)).rejects.toMatchObject(LINK_ENDED);

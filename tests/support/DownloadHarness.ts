@@ -7,17 +7,7 @@ import { createStorage } from "../../app/stores/recordStorage";
 import { createFakeOfflineMaps } from "../../dev/fakes/createFakeOfflineMaps";
 import { createMemoryKeyValueStore } from "../../dev/fakes/createMemoryKeyValueStore";
 import { createItinerary } from "../../domain/itinerary/createItinerary";
-import { applyRoutedLegs, getLegKey, listPendingLegRequests } from "../../domain/itinerary/legs";
-import type { Itinerary } from "../../domain/schemas/itinerary";
-import { routeLeg } from "../../domain/routing/routeLeg";
-import { seedGraph } from "./seedCatalog";
-
-export function routeOnSeed(trip: Itinerary): Itinerary {
-  const answers = listPendingLegRequests(trip).map(
-    (request) => [getLegKey(request), routeLeg(seedGraph, request, trip.vehicleClass)] as const,
-  );
-  return applyRoutedLegs(trip, trip.vehicleClass, new Map(answers));
-}
+import { routeOnSeed } from "./seedCatalog";
 
 /** The download controller and registry on fake tiles. Requires Jest's fake timers. */
 export class DownloadHarness {

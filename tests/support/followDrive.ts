@@ -1,8 +1,9 @@
+import { createRandom, type Random } from "../../bench/random";
 import type { FollowAlert } from "../../domain/follow/alerts";
 import type { FollowRoute } from "../../domain/follow/followRoute";
 import { applyFix, createSession } from "../../domain/follow/session";
 import { summarizeProgress } from "../../domain/follow/summary";
-import { KM_PER_DEGREE } from "../../domain/geo/sphere";
+import { KM_PER_DEGREE, RADIANS_PER_DEGREE } from "../../domain/geo/sphere";
 import { getBearingAtKm, getPointAtKm } from "../../domain/geo/tripLine";
 import { createItinerary, type StopDraft } from "../../domain/itinerary/createItinerary";
 import { clampNumber } from "../../domain/numbers";
@@ -43,7 +44,7 @@ export function createRoutedTrip(
 }
 
 export function offsetPoint({ lat, lng }: LatLng, northKm: number, eastKm = 0): LatLng {
-  const kmPerLngDegree = KM_PER_DEGREE * Math.cos((lat * Math.PI) / 180);
+  const kmPerLngDegree = KM_PER_DEGREE * Math.cos(lat * RADIANS_PER_DEGREE);
   return { lat: lat + northKm / KM_PER_DEGREE, lng: lng + eastKm / kmPerLngDegree };
 }
 
@@ -53,7 +54,7 @@ export class TestDrive {
   readonly alerts: (FollowAlert & { km: number })[] = [];
   now = DEPARTURE_AT;
   private km = 0;
-  private randomState: number;
+  private readonly random: Random;
 
   /** Each fix of `driveToKm` is displaced by up to `noiseKm` on each axis. */
   constructor(
@@ -62,7 +63,7 @@ export class TestDrive {
     seed = 1,
   ) {
     this.session = createSession(route, undefined, this.now);
-    this.randomState = seed;
+    this.random = createRandom(seed);
   }
 
   get summary() {
@@ -98,8 +99,7 @@ export class TestDrive {
   }
 
   private createNoiseKm(): number {
-    this.randomState = (this.randomState * 48_271) % 2_147_483_647;
-    return (this.randomState / 2_147_483_647 - 0.5) * 2 * this.noiseKm;
+    return (2 * this.random.nextFraction() - 1) * this.noiseKm;
   }
 }
 

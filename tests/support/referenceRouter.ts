@@ -1,9 +1,9 @@
 import createGraph from "ngraph.graph";
 import { aStar } from "ngraph.path";
+import { getNodePoint, measurePathCost } from "../../bench/roadPaths";
 import { findRoadPath } from "../../domain/routing/findRoadPath";
 import { getEdgeCost, type RoadGraph } from "../../domain/routing/roadGraph";
 import type { CostProfile } from "../../domain/routing/travelCosts";
-import { UNITS_PER_DEGREE } from "../../domain/snapshot/encoding";
 
 /** Returns ngraph.path's least cost between two nodes, or null when they are not connected. */
 export function createReferenceRouter({ network }: RoadGraph, profile: CostProfile) {
@@ -27,15 +27,7 @@ export function createReferenceRouter({ network }: RoadGraph, profile: CostProfi
 /** The cost of the path that the router takes between two nodes' positions, or null. */
 export function computePathCost(graph: RoadGraph, profile: CostProfile, nodes: number[]) {
   const { network } = graph;
-  const waypoints = nodes.map((node) => ({
-    lat: network.nodeLats[node] / UNITS_PER_DEGREE,
-    lng: network.nodeLngs[node] / UNITS_PER_DEGREE,
-  }));
+  const waypoints = nodes.map((node) => getNodePoint(network, node));
   const path = findRoadPath(graph, waypoints, profile);
-  if (typeof path === "string") return null;
-  const cost = path.traversals.reduce(
-    (sum, { edge, from, to }) => sum + Math.abs(to - from) * getEdgeCost(network, edge, profile),
-    0,
-  );
-  return Math.round(cost);
+  return typeof path === "string" ? null : measurePathCost(network, path, profile);
 }
