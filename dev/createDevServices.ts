@@ -9,7 +9,7 @@ import { createSimulatedDrive } from "./simulatedDrive/createSimulatedDrive";
 import { withTripCapture } from "./simulatedDrive/withTripCapture";
 
 /** What each entry supplies, and the fakes are built on. */
-export type BaseServices = Pick<
+type BaseServices = Pick<
   AppServices,
   "keyValueStore" | "fileStore" | "subscribeToNetwork" | "location" | "MapView"
 > & { firebase: EmulatorConnection };

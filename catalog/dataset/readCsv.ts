@@ -6,7 +6,7 @@ import { readText } from "./readFile";
 const DELIMITERS = [",", ";", "\t", "|"];
 const MAX_TITLE_ROW_COUNT = 20;
 
-export interface CsvRow<Value> {
+interface CsvRow<Value> {
   /** As a spreadsheet numbers it, from 1. */
   rowNumber: number;
   value: Value;

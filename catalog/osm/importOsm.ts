@@ -18,7 +18,7 @@ import { toStateBoundaries, type StateBoundary } from "./stateBoundaries";
 import { findTagValue, FORD_RULES } from "./tagTable";
 import { VertexCounter } from "./VertexCounter";
 
-export interface ImportCounts {
+interface ImportCounts {
   edgeCount: number;
   placeCount: number;
   localityCount: number;

@@ -7,7 +7,7 @@ export type Tags = Readonly<Record<string, string | undefined>>;
 
 /** Matches when every key has one of the listed values, or a value that matches the pattern. */
 type TagCondition = Record<string, readonly string[] | RegExp>;
-export type TagRule<Value> = readonly [condition: TagCondition, value: Value];
+type TagRule<Value> = readonly [condition: TagCondition, value: Value];
 
 const ANY_VALUE = /./;
 const CAMP_SITE = ["camp_site", "caravan_site"];

@@ -11,7 +11,7 @@ import { commitWrites, planSync, type SyncPlan, type Write } from "./planSync";
 
 const PROGRESS_INTERVAL = 2_500;
 
-export type ReportProgress = (message: string) => void;
+type ReportProgress = (message: string) => void;
 
 function describePlan(name: string, plan: SyncPlan): string {
   const editCount = plan.editedDocuments.length + plan.deletedIds.length;

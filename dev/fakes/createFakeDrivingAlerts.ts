@@ -1,6 +1,6 @@
 import type { DrivingAlert, DrivingAlerts } from "../../app/services/DrivingAlerts";
 
-export interface FakeDrivingAlerts extends DrivingAlerts {
+interface FakeDrivingAlerts extends DrivingAlerts {
   /** Every announced alert, oldest first. */
   announcedAlerts: DrivingAlert[];
   setNotificationsAllowed(isAllowed: boolean): void;

@@ -4,7 +4,7 @@ import type { PhotoPicker } from "../../app/services/PhotoPicker";
 const URI_PREFIX = "photo:";
 
 /** The result of one pick: a count of photos (0 cancels), or a denied permission. */
-export type FakePick = number | "denied";
+type FakePick = number | "denied";
 
 /** The content of a fake photo is its URI. Null for a URI of anything else. */
 export function readFakePhoto(uri: string): Uint8Array | null {

@@ -1,6 +1,6 @@
 import type { PickedFile, SharedFile, Sharing } from "../../app/services/Sharing";
 
-export interface FakeSharing extends Sharing {
+interface FakeSharing extends Sharing {
   sharedTexts: string[];
   sharedFiles: SharedFile[];
   /** `pickFile` takes the first. When empty, the picker is dismissed. */

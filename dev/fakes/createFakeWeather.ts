@@ -3,9 +3,9 @@ import { BackendError } from "../../app/services/runRequest";
 import type { WeatherProvider } from "../../app/services/WeatherProvider";
 import type { DailyWeather, WeatherCondition } from "../../domain/schemas/weather";
 
-export type FakeWeatherMode = "available" | "not_configured" | "failing";
+type FakeWeatherMode = "available" | "not_configured" | "failing";
 
-export interface FakeWeather extends WeatherProvider {
+interface FakeWeather extends WeatherProvider {
   setMode(mode: FakeWeatherMode): void;
 }
 

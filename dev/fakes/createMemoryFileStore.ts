@@ -4,7 +4,7 @@ import { isBelowDirectory } from "./isBelowDirectory";
 
 const URI_PREFIX = "file:///memory/";
 
-export interface MemoryFileStore extends FileStore {
+interface MemoryFileStore extends FileStore {
   /** Sets what `getFreeBytes` reports. A larger write fails as on a full disk. */
   setFreeBytes(freeBytes: number): void;
 }

@@ -7,7 +7,7 @@ import { ROOT_DIRECTORY, RUN_DIRECTORY } from "./settings";
 
 const SHUTDOWN_TIMEOUT_MS = 30_000;
 
-export interface ProcessGroupOptions {
+interface ProcessGroupOptions {
   /** Names the log file and the process in error messages. */
   name: string;
   command: string;

@@ -15,7 +15,7 @@ import { assertEmulatorPrerequisites, assertPortIsFree } from "./prerequisites";
 import { startProcessGroup, type ProcessGroup } from "./ProcessGroup";
 import { EMULATOR_ENVIRONMENT, PORTS, ROOT_DIRECTORY, RUN_DIRECTORY } from "./settings";
 
-export interface StackOptions {
+interface StackOptions {
   hasPreview: boolean;
   hasPhone: boolean;
   watchesFunctions: boolean;

@@ -1,7 +1,7 @@
 import type { ChecklistCategory } from "../schemas/checklist";
 
 export const TEMPLATE_CATEGORIES = ["water", "fuel", "comms", "spares"] as const;
-export type TemplateCategory = Exclude<ChecklistCategory, "other">;
+type TemplateCategory = Exclude<ChecklistCategory, "other">;
 
 interface ChecklistTemplate {
   title: string;

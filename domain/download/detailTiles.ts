@@ -10,7 +10,7 @@ import { findEnclosingBox, getBoxBounds, listTiles, projectToGrid } from "./tile
 export const NATIONAL_OVERVIEW = findEnclosingBox(AUSTRALIA_BOUNDS, "overview");
 export const NATIONAL_BOUNDS = getBoxBounds(NATIONAL_OVERVIEW);
 
-export interface LineTile extends Point {
+interface LineTile extends Point {
   isSealed: boolean;
 }
 

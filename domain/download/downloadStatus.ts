@@ -17,7 +17,7 @@ export interface DownloadStatus {
 
 export const NOT_DOWNLOADED: DownloadStatus = { state: "none", failure: null, region: null };
 
-export interface DownloadFacts {
+interface DownloadFacts {
   /** Undefined while the trip's record is unreadable. */
   trip: Itinerary | undefined;
   isRunning: boolean;

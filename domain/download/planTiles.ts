@@ -22,7 +22,7 @@ const STOP_RADIUS_KM = 3;
 const MAX_DETAIL_PACKS_PER_DEVICE =
   MAX_TILE_PACKS_PER_DEVICE - collectPackKeys([NATIONAL_OVERVIEW]).size;
 
-export interface TripShape {
+interface TripShape {
   stops: readonly LatLng[];
   geometry: readonly LegPath[] | null;
 }

@@ -18,7 +18,7 @@ export interface FollowRoute {
 }
 
 /** Each member is null when the device does not have it. */
-export interface RouteData {
+interface RouteData {
   placeIndex: PlaceIndex | null;
   roadGraph: RoadGraph | null;
   fuelType: FuelType | null;

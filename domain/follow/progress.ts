@@ -9,7 +9,7 @@ import type { PositionFix } from "../schemas/position";
 import { findNearestOnLeg, getTargetLegIndex, matchFix, ON_ROUTE_KM } from "./matchFix";
 
 /** A less accurate fix is ignored. */
-export const MAX_ACCURACY_M = 100;
+const MAX_ACCURACY_M = 100;
 /** Off the route, progress moves to another leg only if that is this many times nearer. */
 const LEG_CHANGE_RATIO = 4;
 const ARRIVAL_KM = 0.2;

@@ -17,13 +17,10 @@ export const SURFACE_FACTORS: Record<SpanKind, number> = {
 };
 export const TOWING_FACTOR = 1.6;
 /** The reserve is this share of the fuel used, and at least `MIN_RESERVE_KM` of sealed road. */
-export const RESERVE_RATIO = 0.15;
-export const MIN_RESERVE_KM = 50;
+const RESERVE_RATIO = 0.15;
+const MIN_RESERVE_KM = 50;
 
-export type FuelProfile = Pick<
-  Vehicle,
-  "tankLitres" | "extraLitres" | "litresPer100Km" | "isTowing"
->;
+type FuelProfile = Pick<Vehicle, "tankLitres" | "extraLitres" | "litresPer100Km" | "isTowing">;
 
 export function getCapacityLitres(vehicle: FuelProfile): number {
   return vehicle.tankLitres + vehicle.extraLitres;

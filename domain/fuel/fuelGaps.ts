@@ -18,7 +18,7 @@ export interface FuelGap {
   isEstimate: boolean;
 }
 
-export type GapMeasure = (from: FuelStop | null, to: FuelStop | null) => FuelGap;
+type GapMeasure = (from: FuelStop | null, to: FuelStop | null) => FuelGap;
 
 export function createGapMeasure(line: TripLine): GapMeasure {
   const toSealedEquivalentKm = createSealedEquivalentScale(line);

@@ -30,7 +30,7 @@ function isAtLeastAsUseful(first: DetourExtent, second: DetourExtent): boolean {
 }
 
 /** Drops each stop that another makes pointless, so that a detour never lengthens a gap. */
-export function selectUsefulStops(fuelStops: readonly FuelStop[]): FuelStop[] {
+function selectUsefulStops(fuelStops: readonly FuelStop[]): FuelStop[] {
   const usefulStops: FuelStop[] = [];
   for (const stop of [...fuelStops].sort((a, b) => a.km + a.detourKm - (b.km + b.detourKm))) {
     const previous = usefulStops[usefulStops.length - 1];

@@ -17,7 +17,7 @@ export interface LinePass extends LegPass {
   legIndex: number;
 }
 
-export interface KmRange {
+interface KmRange {
   fromKm?: number;
   toKm?: number;
 }

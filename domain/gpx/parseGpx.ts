@@ -5,11 +5,11 @@ import { mergeWaypoints } from "./mergeWaypoints";
 import { readGpxDocument, type GpxDocument, type GpxPoint } from "./readGpxDocument";
 import { simplifyPath } from "./simplifyPath";
 
-export interface GpxStop extends LatLng {
+interface GpxStop extends LatLng {
   label: string;
 }
 
-export interface GpxTrip {
+interface GpxTrip {
   title: string;
   stops: GpxStop[];
 }

@@ -12,7 +12,7 @@ const LOOP_GAP_KM = 5;
 const TIE_ALLOWANCE_KM = 0.005;
 
 /** A point, and the catalog place at it, if any. */
-export interface StopCandidate extends LatLng {
+interface StopCandidate extends LatLng {
   placeId?: string | null;
 }
 

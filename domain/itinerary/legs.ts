@@ -5,7 +5,7 @@ import type { Leg, LegPath, LegRequest, RoutedLeg } from "../schemas/leg";
 import { estimateLeg } from "./estimateLeg";
 
 /** Routed legs by `getLegKey`. */
-export type KnownLegs = ReadonlyMap<string, RoutedLeg>;
+type KnownLegs = ReadonlyMap<string, RoutedLeg>;
 
 export class StopLimitError extends RangeError {
   constructor(stopCount: number) {

@@ -23,7 +23,6 @@ const kmFieldSchema = z
 export const journalFormSchema = journalEntrySchema
   .pick({ date: true, note: true })
   .extend({ kmText: kmFieldSchema });
-export type JournalFormValues = z.input<typeof journalFormSchema>;
 
 export function createDraft(trip: JournalTrip, now: number, km?: number): JournalDraft {
   return {

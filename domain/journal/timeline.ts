@@ -2,7 +2,7 @@ import { formatCount, formatInteger } from "../format/quantities";
 import { sumBy } from "../numbers";
 import type { JournalEntry } from "../schemas/journal";
 
-export interface JournalTotals {
+interface JournalTotals {
   km: number;
   /** Distinct dates that have an entry. */
   dayCount: number;

@@ -7,7 +7,7 @@ export interface Terminal {
   cost: number;
 }
 
-export interface NodePath {
+interface NodePath {
   cost: number;
   startNode: number;
   endNode: number;

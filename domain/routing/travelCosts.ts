@@ -40,7 +40,7 @@ const SURFACE_PENALTIES: Record<CostProfile, Record<Surface, number>> = {
 };
 
 /** Costs are integers, so that their sums are exact on every JavaScript engine. */
-export const COST_UNITS_PER_MINUTE = 600;
+const COST_UNITS_PER_MINUTE = 600;
 
 export function computeDurationMin(
   vehicleClass: VehicleClass,

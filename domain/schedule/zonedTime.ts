@@ -67,7 +67,7 @@ function findActiveRule(timestamp: number, timeZone: TimeZone): ZoneRule {
   return standardTime < endsAt || standardTime >= startsAt ? daylightSaving : rule;
 }
 
-export function getUtcOffsetMin(timestamp: number, timeZone: TimeZone): number {
+function getUtcOffsetMin(timestamp: number, timeZone: TimeZone): number {
   return findActiveRule(timestamp, timeZone).offsetMin;
 }
 

@@ -31,7 +31,7 @@ export type LandscapeKind = z.infer<typeof landscapeSchema>;
 /** Zero-based indexes of the segments that a rule applies to. Null means the whole route. */
 const segmentIndexesSchema = z.array(z.number().int().nonnegative()).nullable().default(null);
 
-export const permitSchema = z.object({
+const permitSchema = z.object({
   name: labelSchema,
   note: noteSchema,
   url: z
@@ -41,7 +41,7 @@ export const permitSchema = z.object({
   segmentIndexes: segmentIndexesSchema,
 });
 
-export const seasonalClosureSchema = z.object({
+const seasonalClosureSchema = z.object({
   /** Inclusive `MM-DD` bounds; `from` is after `to` when the closure spans the new year. */
   from: monthDaySchema,
   to: monthDaySchema,
@@ -49,7 +49,7 @@ export const seasonalClosureSchema = z.object({
   segmentIndexes: segmentIndexesSchema,
 });
 
-export const roadReportSchema = z.object({
+const roadReportSchema = z.object({
   authority: labelSchema,
   phone: labelSchema.nullable().default(null),
   url: z

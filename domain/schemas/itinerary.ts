@@ -28,7 +28,7 @@ export const itineraryStopSchema = latLngSchema.extend({
 });
 export type ItineraryStop = z.infer<typeof itineraryStopSchema>;
 
-export const tripTitleSchema = z
+const tripTitleSchema = z
   .string()
   .trim()
   .min(1, "Give the trip a name.")

@@ -60,7 +60,6 @@ export const segmentNotesSchema = z.object({
   lastFuel: z.boolean(),
   tyrePsiTip: z.string().max(MAX_NOTE_LENGTH).nullable(),
 });
-export type SegmentNotes = z.infer<typeof segmentNotesSchema>;
 
 /** What a leg keeps of the curated segment that it was copied from. */
 export const legGuideSchema = segmentNotesSchema.extend({

@@ -21,11 +21,11 @@ export interface FordPass extends LinePass {
   ford: Ford;
 }
 
-export interface SettlementPass extends LinePass {
+interface SettlementPass extends LinePass {
   settlement: Locality;
 }
 
-export interface ItemPass {
+interface ItemPass {
   item: number;
   pass: LinePass;
 }

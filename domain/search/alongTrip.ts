@@ -13,15 +13,14 @@ export const ALONG_TRIP_RADIUS_KM = 20;
 export type HighlightKind = "fuel" | "free_camp" | "sight";
 
 /** What the Itinerary Editor shows along the way, and how far from the road it may be. */
-export const HIGHLIGHTS: Record<HighlightKind, { categories: PlaceCategory[]; radiusKm: number }> =
-  {
-    fuel: { categories: ["fuel", "roadhouse"], radiusKm: 3 },
-    free_camp: { categories: ["free_camp"], radiusKm: ALONG_TRIP_RADIUS_KM },
-    sight: {
-      categories: ["lookout", "swimming_hole", "walking_track", "waterhole", "waterfall"],
-      radiusKm: ALONG_TRIP_RADIUS_KM,
-    },
-  };
+const HIGHLIGHTS: Record<HighlightKind, { categories: PlaceCategory[]; radiusKm: number }> = {
+  fuel: { categories: ["fuel", "roadhouse"], radiusKm: 3 },
+  free_camp: { categories: ["free_camp"], radiusKm: ALONG_TRIP_RADIUS_KM },
+  sight: {
+    categories: ["lookout", "swimming_hole", "walking_track", "waterhole", "waterfall"],
+    radiusKm: ALONG_TRIP_RADIUS_KM,
+  },
+};
 export const HIGHLIGHT_KINDS = Object.keys(HIGHLIGHTS) as HighlightKind[];
 
 /** Another pass of a place is listed only when it is at most this much farther than the nearest. */

@@ -17,7 +17,7 @@ export interface NearbyPlace {
   distanceKm: number;
 }
 
-export interface NearestOptions extends ReadonlyPlaceFilter {
+interface NearestOptions extends ReadonlyPlaceFilter {
   limit: number;
   maxDistanceKm?: number;
 }

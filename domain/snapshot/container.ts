@@ -15,7 +15,7 @@ const CHECKSUM_SEED = 0x1c9dc5;
 /** Takes about 25 ms without a JIT. */
 const WORDS_PER_SLICE = 500_000;
 
-export type Section =
+type Section =
   | Uint8Array
   | Int8Array
   | Uint16Array

@@ -1,14 +1,14 @@
 import { SCHEMA_VERSION, type Edit, type SyncMetadata } from "../schemas/sync";
 
-export const RECENT_EDIT_COUNT = 10;
+const RECENT_EDIT_COUNT = 10;
 
-export interface Write {
+interface Write {
   ownerId: string;
   edit: Edit;
   isDeletion: boolean;
 }
 
-export type WriteDecision =
+type WriteDecision =
   | { action: "apply"; metadata: SyncMetadata }
   | { action: "acknowledge"; revision: number }
   | { action: "conflict"; revision: number };

@@ -9,7 +9,7 @@ import type { Vehicle } from "../schemas/vehicle";
 import { VEHICLE_CLASS_LABELS } from "../vehicle/describeVehicle";
 import { hasEstimatedLeg } from "./findings";
 
-export interface PlanMessageInput {
+interface PlanMessageInput {
   /** Has at least two stops. */
   trip: Itinerary;
   schedule: Schedule;

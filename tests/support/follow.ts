@@ -7,7 +7,7 @@ import { getMapProps } from "./map";
 import type { TestDevice } from "./renderApp";
 import { pressButton, renderRoutedTrip } from "./trips";
 
-export const TANAMI_STOPS = [TOWNS.aliceSprings, TOWNS.yuendumu, TOWNS.hallsCreek];
+const TANAMI_STOPS = [TOWNS.aliceSprings, TOWNS.yuendumu, TOWNS.hallsCreek];
 
 /** Goes from the Editor to Follow. */
 export async function openFollow() {

@@ -21,7 +21,7 @@ import { resolveAccount, type AccountOption, type TestAccount } from "../../dev/
 import { PORTS } from "../../dev/stack/settings";
 import { DeviceNetwork, type RequestInterceptor } from "./DeviceNetwork";
 
-export interface LaunchOptions {
+interface LaunchOptions {
   isOnline?: boolean;
   /** The connection is up but no request is ever answered. */
   isStalled?: boolean;

@@ -3,7 +3,7 @@ import type { PositionFix } from "../../domain/schemas/position";
 import type { TestDevice } from "./renderApp";
 import { pressButton } from "./trips";
 
-export const NEAR_OODNADATTA = { lat: -27.9012, lng: 135.8104 };
+const NEAR_OODNADATTA = { lat: -27.9012, lng: 135.8104 };
 
 export async function openSafety() {
   await pressButton("Safety");

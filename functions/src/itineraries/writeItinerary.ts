@@ -10,7 +10,7 @@ import type { CallContext } from "../common/defineCallable";
 import { readIsPremium } from "../common/readIsPremium";
 import { getShareTokenReference } from "../sharing/shareTokens";
 
-export interface ItineraryWrite {
+interface ItineraryWrite {
   /** The account that queued the write. A queue must not drain into the next account. */
   ownerId: string;
   itineraryId: string;

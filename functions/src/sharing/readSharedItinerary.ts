@@ -2,7 +2,7 @@ import type { DocumentReference, Firestore } from "firebase-admin/firestore";
 import { normalizePlan } from "../../../domain/itinerary/normalizePlan";
 import { itinerarySchema, type Itinerary } from "../../../domain/schemas/itinerary";
 
-export interface SharedItineraryHeader {
+interface SharedItineraryHeader {
   reference: DocumentReference;
   ownerId: string;
   revision: number;

@@ -7,7 +7,7 @@ import { findAuthUser } from "../accounts/findAuthUser";
 import { getAdminAuth } from "../common/firebase";
 import type { SignInContext } from "./signInGuards";
 
-export interface VerifiedIdentity {
+interface VerifiedIdentity {
   /** An address that the caller has proved to control. */
   email: string;
   displayName?: string;
