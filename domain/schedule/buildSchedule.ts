@@ -1,6 +1,7 @@
+import { memoizeByIdentity } from "../memoizeByIdentity";
 import type { Itinerary, ItineraryStop } from "../schemas/itinerary";
 import { addCalendarDays, countCalendarDays, MS_PER_MINUTE } from "./calendar";
-import { computeSunTimes } from "./sun";
+import { computeSunTimes, type SunTimes } from "./sun";
 import { getZonedDate, toTimestamp } from "./zonedTime";
 
 export interface StopTimes {
@@ -49,6 +50,18 @@ export type SchedulePlan = Pick<Itinerary, "startDate" | "departureTime" | "stop
 /** An arrival before this time belongs to the previous night. */
 const NIGHT_END_MIN = 4 * 60;
 
+const getSunTimesByDate = memoizeByIdentity<ItineraryStop, Map<string, SunTimes | null>>(
+  () => new Map(),
+);
+
+/** An edit keeps the objects of unchanged stops, so most of a long trip's times are cached. */
+function getStopSunTimes(date: string, stop: ItineraryStop): SunTimes | null {
+  const sunTimesByDate = getSunTimesByDate(stop);
+  const sunTimes = sunTimesByDate.get(date) ?? computeSunTimes(date, stop);
+  sunTimesByDate.set(date, sunTimes);
+  return sunTimes;
+}
+
 function findCheckOutDate(day: DrivingDay, stop: ItineraryStop): string {
   const nightDate = getZonedDate(day.arrivalAt - NIGHT_END_MIN * MS_PER_MINUTE, stop.timeZone);
   return addCalendarDays(nightDate > day.date ? nightDate : day.date, stop.nights);
@@ -79,8 +92,8 @@ function buildDay(
     durationMin,
     departureAt,
     arrivalAt: addDriveTime(departureAt, durationMin),
-    sunriseAt: computeSunTimes(date, stops[fromStopIndex])?.sunriseAt ?? null,
-    sunsetAt: computeSunTimes(date, stops[toStopIndex])?.sunsetAt ?? null,
+    sunriseAt: getStopSunTimes(date, stops[fromStopIndex])?.sunriseAt ?? null,
+    sunsetAt: getStopSunTimes(date, stops[toStopIndex])?.sunsetAt ?? null,
   };
 }
 

@@ -1,5 +1,5 @@
 import * as Haptics from "expo-haptics";
-import { useRef } from "react";
+import { memo, useRef } from "react";
 import { Pressable, StyleSheet, View, type AccessibilityActionEvent } from "react-native";
 import ReanimatedSwipeable, {
   type SwipeableMethods,
@@ -30,7 +30,12 @@ interface EditableStopCardProps {
 }
 
 /** Hold to drag, swipe left to remove, tap for the sheet that has a button for each. */
-export function EditableStopCard({ stop, time, actions, onPress }: EditableStopCardProps) {
+export const EditableStopCard = memo(function EditableStopCard({
+  stop,
+  time,
+  actions,
+  onPress,
+}: EditableStopCardProps) {
   const { colors } = useTheme();
   const startDrag = useReorderableDrag();
   const isDragging = useIsActive();
@@ -95,7 +100,7 @@ export function EditableStopCard({ stop, time, actions, onPress }: EditableStopC
       </Pressable>
     </ReanimatedSwipeable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   pressed: { opacity: PRESSED_OPACITY },
