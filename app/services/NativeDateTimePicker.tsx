@@ -1,5 +1,6 @@
 import SystemPicker from "@react-native-community/datetimepicker";
-import { format, parse } from "date-fns";
+import { format } from "date-fns/format";
+import { parse } from "date-fns/parse";
 import { useCallback } from "react";
 import { Platform, StyleSheet } from "react-native";
 
