@@ -3,7 +3,6 @@ import { MapboxMapView } from "../../app/components/Map/MapboxMapView";
 import { toPosition } from "../../app/components/Map/mapFeatures";
 import type { MapViewProps } from "../../app/services/MapView";
 import type { LatLng } from "../../domain/schemas/common";
-import { listDrawnKinds } from "./map";
 
 const LAYOUT_EVENT = { nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 700 } } };
 
@@ -72,5 +71,5 @@ export function getDrawnLines(screen = latestScreen) {
 
 /** The surface of each line that Mapbox was given. Requires `loadMap`. */
 export function listDrawnKinds(): string[] {
-  return listDrawnKinds();
+  return getDrawnLines().map((line) => line.properties.kind);
 }
