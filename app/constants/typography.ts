@@ -23,5 +23,13 @@ export const TYPE_SCALE = {
 
 export type TextVariant = keyof typeof TYPE_SCALE;
 
-/** Limits on the system text size. `compact` is for large titles and fixed-size containers. */
+/** Limits on the system text size. `compact` is for bars, and for cards over a map. */
 export const MAX_FONT_SCALE = { standard: 2, compact: 1.4 } as const;
+
+/** Larger variants scale less, so that a long word still fits the width of a small phone. */
+export const MAX_FONT_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = {
+  display: 1,
+  largeTitle: MAX_FONT_SCALE.compact,
+  title: 1.6,
+  heading: 1.8,
+};

@@ -1,7 +1,9 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import * as Haptics from "expo-haptics";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "../components/Common/AppText";
+import { FadeInView } from "../components/Common/FadeInView";
 import { Icon, type IconName } from "../components/Common/Icon";
 import { PressableScale } from "../components/Common/PressableScale";
 import { RADIUS, SPACING } from "../constants/layout";
@@ -41,7 +43,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             target: route.key,
             canPreventDefault: true,
           });
-          if (!isActive && !event.defaultPrevented) navigation.navigate(route.name, route.params);
+          if (isActive || event.defaultPrevented) return;
+          void Haptics.selectionAsync();
+          navigation.navigate(route.name, route.params);
         }
 
         return (
@@ -53,12 +57,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             onPress={selectTab}
             style={styles.tab}
           >
-            <View
-              style={[
-                styles.tile,
-                isActive && { backgroundColor: colors.tones.primary.background },
-              ]}
-            >
+            <View style={styles.tile}>
+              {isActive && (
+                <FadeInView
+                  offsetY={SPACING.xs}
+                  style={[styles.highlight, { backgroundColor: colors.tones.primary.background }]}
+                />
+              )}
               {icon && <Icon name={icon} size={22} tone={tone} />}
             </View>
             <AppText
@@ -87,6 +92,6 @@ const styles = StyleSheet.create({
     height: 36,
     alignItems: "center",
     justifyContent: "center",
-    borderRadius: RADIUS.control,
   },
+  highlight: { position: "absolute", inset: 0, borderRadius: RADIUS.control },
 });

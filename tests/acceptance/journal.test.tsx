@@ -35,7 +35,7 @@ async function openDeleteDialog() {
 test("the Editor opens the journal, which starts empty", async () => {
   await renderAppWithTrips();
   await openTrip();
-  await pressButton("Journal");
+  await openJournal();
   expect(await screen.findByText("No entries yet")).toBeOnTheScreen();
 });
 

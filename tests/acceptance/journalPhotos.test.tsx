@@ -92,7 +92,7 @@ test("the production store keeps a guest's photos with no signal, and the app sa
   await device.launch({ isOnline: false });
   await pressButton("Not now");
   await startTrip(TRIP_TITLE);
-  await pressButton("Journal");
+  await openJournal();
   await startEntry();
   await addPhotos(device, 2);
 
@@ -104,7 +104,7 @@ test("a guest's photos upload after signing in", async () => {
   const device = await renderApp({ account: null });
   await pressButton("Not now");
   await startTrip(TRIP_TITLE);
-  await pressButton("Journal");
+  await openJournal();
   await startEntry();
   await addPhotos(device, 2);
   await saveEntry();

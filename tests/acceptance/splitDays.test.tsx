@@ -12,6 +12,7 @@ async function openSplit(stops) {
   const { device } = await renderAppWithTrips([{ stops }]);
   await openTrip();
   await waitForRoutedLegs();
+  await pressButton("Plan days");
   await pressButton("Split into days");
   await screen.findByText(/^\d+ driving days?$/);
   return device;

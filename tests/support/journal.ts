@@ -2,7 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import type { TestDevice } from "./renderApp";
 import { pressButton, renderAppWithTrips, TRIP_TITLE } from "./trips";
 
-/** Goes from the Trips tab to the trip's journal. */
+/** Goes from the Trips tab or the Editor to the trip's journal. */
 export async function openJournal() {
   await pressButton(`More for ${TRIP_TITLE}`);
   await pressButton("Open journal");

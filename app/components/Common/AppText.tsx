@@ -1,7 +1,13 @@
+import { use } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
 
 import { OVERLAY_COLORS, type ThemeColors } from "../../constants/colors";
-import { MAX_FONT_SCALE, TYPE_SCALE, type TextVariant } from "../../constants/typography";
+import {
+  MAX_FONT_SCALE_BY_VARIANT,
+  TYPE_SCALE,
+  type TextVariant,
+} from "../../constants/typography";
+import { MaxFontScaleContext } from "../../contexts/MaxFontScaleContext";
 import { useTheme } from "../../contexts/ThemeContext";
 
 export type TextTone =
@@ -52,10 +58,13 @@ export function AppText({
   ...textProps
 }: AppTextProps) {
   const { colors } = useTheme();
-  const isLarge = variant === "display" || variant === "largeTitle";
+  const maxFontScale = Math.min(
+    use(MaxFontScaleContext),
+    MAX_FONT_SCALE_BY_VARIANT[variant] ?? Infinity,
+  );
   return (
     <Text
-      maxFontSizeMultiplier={isLarge ? MAX_FONT_SCALE.compact : MAX_FONT_SCALE.standard}
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         TYPE_SCALE[variant],
         { color: color ?? getToneColor(colors, tone), textAlign: align },

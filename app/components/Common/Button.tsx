@@ -1,6 +1,9 @@
-import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from "react-native";
+import { use } from "react";
+import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { RADIUS, SHADOWS, SPACING, TOUCH_TARGET } from "../../constants/layout";
+import { MAX_FONT_SCALE } from "../../constants/typography";
+import { MinTouchTargetContext } from "../../contexts/MinTouchTargetContext";
 import { useTheme } from "../../contexts/ThemeContext";
 import { AppText } from "./AppText";
 import { getButtonColors, type ButtonVariant } from "./buttonColors";
@@ -17,6 +20,8 @@ export interface ButtonAction {
 }
 
 interface ButtonProps extends ButtonAction {
+  /** A second, smaller line. Screen readers read it as the hint. */
+  caption?: string;
   variant?: ButtonVariant;
   size?: keyof typeof MIN_HEIGHT;
   /** Overrides the variant's label and icon colour. */
@@ -33,6 +38,7 @@ export function Button({
   label,
   onPress,
   icon,
+  caption,
   variant = "primary",
   size = "medium",
   color,
@@ -43,17 +49,19 @@ export function Button({
   ...pressableProps
 }: ButtonProps) {
   const { foreground, background } = getButtonColors(useTheme().colors, variant);
+  const minHeight = Math.max(MIN_HEIGHT[size], use(MinTouchTargetContext));
   const contentColor = color ?? foreground;
   return (
     <PressableScale
       accessibilityLabel={accessibilityLabel}
+      accessibilityHint={caption}
       aria-busy={loading}
       disabled={disabled || loading}
       dimmed={disabled}
       onPress={() => onPress()}
       style={[
         styles.button,
-        { backgroundColor: background, minHeight: MIN_HEIGHT[size] },
+        { backgroundColor: background, minHeight },
         variant === "floating" && SHADOWS.floating,
         style,
       ]}
@@ -63,14 +71,25 @@ export function Button({
       {!loading && icon && (
         <Icon name={icon} size={size === "small" ? 18 : 20} color={contentColor} />
       )}
-      <AppText
-        variant={size === "small" ? "labelStrong" : "bodyStrong"}
-        color={contentColor}
-        align="center"
-        style={styles.label}
-      >
-        {label}
-      </AppText>
+      <View style={styles.label}>
+        <AppText
+          variant={size === "small" ? "labelStrong" : "bodyStrong"}
+          color={contentColor}
+          align="center"
+        >
+          {label}
+        </AppText>
+        {caption ? (
+          <AppText
+            variant="caption"
+            maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
+            color={contentColor}
+            align="center"
+          >
+            {caption}
+          </AppText>
+        ) : null}
+      </View>
     </PressableScale>
   );
 }
@@ -82,7 +101,7 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
+    paddingVertical: SPACING.xs,
     borderRadius: RADIUS.control,
   },
   label: { flexShrink: 1 },

@@ -1,6 +1,8 @@
+import * as Haptics from "expo-haptics";
 import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 
-import { PRESSED_OPACITY, SPACING, TOUCH_TARGET } from "../../constants/layout";
+import { DURATION_MS, PRESSED_OPACITY, SPACING, TOUCH_TARGET } from "../../constants/layout";
 import { useTheme } from "../../contexts/ThemeContext";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
@@ -14,12 +16,21 @@ interface CheckboxProps {
 
 export function Checkbox({ label, checked, onChange, style }: CheckboxProps) {
   const { colors } = useTheme();
+  const tickStyle = useAnimatedStyle(() => ({
+    transform: [{ scale: withTiming(checked ? 1 : 0, { duration: DURATION_MS.tick }) }],
+  }));
+
+  function toggleChecked() {
+    void Haptics.selectionAsync();
+    onChange(!checked);
+  }
+
   return (
     <Pressable
       accessibilityRole="checkbox"
       accessibilityLabel={label}
       aria-checked={checked}
-      onPress={() => onChange(!checked)}
+      onPress={toggleChecked}
       style={({ pressed }) => [styles.row, pressed && styles.pressed, style]}
     >
       <View
@@ -30,7 +41,9 @@ export function Checkbox({ label, checked, onChange, style }: CheckboxProps) {
             : { borderColor: colors.control },
         ]}
       >
-        {checked && <Icon name="check-bold" size={16} color={colors.onPrimary} />}
+        <Animated.View style={tickStyle}>
+          <Icon name="check-bold" size={16} color={colors.onPrimary} />
+        </Animated.View>
       </View>
       <AppText style={styles.label}>{label}</AppText>
     </Pressable>

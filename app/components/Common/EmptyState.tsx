@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { RADIUS, SCREEN_MARGIN, SPACING } from "../../constants/layout";
 import { AppText } from "./AppText";
 import { Button, type ButtonAction } from "./Button";
+import { FadeInView } from "./FadeInView";
 import { Landscape, type LandscapeKind } from "./Landscape";
 
 const MAX_PICTURE_DIAMETER = 200;
@@ -36,7 +37,7 @@ export function EmptyState({
     : Math.min(MAX_PICTURE_DIAMETER, height * 0.23);
   const hasPicture = !compact || height >= MIN_HEIGHT_FOR_COMPACT_PICTURE;
   return (
-    <View style={[styles.container, !compact && styles.centred]}>
+    <FadeInView style={[styles.container, !compact && styles.centred]}>
       {hasPicture && (
         <View style={[styles.picture, { width: diameter, height: diameter }]}>
           <Landscape kind={landscape} />
@@ -55,7 +56,7 @@ export function EmptyState({
       )}
       {secondaryAction && <Button {...secondaryAction} variant="plain" />}
       {children}
-    </View>
+    </FadeInView>
   );
 }
 

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { GRADIENTS, OVERLAY_COLORS, type Tone } from "../../constants/colors";
 import { RADIUS, SPACING } from "../../constants/layout";
+import { useIsLargeText } from "../../hooks/Common/useIsLargeText";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 
@@ -29,6 +30,7 @@ export function GradientCard({
   children,
   testID,
 }: GradientCardProps) {
+  const isLargeText = useIsLargeText();
   return (
     <LinearGradient
       colors={GRADIENTS[tone]}
@@ -38,7 +40,7 @@ export function GradientCard({
       testID={testID}
     >
       <View style={styles.row}>
-        {icon && (
+        {icon && !isLargeText && (
           <View style={styles.iconCircle}>
             <Icon name={icon} size={24} tone="onDark" />
           </View>

@@ -4,7 +4,9 @@ import { StyleSheet, View } from "react-native";
 import { SCREEN_MARGIN, SPACING } from "../../constants/layout";
 import { MAX_FONT_SCALE } from "../../constants/typography";
 import { useTheme } from "../../contexts/ThemeContext";
+import { useIsNarrow } from "../../hooks/Common/useIsNarrow";
 import { AppText } from "./AppText";
+import { CompactText } from "./CompactText";
 import { IconButton } from "./IconButton";
 
 interface HeaderProps {
@@ -18,13 +20,16 @@ interface HeaderProps {
 
 export function Header({ title, subtitle, onBack, right }: HeaderProps) {
   const { colors } = useTheme();
+  const isCompact = useIsNarrow() && onBack !== undefined;
   return (
-    <View style={[styles.header, { borderBottomColor: colors.border }]}>
+    <View
+      style={[styles.header, isCompact && styles.compact, { borderBottomColor: colors.border }]}
+    >
       {onBack && <IconButton icon="arrow-back" label="Back" onPress={onBack} />}
-      <View style={styles.titles}>
+      <View style={[styles.titles, onBack && !isCompact && styles.titlesAfterBack]}>
         <AppText
           accessibilityRole="header"
-          variant={onBack ? "title" : "largeTitle"}
+          variant={isCompact ? "heading" : onBack ? "title" : "largeTitle"}
           tone="primary"
           numberOfLines={2}
           maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
@@ -42,7 +47,11 @@ export function Header({ title, subtitle, onBack, right }: HeaderProps) {
           </AppText>
         ) : null}
       </View>
-      {right ? <View style={styles.right}>{right}</View> : null}
+      {right ? (
+        <View style={[styles.right, isCompact && styles.compactRight]}>
+          <CompactText>{right}</CompactText>
+        </View>
+      ) : null}
     </View>
   );
 }
@@ -51,12 +60,15 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: "row",
     alignItems: "center",
-    gap: SPACING.md,
+    gap: SPACING.sm,
     paddingHorizontal: SCREEN_MARGIN,
     paddingTop: SPACING.sm,
     paddingBottom: SPACING.md,
     borderBottomWidth: 1,
   },
+  compact: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm },
+  compactRight: { gap: SPACING.xs },
   titles: { flex: 1 },
+  titlesAfterBack: { marginLeft: SPACING.xs },
   right: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
 });

@@ -1,6 +1,8 @@
+import { use } from "react";
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 
 import { RADIUS, SHADOWS, TOUCH_TARGET } from "../../constants/layout";
+import { MinTouchTargetContext } from "../../contexts/MinTouchTargetContext";
 import { useTheme } from "../../contexts/ThemeContext";
 import { getButtonColors, type ButtonVariant } from "./buttonColors";
 import { Icon, type IconName } from "./Icon";
@@ -34,7 +36,8 @@ export function IconButton({
   ...pressableProps
 }: IconButtonProps) {
   const { foreground, background } = getButtonColors(useTheme().colors, variant);
-  const diameter = size === "large" ? TOUCH_TARGET.driving : TOUCH_TARGET.standard;
+  const minDiameter = use(MinTouchTargetContext);
+  const diameter = size === "large" ? TOUCH_TARGET.driving : minDiameter;
   return (
     <PressableScale
       accessibilityLabel={label}

@@ -6,7 +6,9 @@ import type { LegPath } from "../../../domain/schemas/leg";
 import { OVERLAY_COLORS } from "../../constants/colors";
 import { RADIUS, SPACING } from "../../constants/layout";
 import { useTheme } from "../../contexts/ThemeContext";
+import { useIsNarrow } from "../../hooks/Common/useIsNarrow";
 import { AppText } from "./AppText";
+import { FadeInView } from "./FadeInView";
 import { Landscape, type LandscapeKind } from "./Landscape";
 import { PressableScale } from "./PressableScale";
 import { RouteShape } from "./RouteShape";
@@ -59,9 +61,10 @@ export function PictureCard({
   ...pressableProps
 }: PictureCardProps) {
   const { colors } = useTheme();
+  const isNarrow = useIsNarrow();
   const spokenParts = [title, subtitle, badge?.label, ...pills.map((pill) => pill.label)];
   return (
-    <View>
+    <FadeInView>
       <PressableScale
         accessibilityLabel={accessibilityLabel ?? spokenParts.filter(Boolean).join(", ")}
         aria-selected={selected}
@@ -72,7 +75,7 @@ export function PictureCard({
         <Landscape kind={landscape} />
         <View style={[styles.top, accessory ? styles.topBesideAccessory : null]}>
           <View style={styles.badge}>{badge && renderPill(badge)}</View>
-          {line && <RouteShape paths={line} width={88} height={68} />}
+          {line && <RouteShape paths={line} width={isNarrow ? 56 : 88} height={68} />}
         </View>
         <LinearGradient colors={SCRIM_COLORS} locations={SCRIM_LOCATIONS} style={styles.caption}>
           <AppText variant="title" tone="onDark" numberOfLines={2}>
@@ -92,7 +95,7 @@ export function PictureCard({
         {selected && <View style={[styles.outline, { borderColor: colors.primary }]} />}
       </PressableScale>
       {accessory ? <View style={styles.accessory}>{accessory}</View> : null}
-    </View>
+    </FadeInView>
   );
 }
 

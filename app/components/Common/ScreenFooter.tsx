@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SCREEN_MARGIN, SPACING } from "../../constants/layout";
 import { useTheme } from "../../contexts/ThemeContext";
+import { CompactText } from "./CompactText";
 
 interface ScreenFooterProps {
   children: ReactNode;
@@ -19,7 +20,7 @@ export function ScreenFooter({ children }: ScreenFooterProps) {
         { backgroundColor: colors.background, borderTopColor: colors.border, paddingBottom },
       ]}
     >
-      {children}
+      <CompactText>{children}</CompactText>
     </View>
   );
 }

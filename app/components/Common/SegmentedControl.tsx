@@ -1,3 +1,4 @@
+import * as Haptics from "expo-haptics";
 import { StyleSheet, View } from "react-native";
 
 import { RADIUS, SPACING, TOUCH_TARGET } from "../../constants/layout";
@@ -34,7 +35,10 @@ export function SegmentedControl<Value>({
             accessibilityRole="radio"
             accessibilityLabel={option.label}
             aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
+            onPress={() => {
+              void Haptics.selectionAsync();
+              onChange(option.value);
+            }}
             style={[styles.segment, isSelected && { backgroundColor: colors.primary }]}
           >
             <AppText variant="labelStrong" color={isSelected ? colors.onPrimary : colors.text}>

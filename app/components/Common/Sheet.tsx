@@ -9,6 +9,7 @@ import { RADIUS, SCREEN_MARGIN, SPACING } from "../../constants/layout";
 import { useTheme } from "../../contexts/ThemeContext";
 import { useEntranceProgress } from "../../hooks/Common/useEntranceProgress";
 import { AppText } from "./AppText";
+import { CompactText } from "./CompactText";
 import { IconButton } from "./IconButton";
 import { Overlay } from "./Overlay";
 import { SheetHandle } from "./SheetHandle";
@@ -81,14 +82,16 @@ function SheetPanel({
           <SheetHandle />
           <View style={styles.header}>
             <View style={styles.titles}>
-              <AppText accessibilityRole="header" variant="title" numberOfLines={2}>
-                {title}
-              </AppText>
-              {subtitle ? (
-                <AppText variant="label" tone="muted">
-                  {subtitle}
+              <CompactText>
+                <AppText accessibilityRole="header" variant="title" numberOfLines={2}>
+                  {title}
                 </AppText>
-              ) : null}
+                {subtitle ? (
+                  <AppText variant="label" tone="muted">
+                    {subtitle}
+                  </AppText>
+                ) : null}
+              </CompactText>
             </View>
             <IconButton icon="close" label="Close" color={colors.muted} onPress={onClose} />
           </View>
@@ -101,7 +104,11 @@ function SheetPanel({
       >
         {children}
       </ScrollView>
-      {footer ? <View style={styles.content}>{footer}</View> : null}
+      {footer ? (
+        <View style={styles.content}>
+          <CompactText>{footer}</CompactText>
+        </View>
+      ) : null}
     </Animated.View>
   );
 }

@@ -1,3 +1,4 @@
+import * as Haptics from "expo-haptics";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 
@@ -34,7 +35,10 @@ export function ToggleRow({ title, subtitle, value, onValueChange, disabled }: T
       aria-checked={value}
       disabled={disabled}
       dimmed={false}
-      onPress={() => onValueChange(!value)}
+      onPress={() => {
+        void Haptics.selectionAsync();
+        onValueChange(!value);
+      }}
       style={[styles.row, { backgroundColor: colors.surface }]}
     >
       <View style={styles.text}>

@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 import type { ColorPair } from "../../constants/colors";
 import { RADIUS, SHADOWS, SPACING, TOUCH_TARGET } from "../../constants/layout";
 import { AppText } from "../Common/AppText";
+import { FadeInView } from "../Common/FadeInView";
 import { Icon, type IconName } from "../Common/Icon";
 import { PressableScale } from "../Common/PressableScale";
 
@@ -43,19 +44,23 @@ export function AlertBanner({
       </View>
     </>
   );
-  return action ? (
-    <PressableScale
-      accessibilityHint={action.hint}
-      onPress={() => action.onPress()}
-      style={bannerStyle}
-    >
-      {content}
-      <Icon name={action.icon} size={20} color={foreground} />
-    </PressableScale>
-  ) : (
-    <View accessible accessibilityRole="alert" style={bannerStyle}>
-      {content}
-    </View>
+  return (
+    <FadeInView offsetY={-SPACING.md}>
+      {action ? (
+        <PressableScale
+          accessibilityHint={action.hint}
+          onPress={() => action.onPress()}
+          style={bannerStyle}
+        >
+          {content}
+          <Icon name={action.icon} size={20} color={foreground} />
+        </PressableScale>
+      ) : (
+        <View accessible accessibilityRole="alert" style={bannerStyle}>
+          {content}
+        </View>
+      )}
+    </FadeInView>
   );
 }
 

@@ -1,6 +1,6 @@
 import * as Linking from "expo-linking";
 import { useState } from "react";
-import { Platform, StyleSheet, View } from "react-native";
+import { Platform } from "react-native";
 import {
   buildAppleMapsUrl,
   buildGoogleMapsUrl,
@@ -9,10 +9,8 @@ import {
   splitIntoSections,
 } from "../../../domain/carNavigation/handoff";
 import type { Itinerary, ItineraryStop } from "../../../domain/schemas/itinerary";
-import { SPACING } from "../../constants/layout";
 import { useToast } from "../../contexts/ToastContext";
 import { ActionSheet } from "../Common/ActionSheet";
-import { AppText } from "../Common/AppText";
 import { Button } from "../Common/Button";
 
 function describeSection(section: ItineraryStop[]) {
@@ -65,19 +63,15 @@ export function CarNavigationButton({
   }
 
   return (
-    <View style={styles.container}>
+    <>
       <Button
         label="Send to car navigation"
+        caption={notes.join(" ")}
         icon="car-outline"
         variant="tinted"
         size={size}
         onPress={sendTrip}
       />
-      {notes.length > 0 && (
-        <AppText variant="caption" tone="muted" align="center">
-          {notes.join(" ")}
-        </AppText>
-      )}
       <ActionSheet
         visible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
@@ -89,10 +83,6 @@ export function CarNavigationButton({
           onPress: () => openUrl(buildGoogleMapsUrl(section)),
         }))}
       />
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  container: { gap: SPACING.xs },
-});

@@ -4,6 +4,7 @@ import { formatDuration, formatKm } from "../../../domain/format/quantities";
 import { MS_PER_MINUTE } from "../../../domain/schedule/calendar";
 import type { FollowSession } from "../../../domain/schemas/followSession";
 import { useAccount } from "../../contexts/RuntimeContext";
+import { useSuccessHaptic } from "../../hooks/Common/useSuccessHaptic";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
 import { Button } from "../Common/Button";
 import { GradientCard } from "../Common/GradientCard";
@@ -17,6 +18,7 @@ interface FinishPanelProps {
 
 export function FinishPanel({ route, session }: FinishPanelProps) {
   const navigation = useAppNavigation();
+  useSuccessHaptic();
   const { trip, line } = route;
   const { progress, odometer, startedAt, endedAt } = session;
   const isOwnTrip = useAccount().itineraries.getTrip(trip.id) !== undefined;

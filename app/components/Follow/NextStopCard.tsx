@@ -43,7 +43,7 @@ export function NextStopCard({ route, summary }: NextStopCardProps) {
         </View>
         <AppText variant="display" tone="primary" tabular>
           {formatKmFigure(nextStopKm)}
-          <AppText variant="heading" tone="primary">
+          <AppText variant="heading" tone="primary" maxFontSizeMultiplier={1}>
             {" km"}
           </AppText>
         </AppText>

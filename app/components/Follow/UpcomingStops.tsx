@@ -4,6 +4,7 @@ import type { FollowSummary } from "../../../domain/follow/summary";
 import { formatCount, formatKm } from "../../../domain/format/quantities";
 import { SPACING } from "../../constants/layout";
 import { AppText } from "../Common/AppText";
+import { FadeInView } from "../Common/FadeInView";
 import { Notice } from "../Common/Notice";
 import { StopPin } from "../Map/StopPin";
 import { RouteDataNotices } from "./RouteDataNotices";
@@ -22,7 +23,7 @@ export function UpcomingStops({ route, summary }: UpcomingStopsProps) {
   const laterStops = route.trip.stops.slice(nextOrder + 1);
   const roadNotes = [guide?.conditionNote, guide?.tyrePsiTip].filter(Boolean).join(" ");
   return (
-    <View style={styles.list}>
+    <FadeInView offsetY={-SPACING.sm} style={styles.list}>
       {roadNotes ? <Notice tone="neutral" icon="road-variant" message={roadNotes} /> : null}
       <RouteDataNotices route={route} hasEstimate={summary.isRemainingEstimate} />
       {laterStops.slice(0, MAX_LISTED_STOP_COUNT).map(({ id, label, order }) => (
@@ -46,7 +47,7 @@ export function UpcomingStops({ route, summary }: UpcomingStopsProps) {
           This is the last stop of the trip.
         </AppText>
       )}
-    </View>
+    </FadeInView>
   );
 }
 

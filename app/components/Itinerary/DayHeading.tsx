@@ -1,27 +1,30 @@
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { DayDescription } from "../../../domain/itinerary/describeSchedule";
 import { SPACING } from "../../constants/layout";
 import { AppText } from "../Common/AppText";
 
-export function DayHeading({ title, detail }: DayDescription) {
+interface DayHeadingProps extends DayDescription {
+  /** A button at the right. */
+  action?: ReactNode;
+}
+
+export function DayHeading({ title, detail, action }: DayHeadingProps) {
   return (
-    <View accessible accessibilityRole="header" style={styles.heading}>
-      <AppText variant="labelStrong">{title}</AppText>
-      <AppText variant="caption" tone="muted" tabular>
-        {detail}
-      </AppText>
+    <View style={[styles.heading, !action && styles.spaced]}>
+      <View accessible accessibilityRole="header" style={styles.text}>
+        <AppText variant="labelStrong">{title}</AppText>
+        <AppText variant="caption" tone="muted" tabular>
+          {detail}
+        </AppText>
+      </View>
+      {action}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "baseline",
-    justifyContent: "space-between",
-    columnGap: SPACING.md,
-    paddingTop: SPACING.lg,
-    paddingBottom: SPACING.sm,
-  },
+  heading: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+  spaced: { paddingTop: SPACING.md },
+  text: { flex: 1, paddingVertical: 6 },
 });

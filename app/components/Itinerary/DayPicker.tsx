@@ -1,39 +1,18 @@
 import { useState } from "react";
-import { View } from "react-native";
-import { formatCount, formatKm } from "../../../domain/format/quantities";
-import { describeDay } from "../../../domain/itinerary/describeSchedule";
-import type { DrivingDay, Schedule } from "../../../domain/schedule/buildSchedule";
-import type { ItineraryStop } from "../../../domain/schemas/itinerary";
+import { formatCount } from "../../../domain/format/quantities";
 import { Chip } from "../Common/Chip";
-import { ListRow } from "../Common/ListRow";
 import { Sheet } from "../Common/Sheet";
+import { DayList, type DayListProps } from "./DayList";
 
 export const MIN_DAY_COUNT_FOR_PICKER = 4;
 
-interface DayPickerProps {
-  stops: readonly ItineraryStop[];
-  schedule: Schedule;
-  /** Receives the index of the first stop that is listed under the chosen day. */
-  onSelect(stopIndex: number): void;
-}
-
 /** A one-line-a-day overview of a long trip, which jumps to the chosen day. */
-export function DayPicker({ stops, schedule, onSelect }: DayPickerProps) {
+export function DayPicker({ stops, schedule, onSelect }: DayListProps) {
   const [isOpen, setIsOpen] = useState(false);
 
-  function renderDay(day: DrivingDay) {
-    const ends = `${stops[day.fromStopIndex].label} to ${stops[day.toStopIndex].label}`;
-    return (
-      <ListRow
-        key={day.dayNumber}
-        title={describeDay(day, schedule, stops).title}
-        subtitle={`${ends} · ${formatKm(day.distanceKm)}`}
-        onPress={() => {
-          setIsOpen(false);
-          onSelect(day.fromStopIndex === 0 ? 0 : day.fromStopIndex + 1);
-        }}
-      />
-    );
+  function selectDay(stopIndex: number) {
+    setIsOpen(false);
+    onSelect(stopIndex);
   }
 
   return (
@@ -45,7 +24,7 @@ export function DayPicker({ stops, schedule, onSelect }: DayPickerProps) {
         onPress={() => setIsOpen(true)}
       />
       <Sheet visible={isOpen} title="Jump to a day" onClose={() => setIsOpen(false)}>
-        <View>{isOpen && schedule.days.map(renderDay)}</View>
+        <DayList stops={stops} schedule={schedule} onSelect={selectDay} />
       </Sheet>
     </>
   );

@@ -1,14 +1,13 @@
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { formatDuration, formatKm } from "../../../domain/format/quantities";
 import type { Itinerary } from "../../../domain/schemas/itinerary";
 import { SPACING } from "../../constants/layout";
 import { MAX_FONT_SCALE } from "../../constants/typography";
+import { useIsNarrow } from "../../hooks/Common/useIsNarrow";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
 import { AppText } from "../Common/AppText";
 import { Button } from "../Common/Button";
-
-const NARROW_WIDTH = 360;
 
 interface EditorFooterProps {
   trip: Itinerary;
@@ -20,7 +19,7 @@ interface EditorFooterProps {
 
 export function EditorFooter({ trip, children, primaryButton }: EditorFooterProps) {
   const navigation = useAppNavigation();
-  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
+  const isNarrow = useIsNarrow();
   const hasEstimates = trip.stops.some((stop) => stop.leg?.isEstimate);
   return (
     <View style={styles.footer}>

@@ -16,6 +16,7 @@ import { EditorFooter } from "./EditorFooter";
 import { EditorHeader } from "./EditorHeader";
 import { EditorMap } from "./EditorMap";
 import { EditorTools } from "./EditorTools";
+import { PlanDaysButton } from "./PlanDaysButton";
 import { StopList, type StopListHandle } from "./StopList";
 import { StopRow } from "./StopRow";
 import { StopSheet } from "./StopSheet";
@@ -43,6 +44,15 @@ export function ItineraryEditor({ trip }: ItineraryEditorProps) {
         {...row}
         vehicleClass={trip.vehicleClass}
         actions={actions}
+        dayAction={
+          row.stop.order === 0 && (
+            <PlanDaysButton
+              trip={trip}
+              schedule={schedule}
+              onJumpToStop={(stopIndex) => stopList.current?.scrollToStop(stopIndex)}
+            />
+          )
+        }
         legTags={<LegTags tags={checkState.check?.tagsByStopId.get(row.stop.id)} />}
         legPlaces={
           <LegHighlights
@@ -79,14 +89,7 @@ export function ItineraryEditor({ trip }: ItineraryEditorProps) {
         rows={rows}
         actions={actions}
         renderRow={renderRow}
-        header={
-          <EditorTools
-            trip={trip}
-            schedule={schedule}
-            checkState={checkState}
-            onJumpToStop={(stopIndex) => stopList.current?.scrollToStop(stopIndex)}
-          />
-        }
+        header={<EditorTools trip={trip} checkState={checkState} />}
         footer={<AddStopPrompt stopCount={trip.stops.length} onPress={openSearch} />}
       />
       {openStop && (

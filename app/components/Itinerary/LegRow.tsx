@@ -26,8 +26,8 @@ interface LegRowProps {
   vehicleClass: VehicleClass;
   /** Rendered after the surface tags. */
   tags?: ReactNode;
-  /** Rendered below the tags. */
-  children?: ReactNode;
+  /** A button at the right. */
+  trailing?: ReactNode;
 }
 
 function formatPart({ kind, km }: LegPart): string {
@@ -37,7 +37,7 @@ function formatPart({ kind, km }: LegPart): string {
   return `${formatKm(km)} ${name}`;
 }
 
-export function LegRow({ leg, guide, vehicleClass, tags, children }: LegRowProps) {
+export function LegRow({ leg, guide, vehicleClass, tags, trailing }: LegRowProps) {
   const { colors } = useTheme();
   const parts = listLegParts(leg);
   const warning = getLegWarning(leg, vehicleClass);
@@ -56,34 +56,40 @@ export function LegRow({ leg, guide, vehicleClass, tags, children }: LegRowProps
           />
         </Svg>
       </View>
-      <View style={styles.summary}>
-        <AppText variant="label" tone="muted" tabular>
-          {formatLeg(leg)}
-        </AppText>
-        {parts.map((part) => (
-          <SurfaceTag key={part.kind} kind={part.kind} label={formatPart(part)} />
-        ))}
-        {guide?.riverCrossing && <Tag label="River crossing" icon="waves" tone="info" />}
-        {tags}
+      <View style={styles.columns}>
+        <View style={styles.summary}>
+          <AppText variant="label" tone="muted" tabular>
+            {formatLeg(leg)}
+          </AppText>
+          {parts.map((part) => (
+            <SurfaceTag key={part.kind} kind={part.kind} label={formatPart(part)} />
+          ))}
+          {guide?.riverCrossing && <Tag label="River crossing" icon="waves" tone="info" />}
+          {tags}
+        </View>
+        {trailing}
       </View>
       {warning && (
-        <AppText variant="label" tone="danger">
+        <AppText variant="label" tone="danger" style={styles.warning}>
           {warning}
         </AppText>
       )}
-      {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { paddingLeft: 2 * CONNECTOR_X, paddingVertical: SPACING.sm },
+  row: { paddingLeft: 2 * CONNECTOR_X },
+  columns: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
+  warning: { paddingBottom: SPACING.sm },
   connector: { position: "absolute", top: 0, bottom: 0, left: 0, width: 2 * CONNECTOR_X },
   summary: {
+    flex: 1,
+    paddingVertical: SPACING.sm,
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
-    columnGap: SPACING.sm,
+    columnGap: 6,
     rowGap: SPACING.xs,
   },
 });

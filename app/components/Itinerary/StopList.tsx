@@ -82,5 +82,5 @@ export function StopList({ rows, actions, renderRow, header, footer, ref }: Stop
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.md, paddingBottom: SPACING.xxl },
+  content: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.sm, paddingBottom: SPACING.xxl },
 });

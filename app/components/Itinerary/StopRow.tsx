@@ -11,6 +11,7 @@ import { LegRow } from "./LegRow";
 interface StopRowProps extends StopDescription {
   vehicleClass: VehicleClass;
   actions: StopActions;
+  dayAction: ReactNode;
   legTags: ReactNode;
   legPlaces: ReactNode;
   onPress(stopId: string): void;
@@ -18,16 +19,20 @@ interface StopRowProps extends StopDescription {
 
 /** A stop with the day heading and the leg that lead to it. A drag lifts only the stop. */
 export function StopRow(props: StopRowProps) {
-  const { stop, time, day, vehicleClass, actions, legTags, legPlaces, onPress } = props;
+  const { stop, time, day, vehicleClass, actions, dayAction, legTags, legPlaces, onPress } = props;
   const isDragging = useIsActive();
   return (
     <View>
       <View style={isDragging && styles.hidden}>
-        {day && <DayHeading {...day} />}
+        {day && <DayHeading {...day} action={dayAction} />}
         {stop.leg && (
-          <LegRow leg={stop.leg} guide={stop.guide} vehicleClass={vehicleClass} tags={legTags}>
-            {legPlaces}
-          </LegRow>
+          <LegRow
+            leg={stop.leg}
+            guide={stop.guide}
+            vehicleClass={vehicleClass}
+            tags={legTags}
+            trailing={legPlaces}
+          />
         )}
       </View>
       <EditableStopCard stop={stop} time={time} actions={actions} onPress={onPress} />

@@ -1,14 +1,16 @@
 import { useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type { Itinerary } from "../../../domain/schemas/itinerary";
-import { SPACING } from "../../constants/layout";
+import { SPACING, TOUCH_TARGET } from "../../constants/layout";
 import { useServices } from "../../contexts/RuntimeContext";
 import { useTripMapContent } from "../../hooks/Map/useTripMapContent";
 import type { MapCamera, MapViewProps } from "../../services/MapView";
 import { IconButton } from "../Common/IconButton";
 
-const COLLAPSED_HEIGHT_FRACTION = 0.28;
+const COLLAPSED_HEIGHT_FRACTION = 0.25;
 const EXPANDED_HEIGHT_FRACTION = 0.58;
+/** Keeps pins and labels clear of the buttons at the right. */
+const MAP_INSETS = { right: TOUCH_TARGET.standard + SPACING.md };
 
 interface TripMapProps extends Omit<MapViewProps, "camera" | "lines" | "stops" | "onUserGesture"> {
   trip: Itinerary;
@@ -36,6 +38,7 @@ export function TripMap({ trip, onLongPress, ...mapProps }: TripMapProps) {
       <MapView
         {...mapProps}
         camera={camera}
+        insets={MAP_INSETS}
         lines={lines}
         stops={stops}
         onUserGesture={() => setIsFittingTrip(false)}

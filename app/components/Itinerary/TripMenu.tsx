@@ -1,5 +1,6 @@
 import { useState } from "react";
 import type { Itinerary } from "../../../domain/schemas/itinerary";
+import { VEHICLE_CLASS_LABELS } from "../../../domain/vehicle/describeVehicle";
 import { useTripCreation } from "../../hooks/Itinerary/useTripCreation";
 import { useShareToken } from "../../hooks/Sharing/useShareToken";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
@@ -40,6 +41,12 @@ export function TripMenu({ trip, variant, extraActions = [], onDeleted }: TripMe
       onPress: () => navigation.navigate("Journal", { tripId: trip.id }),
     },
     { label: "Rename", icon: "pencil-outline", onPress: () => setOverlay("edit") },
+    {
+      label: "Change vehicle",
+      subtitle: `Roads are chosen to suit: ${VEHICLE_CLASS_LABELS[trip.vehicleClass]}`,
+      icon: "car-outline",
+      onPress: () => setOverlay("edit"),
+    },
     { label: "Duplicate", icon: "copy-outline", onPress: () => duplicateTrip(trip) },
     ...(isShared ? [stopSharingAction] : []),
     {

@@ -1,5 +1,6 @@
 import { useEffect } from "react";
 import { AccessibilityInfo } from "react-native";
+import { useSuccessHaptic } from "../../hooks/Common/useSuccessHaptic";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
 import { EmptyState } from "../Common/EmptyState";
 import { Screen } from "../Common/Screen";
@@ -10,6 +11,7 @@ const TITLE = "Welcome to Premium";
 /** The Paywall's success state. It closes the Paywall by itself. */
 export function PremiumWelcome() {
   const navigation = useAppNavigation();
+  useSuccessHaptic();
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(TITLE);
     const timer = setTimeout(

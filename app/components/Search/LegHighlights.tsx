@@ -1,12 +1,11 @@
 import { StyleSheet } from "react-native";
 import { HIGHLIGHT_KINDS } from "../../../domain/search/alongTrip";
-import { SPACING, TOUCH_TARGET } from "../../constants/layout";
+import { TOUCH_TARGET } from "../../constants/layout";
 import type { HighlightCounts } from "../../hooks/Search/useAlongTheWay";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
-import { AppText } from "../Common/AppText";
 import { Icon } from "../Common/Icon";
 import { PressableScale } from "../Common/PressableScale";
-import { formatHighlightCount } from "./highlightLabels";
+import { formatHighlightCount, HIGHLIGHT_ICONS } from "./highlightLabels";
 
 interface LegHighlightsProps {
   tripId: string;
@@ -16,14 +15,13 @@ interface LegHighlightsProps {
   counts: HighlightCounts | undefined;
 }
 
-/** "2 fuel · 3 free camps · 1 sight", which opens the leg's list. Renders nothing without any. */
+/** An icon for each kind of place along a leg, which opens their list. Null without any. */
 export function LegHighlights({ counts, ...leg }: LegHighlightsProps) {
   const navigation = useAppNavigation();
   if (!counts) return null;
-  const summary = HIGHLIGHT_KINDS.filter((kind) => counts[kind] > 0)
-    .map((kind) => formatHighlightCount(kind, counts[kind]))
-    .join(" · ");
-  if (summary === "") return null;
+  const kinds = HIGHLIGHT_KINDS.filter((kind) => counts[kind] > 0);
+  if (kinds.length === 0) return null;
+  const summary = kinds.map((kind) => formatHighlightCount(kind, counts[kind])).join(" · ");
 
   return (
     <PressableScale
@@ -31,9 +29,9 @@ export function LegHighlights({ counts, ...leg }: LegHighlightsProps) {
       onPress={() => navigation.navigate("LegPlaces", leg)}
       style={styles.link}
     >
-      <AppText variant="labelStrong" tone="primary" style={styles.summary}>
-        {summary}
-      </AppText>
+      {kinds.map((kind) => (
+        <Icon key={kind} name={HIGHLIGHT_ICONS[kind]} size={16} tone="primary" />
+      ))}
       <Icon name="chevron-forward" size={14} tone="primary" />
     </PressableScale>
   );
@@ -43,8 +41,9 @@ const styles = StyleSheet.create({
   link: {
     flexDirection: "row",
     alignItems: "center",
-    gap: SPACING.xs,
+    justifyContent: "flex-end",
+    gap: 2,
+    minWidth: TOUCH_TARGET.standard,
     minHeight: TOUCH_TARGET.standard,
   },
-  summary: { flexShrink: 1 },
 });

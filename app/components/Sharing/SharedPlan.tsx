@@ -98,6 +98,6 @@ export function SharedPlan({ trip, check, children }: SharedPlanProps) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.md, paddingBottom: SPACING.xxl },
+  content: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.sm, paddingBottom: SPACING.xxl },
   header: { gap: SPACING.sm },
 });

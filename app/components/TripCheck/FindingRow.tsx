@@ -5,6 +5,7 @@ import { SPACING } from "../../constants/layout";
 import { SEVERITY_TONES, TOPIC_ICONS } from "../../constants/tripCheck";
 import { useTheme } from "../../contexts/ThemeContext";
 import { Button } from "../Common/Button";
+import { FadeInView } from "../Common/FadeInView";
 import { ListRow } from "../Common/ListRow";
 
 /** Aligns the button with the row's text: the icon tile and the gap after it. */
@@ -22,7 +23,7 @@ export function FindingRow({ finding, onOpen, onFix }: FindingRowProps) {
   const fix = needsAttention(finding) ? fixes[0] : undefined;
   const hasMore = details.length > 0 || fixes.length > (fix ? 1 : 0);
   return (
-    <View style={[styles.row, { borderBottomColor: colors.border }]}>
+    <FadeInView style={[styles.row, { borderBottomColor: colors.border }]}>
       <ListRow
         icon={severity === "ok" ? "checkmark" : TOPIC_ICONS[topic]}
         tone={SEVERITY_TONES[severity]}
@@ -36,7 +37,7 @@ export function FindingRow({ finding, onOpen, onFix }: FindingRowProps) {
           <Button label={fix.label} variant="tinted" size="small" onPress={() => onFix(fix)} />
         </View>
       )}
-    </View>
+    </FadeInView>
   );
 }
 
