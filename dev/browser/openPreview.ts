@@ -17,6 +17,8 @@ export interface PreviewOptions {
   /** The path that the app opens at, which it handles as a deep link. */
   path?: string;
   pixelRatio?: number;
+  /** The system text size. 2 is 200%. */
+  fontScale?: number;
   /** The device's IANA time zone. */
   timeZone?: string;
 }
@@ -44,6 +46,15 @@ export async function openPreview(
     timezoneId: options.timeZone ?? "Australia/Adelaide",
     geolocation: position && { latitude: position.lat, longitude: position.lng, accuracy: 10 },
     permissions: position ? ["geolocation"] : [],
+    storageState: {
+      cookies: [],
+      origins: [
+        {
+          origin: PREVIEW_URL,
+          localStorage: [{ name: "fontScale", value: String(options.fontScale ?? 1) }],
+        },
+      ],
+    },
   });
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
   context.setDefaultNavigationTimeout(NAVIGATION_TIMEOUT_MS);

@@ -5,9 +5,13 @@ import { App } from "../../app/App";
 import { DevControlPanel } from "../controls/DevControlPanel";
 import { OfflineMapsControls } from "../controls/OfflineMapsControls";
 import { createPreviewServices } from "./createPreviewServices";
+import { emulateFontScale } from "./emulateFontScale";
 
 const services = createPreviewServices();
 window.preview = { services };
+
+const fontScale = Number(localStorage.getItem("fontScale") ?? 1);
+if (fontScale !== 1) emulateFontScale(fontScale);
 
 /** Browser tests skip the sign-in mail by passing an emulator token in the URL fragment. */
 async function signInFromUrl(): Promise<void> {

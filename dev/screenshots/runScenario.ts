@@ -14,6 +14,13 @@ export interface Variant {
   size: ScreenSizeName;
   theme: "light" | "dark";
   pixelRatio: number;
+  fontScale: number;
+}
+
+/** "390-light", "320-dark-text200" */
+function formatVariant({ size, theme, fontScale }: Variant): string {
+  const suffix = fontScale === 1 ? "" : `-text${Math.round(fontScale * 100)}`;
+  return `${SCREEN_SIZES[size].width}-${theme}${suffix}`;
 }
 
 /** Returns false if the scenario fails, after saving the screen at that point as "FAILED". */
@@ -25,21 +32,29 @@ export async function runScenario(
   const preview = await openPreview(browser, { ...scenario, ...variant });
   const { page, pageErrors } = preview;
 
-  async function capture(state: string) {
-    const fileName = `${scenario.name}-${state}-${SCREEN_SIZES[variant.size].width}-${variant.theme}.png`;
+  async function saveScreen(state: string) {
+    const fileName = `${scenario.name}-${state}-${formatVariant(variant)}.png`;
     await drawSystemBars(page);
-    await page.waitForTimeout(ANIMATION_DURATION_MS);
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
     console.log(`screenshots/${fileName}`);
   }
 
+  async function capture(state: string) {
+    await page.waitForTimeout(ANIMATION_DURATION_MS);
+    await page.locator('[data-map-idle="false"]:visible').first().waitFor({ state: "hidden" });
+    await saveScreen(state);
+  }
+
   try {
+    // A reload before the token is exchanged would open the app signed out.
+    if (preview.account)
+      await page.waitForFunction(() => document.querySelector("#root [role=button]"));
     await scenario.run({ ...preview, capture });
     if (pageErrors.length > 0) throw pageErrors[0];
     return true;
   } catch (error) {
-    console.error(`Scenario "${scenario.name}" failed:`, error);
-    await capture("FAILED");
+    console.error(`Scenario "${scenario.name}" failed at ${formatVariant(variant)}:`, error);
+    await saveScreen("FAILED");
     return false;
   } finally {
     await page.context().close();

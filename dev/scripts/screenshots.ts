@@ -8,12 +8,13 @@ import { runWithStack } from "../stack/runWithStack";
 import { INBOX_URL } from "../stack/settings";
 
 const USAGE =
-  "Usage: npm run screenshots -- [NAME...] [--size small|medium|large] [--theme light|dark] [--scale 1|2|3]";
+  "Usage: npm run screenshots -- [NAME...] [--size small|medium|large] [--theme light|dark] [--scale 1|2|3] [--font-scale 1..2]";
 
 const flagsSchema = z.object({
   size: z.array(z.enum(["small", "medium", "large"])).default(["small", "medium"]),
   theme: z.array(z.enum(["light", "dark"])).default(["light", "dark"]),
   scale: z.coerce.number().min(1).max(3).default(1),
+  "font-scale": z.coerce.number().min(1).max(2).default(1),
 });
 
 function parseCommandLine(): { nameFilters: string[]; variants: Variant[] } {
@@ -22,13 +23,19 @@ function parseCommandLine(): { nameFilters: string[]; variants: Variant[] } {
       size: { type: "string", multiple: true },
       theme: { type: "string", multiple: true },
       scale: { type: "string" },
+      "font-scale": { type: "string" },
     },
     allowPositionals: true,
   });
   const flags = flagsSchema.safeParse(values).data;
   if (!flags) throw new Error(USAGE);
   const variants = flags.size.flatMap((size) =>
-    flags.theme.map((theme) => ({ size, theme, pixelRatio: flags.scale })),
+    flags.theme.map((theme) => ({
+      size,
+      theme,
+      pixelRatio: flags.scale,
+      fontScale: flags["font-scale"],
+    })),
   );
   return { nameFilters: positionals, variants };
 }

@@ -45,6 +45,18 @@ export async function storeTrip(ownerId: string, options: TripOptions = {}): Pro
   return record;
 }
 
+/** Replaces a stored trip with a tombstone, as a delete on another phone would have. */
+export async function deleteStoredTrip(tripId: string): Promise<void> {
+  await getEmulatorAdmin()
+    .firestore.doc(`itineraries/${tripId}`)
+    .update({
+      record: null,
+      isDeleted: true,
+      revision: FieldValue.increment(1),
+      syncedAt: FieldValue.serverTimestamp(),
+    });
+}
+
 export async function listStoredTrips(ownerId: string): Promise<Itinerary[]> {
   const { docs } = await getEmulatorAdmin()
     .firestore.collection("itineraries")

@@ -1,5 +1,6 @@
 import type { Page } from "playwright-core";
 import { getFunctionUrl } from "../../../tests/support/callFunction";
+import { pressButton } from "../../browser/pressButton";
 import { waitForMail } from "../../inbox/readInbox";
 import { requestSignInMail } from "../../../tests/support/signInThroughInbox";
 import type { FakeBillingSettings } from "../../fakes/createFakeBilling";
@@ -7,10 +8,6 @@ import { createUniqueEmail } from "../../stack/accounts";
 import { getEmulatorAdmin } from "../../stack/admin";
 import { storeTrip } from "../../stack/trips";
 import type { Scenario } from "../Scenario";
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name, exact: true }).last().click();
-}
 
 async function openProfile(page: Page) {
   await page.getByRole("tab", { name: "Profile" }).click();
@@ -71,6 +68,16 @@ export const scenarios: Scenario[] = [
     account: null,
     async run({ page, capture }) {
       await pressButton(page, "Not now");
+      for (const title of ["Gibb", "Tanami"]) {
+        await pressButton(page, "New trip");
+        await page.getByLabel("Trip name").fill(title);
+        await pressButton(page, "Start planning");
+        await pressButton(page, "Back");
+      }
+      await pressButton(page, "New trip");
+      await page.getByText("Sign in to get Premium").waitFor();
+      await capture("paywall");
+      await pressButton(page, "Close");
       await page.getByRole("tab", { name: "Profile" }).click();
       await capture("profile");
       await page.evaluate(() =>
@@ -135,11 +142,27 @@ export const scenarios: Scenario[] = [
       await capture("plans");
       await pressButton(page, /^Subscribe/);
       await capture("failed");
+      for (const outcome of ["cancelled", "pending"] as const) {
+        await setBilling(page, { outcome, delayMs: 0 });
+        await pressButton(page, /^Subscribe/);
+        await capture(outcome);
+      }
       await setBilling(page, { outcome: "purchased", delayMs: 3_000 });
       await pressButton(page, /^Subscribe/);
       await capture("purchasing");
       await page.getByText("Welcome to Premium").waitFor();
       await capture("success");
+    },
+  },
+  {
+    name: "account-expired",
+    async run({ page, capture }) {
+      await page.getByText("No trips yet").waitFor();
+      await page.evaluate(() => window.preview.services.firebase.auth.signOut());
+      await page.getByText("Sign in again").waitFor();
+      await capture("trips");
+      await page.getByRole("tab", { name: "Profile" }).click();
+      await capture("profile");
     },
   },
 ];

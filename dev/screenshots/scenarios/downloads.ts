@@ -1,14 +1,11 @@
 import type { Page } from "playwright-core";
+import { pressButton } from "../../browser/pressButton";
 import type { FakeOfflineMapsSettings } from "../../fakes/createFakeOfflineMaps";
 import { storeTrip, TOWNS } from "../../stack/trips";
 import type { Scenario } from "../Scenario";
 
 const WINTER_STOPS = [TOWNS.hawker, TOWNS.marree, TOWNS.williamCreek, TOWNS.marla];
 const CROSSING_STOPS = [TOWNS.adelaide, TOWNS.aliceSprings, TOWNS.hallsCreek, TOWNS.derby];
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name, exact: true }).last().click();
-}
 
 function configureMaps(page: Page, settings: Partial<FakeOfflineMapsSettings>) {
   return page.evaluate(

@@ -1,12 +1,10 @@
 import type { Page } from "playwright-core";
+import { pressButton } from "../../browser/pressButton";
 import type { Scenario } from "../Scenario";
 
 const ROUTE_QUERY_URL = /:runQuery/;
+const EMPTY_QUERY_RESPONSE = [{ readTime: "2030-01-01T00:00:00Z" }];
 const SCROLL_OPTIONS = { block: "start", container: "nearest" } as const;
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name, exact: true }).click();
-}
 
 function openExplore(page: Page) {
   return page.getByRole("tab", { name: "Explore" }).click();
@@ -127,6 +125,23 @@ export const scenarios: Scenario[] = [
       await page.context().setOffline(true);
       await page.getByText("Stops and tips need signal").waitFor();
       await capture("offline");
+    },
+  },
+  {
+    name: "route-unlisted",
+    async run({ page, capture }) {
+      await openRoute(page, "South Australia", "Oodnadatta Track");
+      await page.route(ROUTE_QUERY_URL, (route) => route.abort());
+      await page.reload();
+      await openRoute(page, "South Australia", "Oodnadatta Track");
+      await page.context().setOffline(true);
+      await page.route(ROUTE_QUERY_URL, (route) => route.fulfill({ json: EMPTY_QUERY_RESPONSE }));
+      await page.context().setOffline(false);
+      await page.getByText("This route is no longer listed").waitFor();
+      await capture("detail");
+      await pressButton(page, "Go back");
+      await page.getByText("No routes yet").waitFor();
+      await capture("explore");
     },
   },
 ];

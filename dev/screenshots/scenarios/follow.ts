@@ -1,15 +1,13 @@
 import type { Page } from "playwright-core";
 import type { StopDraft } from "../../../domain/itinerary/createItinerary";
+import { pressButton } from "../../browser/pressButton";
 import { storeTrip, TOWNS } from "../../stack/trips";
 import type { Scenario, ScenarioContext } from "../Scenario";
 
 const TITLE = "Tanami crossing";
 const YUENDUMU = { label: "Yuendumu", lat: -22.255, lng: 131.797, nights: 1 };
+const HOME_VALLEY = { label: "Home Valley", lat: -15.72, lng: 127.82 };
 const TANAMI_STOPS = [TOWNS.aliceSprings, YUENDUMU, TOWNS.hallsCreek];
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name, exact: true }).last().click();
-}
 
 async function openEditor(
   { page, account }: ScenarioContext,
@@ -138,6 +136,49 @@ export const scenarios: Scenario[] = [
       await pressButton(page, "Leave the map");
       await pressButton(page, "Back");
       await capture("resume-banner");
+    },
+  },
+  {
+    name: "follow-banners",
+    async run(context) {
+      const { page, capture } = context;
+      await openEditor(context, [HOME_VALLEY, TOWNS.kununurra]);
+      await page
+        .getByTestId("trip-totals")
+        .getByText(/^\d+ km$/)
+        .waitFor();
+      await page.evaluate(() => {
+        const { location, drivingAlerts } = window.preview.services;
+        location.setAccess("granted");
+        drivingAlerts.setNotificationsAllowed(false);
+        location.startTracking = new Proxy(location.startTracking, {
+          apply(startTracking) {
+            location.startTracking = startTracking;
+            return Promise.reject(new Error("Simulated tracking failure."));
+          },
+        });
+      });
+      await pressButton(page, "Follow");
+      await page.getByText(/river warning/).waitFor();
+      await pressButton(page, "Start");
+      await page.getByText("Location didn't start").waitFor();
+      await capture("tracking-failure");
+      await pressButton(page, /Location didn't start/);
+      await moveToKm(page, 1);
+      await page.getByText("Notifications are off").waitFor();
+      await capture("notifications-off");
+      await pressButton(page, /Notifications are off/);
+      await moveToKm(page, 8);
+      await page
+        .getByTestId("drive-overlay")
+        .getByText(/^River crossing/)
+        .first()
+        .waitFor();
+      await capture("river");
+      await moveToKm(page, 40);
+      for (const km of [39, 38, 37]) await moveToKm(page, km);
+      await page.getByText(/^Heading away from/).waitFor();
+      await capture("wrong-way");
     },
   },
 ];

@@ -1,12 +1,9 @@
 import type { Page, Route } from "playwright-core";
+import { pressButton } from "../../browser/pressButton";
 import { storeTrip, TOWNS } from "../../stack/trips";
 import type { Scenario, ScenarioContext } from "../Scenario";
 
 const TRIP_TITLE = "Winter run north";
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name, exact: true }).last().click();
-}
 
 function typeQuery(page: Page, text: string) {
   return page.getByLabel("Search for a stop").fill(text);

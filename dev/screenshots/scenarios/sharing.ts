@@ -1,6 +1,7 @@
 import type { Page } from "playwright-core";
 import { updateStop } from "../../../domain/itinerary/editItinerary";
 import { getFunctionUrl } from "../../../tests/support/callFunction";
+import { pressButton } from "../../browser/pressButton";
 import { PREVIEW_URL } from "../../stack/settings";
 import { deleteShareToken, editStoredTrip, storeSharedTrip } from "../../stack/sharedTrips";
 import { storeTrip, TOWNS } from "../../stack/trips";
@@ -20,10 +21,6 @@ const TRIP_OPTIONS = {
 };
 /** The server routes a trip that has no geometry. */
 const ROUTED_TRIP_OPTIONS = { ...TRIP_OPTIONS, geometry: null };
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole("button", { name, exact: true }).last().click();
-}
 
 async function shareNewTrip(page: Page) {
   await pressButton(page, "New trip");

@@ -1,21 +1,12 @@
 import type { Page } from "playwright-core";
-import { storeTrip, TOWNS, type TripOptions } from "../../stack/trips";
+import { pressButton } from "../../browser/pressButton";
+import { TOWNS, type TripOptions } from "../../stack/trips";
+import { openTrip } from "../openTrip";
 import type { Scenario, ScenarioContext } from "../Scenario";
 
 const TANAMI_TRIP = { title: "Tanami crossing", stops: [TOWNS.aliceSprings, TOWNS.hallsCreek] };
 
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name, exact: true }).last().click();
-}
-
-async function openTrip({ page, account }: ScenarioContext, trip: TripOptions & { title: string }) {
-  await page.getByText("No trips yet").waitFor();
-  await storeTrip(account?.userId ?? "", trip);
-  await page.reload();
-  await page.getByText(trip.title).click();
-}
-
-async function openCheck(context: ScenarioContext, trip: TripOptions & { title: string }) {
+async function openCheck(context: ScenarioContext, trip: TripOptions) {
   await openTrip(context, trip);
   await context.page.getByTestId("trip-check-row").click();
 }
@@ -136,6 +127,7 @@ export const scenarios: Scenario[] = [
       const { page, capture } = context;
       const stops = [TOWNS.adelaide, { ...TOWNS.aliceSprings, nights: 2 }, TOWNS.hallsCreek];
       await openTrip(context, { title: "Up the middle", stops });
+      await pressButton(page, "Plan days");
       await pressButton(page, "Split into days");
       await page.getByRole("button", { name: /^Add \d+ nights$/ }).waitFor();
       await capture("proposal");
@@ -145,6 +137,48 @@ export const scenarios: Scenario[] = [
       await capture("free-camps");
       await scrollToText(page, /^Nothing is booked/);
       await capture("end");
+    },
+  },
+  {
+    name: "check-clear",
+    async run(context) {
+      const { page, capture } = context;
+      const stops = [TOWNS.adelaide, TOWNS.hawker];
+      await openCheck(context, { title: "Flinders weekend", stops, startDate: "2030-06-07" });
+      await pressButton(page, "Set up your vehicle");
+      await pressButton(page, "Big tourer");
+      await pressButton(page, "Save vehicle");
+      await page.getByText("Fuel is within range").waitFor();
+      await pressButton(page, "Back");
+      await pressButton(page, "Download offline");
+      await pressButton(page, "Download");
+      await pressButton(page, "Done");
+      await page.getByText("Trip check: all clear").click();
+      await capture("passed");
+
+      await pressButton(page, "Back");
+      // The check runs in zero-delay timers, so dropping those keeps it pending.
+      await page.evaluate(() => {
+        window.setTimeout = new Proxy(window.setTimeout, {
+          apply: (setTimer, _, [handler, delayMs]) =>
+            delayMs === 0 ? 0 : setTimer(handler, delayMs),
+        });
+      });
+      await page.getByTestId("trip-check-row").click();
+      await page.getByLabel("Checking the trip").waitFor();
+      await capture("loading");
+    },
+  },
+  {
+    name: "check-one-stop",
+    async run(context) {
+      const { page, capture } = context;
+      await openTrip(context, { stops: [TOWNS.hawker] });
+      await capture("editor");
+      await pressButton(page, "Plan days");
+      await pressButton(page, "Split into days");
+      await page.getByText("No route yet").waitFor();
+      await capture("no-route");
     },
   },
 ];

@@ -1,5 +1,5 @@
-import type { Page } from "playwright-core";
 import { dragElement } from "../../browser/dragElement";
+import { pressButton } from "../../browser/pressButton";
 import { storeTrip, TOWNS } from "../../stack/trips";
 import type { Scenario } from "../Scenario";
 
@@ -11,10 +11,6 @@ const WINTER_STOPS = [
   { ...TOWNS.marla, nights: 1 },
   TOWNS.yulara,
 ];
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole("button", { name, exact: true }).click();
-}
 
 export const scenarios: Scenario[] = [
   {
@@ -48,7 +44,7 @@ export const scenarios: Scenario[] = [
       await pressButton(page, "Stop 4, Oodnadatta");
       await capture("stop");
       await pressButton(page, "Done");
-      await pressButton(page, "Jump to a day");
+      await pressButton(page, "Plan days");
       await capture("days");
       await pressButton(page, "Close");
       await pressButton(page, "More for Winter run north");
