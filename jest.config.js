@@ -64,6 +64,8 @@ module.exports = {
   testTimeout: 120_000,
   // The emulators, Metro and Chromium need cores too.
   maxWorkers: Math.min(4, Math.max(2, availableParallelism() - 1)),
+  // A worker retains about 100 MB for each React Native test file that it has run.
+  workerIdleMemoryLimit: "1500MB",
   projects: [
     createNodeProject("unit", ["<rootDir>/{app,catalog,dev,domain,functions}/**/*.test.ts"]),
     createPhoneProject("ios"),

@@ -1,6 +1,7 @@
 import type { Locator } from "playwright-core";
 
 const MOVE_STEP_COUNT = 20;
+const SWIPE_START_STEP = 3;
 
 export interface DragOptions {
   deltaX?: number;
@@ -19,11 +20,17 @@ export async function dragElement(element: Locator, options: DragOptions): Promi
   const startX = box.x + box.width / 2;
   const startY = box.y + box.height / 2;
 
-  await page.mouse.down();
-  await page.waitForTimeout(holdMs);
-  for (let step = 1; step <= MOVE_STEP_COUNT; step++) {
+  function moveToStep(step: number) {
     const fraction = step / MOVE_STEP_COUNT;
-    await page.mouse.move(startX + deltaX * fraction, startY + deltaY * fraction);
+    return page.mouse.move(startX + deltaX * fraction, startY + deltaY * fraction);
+  }
+
+  const press = page.mouse.down();
+  // A swipe sends its first move with the press, so that a slow machine cannot make it a hold.
+  if (holdMs === 0) await Promise.all([press, moveToStep(SWIPE_START_STEP)]);
+  else await press.then(() => page.waitForTimeout(holdMs));
+  for (let step = holdMs === 0 ? SWIPE_START_STEP : 1; step <= MOVE_STEP_COUNT; step++) {
+    await moveToStep(step);
     await page.evaluate(() => new Promise(requestAnimationFrame));
   }
   await page.mouse.up();

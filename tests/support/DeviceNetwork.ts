@@ -1,4 +1,5 @@
 import { LOOPBACK_HOST } from "../../dev/ports";
+import { fetchOnNewConnection } from "./fetchOnNewConnection";
 
 /** Replaces one request. `sendRequest` forwards it to the emulators. */
 export type RequestInterceptor = (
@@ -40,7 +41,7 @@ export class DeviceNetwork {
   /** Fails while offline, and also when the connection drops before the response arrives. */
   async fetch(url: string, init?: RequestInit): Promise<Response> {
     this.assertOnline();
-    const sendRequest = () => nodeFetch(url.replace(this.host, LOOPBACK_HOST), init);
+    const sendRequest = () => fetchOnNewConnection(url.replace(this.host, LOOPBACK_HOST), init);
     const response = await (this.interceptor?.(url, sendRequest) ?? sendRequest());
     this.assertOnline();
     return response;

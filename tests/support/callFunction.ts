@@ -3,6 +3,7 @@ import { LOOPBACK_HOST, PROJECT_ID } from "../../dev/ports";
 import type { TestAccount } from "../../dev/stack/accounts";
 import { PORTS } from "../../dev/stack/settings";
 import { FUNCTIONS_REGION, type Contract } from "../../domain/schemas/contract";
+import { fetchOnNewConnection } from "./fetchOnNewConnection";
 
 const SIGN_IN_URL = `http://${LOOPBACK_HOST}:${PORTS.auth}/identitytoolkit.googleapis.com/v1/accounts:signInWithCustomToken?key=demo`;
 
@@ -23,7 +24,7 @@ export function getFunctionUrl(name: string): string {
 }
 
 function postJson(url: string, body: unknown, headers: Record<string, string> = {}) {
-  return fetch(url, {
+  return fetchOnNewConnection(url, {
     method: "POST",
     headers: { "content-type": "application/json", ...headers },
     body: JSON.stringify(body),
