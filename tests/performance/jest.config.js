@@ -1,3 +1,4 @@
+const path = require("node:path");
 const { projects } = require("../../jest.config");
 
 const iosProject = projects.find(({ displayName }) => displayName === "ios");
@@ -8,7 +9,7 @@ module.exports = {
     {
       ...iosProject,
       displayName: "performance",
-      rootDir: require("node:path").resolve(__dirname, "../.."),
+      rootDir: path.dirname(require.resolve("../../jest.config")),
       testMatch: ["<rootDir>/tests/performance/app.bench.ts"],
       setupFiles: ["<rootDir>/tests/performance/setUp.ts"],
       // A global lookup is slow inside Jest's sandbox.

@@ -9,11 +9,10 @@ import { useAppNavigation } from "../../navigation/useAppNavigation";
 import { IconButton } from "../Common/IconButton";
 import { Screen } from "../Common/Screen";
 import { DownloadButton } from "../Downloads/DownloadButton";
-import { LegHighlights } from "../Search/LegHighlights";
-import { LegTags } from "../TripCheck/LegTags";
 import { AddStopPrompt } from "./AddStopPrompt";
 import { EditorFooter } from "./EditorFooter";
 import { EditorHeader } from "./EditorHeader";
+import { EditorLeg } from "./EditorLeg";
 import { EditorMap } from "./EditorMap";
 import { EditorTools } from "./EditorTools";
 import { PlanDaysButton } from "./PlanDaysButton";
@@ -42,7 +41,6 @@ export function ItineraryEditor({ trip }: ItineraryEditorProps) {
     return (
       <StopRow
         {...row}
-        vehicleClass={trip.vehicleClass}
         actions={actions}
         dayAction={
           row.stop.order === 0 && (
@@ -53,14 +51,19 @@ export function ItineraryEditor({ trip }: ItineraryEditorProps) {
             />
           )
         }
-        legTags={<LegTags tags={checkState.check?.tagsByStopId.get(row.stop.id)} />}
-        legPlaces={
-          <LegHighlights
-            tripId={trip.id}
-            fromStopId={trip.stops[legIndex]?.id}
-            toStopId={row.stop.id}
-            counts={alongTheWay.legCounts[legIndex]}
-          />
+        legRow={
+          row.stop.leg && (
+            <EditorLeg
+              leg={row.stop.leg}
+              guide={row.stop.guide}
+              vehicleClass={trip.vehicleClass}
+              tags={checkState.check?.tagsByStopId.get(row.stop.id)}
+              tripId={trip.id}
+              fromStopId={trip.stops[legIndex]?.id}
+              toStopId={row.stop.id}
+              counts={alongTheWay.legCounts[legIndex]}
+            />
+          )
         }
         onPress={setOpenStopId}
       />
