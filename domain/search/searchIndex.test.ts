@@ -142,3 +142,11 @@ test("any text gives a valid response", () => {
     { seed: 3, numRuns: 300 },
   );
 });
+
+test("finds a name with initials as it is written", () => {
+  const name = "C.A. Schulz & Sons";
+  const { results } = searchIndex(createPlaceIndex({ places: [createPlace({ name })] }), {
+    text: name,
+  });
+  expect(results.map((result) => result.name)).toEqual([name]);
+});

@@ -74,6 +74,16 @@ function rankWords(index: PlaceIndex, words: string[], options: RankOptions): Ra
   return ranking;
 }
 
+/** A query joins "C.A." into one word, as it does "S.A.", but a name holds initials separately. */
+function rankText(index: PlaceIndex, text: string, options: RankOptions): RankedEntry[] {
+  const words = splitQueryWords(text);
+  const ranking = rankWords(index, words, options);
+  const separateWords = splitQueryWords(text.replace(/\./g, " "));
+  if (separateWords.length <= words.length) return ranking;
+  const alternative = rankWords(index, separateWords, options);
+  return getBestScore(alternative) > getBestScore(ranking) ? alternative : ranking;
+}
+
 /** The town or landmark that `words` name, if it is a better match than `bestPlace`. */
 function findOrigin(
   index: PlaceIndex,
@@ -122,7 +132,7 @@ export function searchIndex(index: PlaceIndex, query: SearchQuery): SearchRespon
     return { results: readResults(index, entries), origin: null };
   }
 
-  const ranking = rankWords(index, words, { near, limit: limit + DUPLICATE_ALLOWANCE, isIncluded });
+  const ranking = rankText(index, text, { near, limit: limit + DUPLICATE_ALLOWANCE, isIncluded });
   const origin = requiresPlace(filter) ? findOrigin(index, words, near, ranking[0]) : null;
   const results = origin ? listAround(origin) : readResults(index, ranking).slice(0, limit);
   return { results, origin };
