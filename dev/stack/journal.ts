@@ -1,8 +1,6 @@
-import { FieldValue } from "firebase-admin/firestore";
-import { createId } from "../../domain/createId";
 import { journalEntrySchema, type JournalEntry } from "../../domain/schemas/journal";
-import { SCHEMA_VERSION } from "../../domain/schemas/sync";
 import { getEmulatorAdmin } from "./admin";
+import { createSyncedDocument } from "./createSyncedDocument";
 
 function getEntryCollection(ownerId: string) {
   return getEmulatorAdmin().firestore.collection(`users/${ownerId}/journalEntries`);
@@ -12,15 +10,7 @@ function getEntryCollection(ownerId: string) {
 export async function storeEntries(ownerId: string, entries: readonly JournalEntry[]) {
   const batch = getEmulatorAdmin().firestore.batch();
   for (const record of entries) {
-    batch.set(getEntryCollection(ownerId).doc(record.id), {
-      schemaVersion: SCHEMA_VERSION,
-      ownerId,
-      revision: 1,
-      recentEdits: [{ branchId: createId(), sequence: 1, revision: 1 }],
-      isDeleted: false,
-      record,
-      syncedAt: FieldValue.serverTimestamp(),
-    });
+    batch.set(getEntryCollection(ownerId).doc(record.id), createSyncedDocument(ownerId, record));
   }
   await batch.commit();
 }

@@ -1,10 +1,9 @@
 import { FieldValue } from "firebase-admin/firestore";
-import { createId } from "../../domain/createId";
 import { createItinerary, type StopDraft } from "../../domain/itinerary/createItinerary";
 import { needsRebuild } from "../../domain/itinerary/legs";
 import { itinerarySchema, type Itinerary } from "../../domain/schemas/itinerary";
-import { SCHEMA_VERSION, type SyncMetadata } from "../../domain/schemas/sync";
 import { getEmulatorAdmin } from "./admin";
+import { createSyncedDocument } from "./createSyncedDocument";
 
 export const TOWNS = {
   adelaide: { label: "Adelaide", lat: -34.928, lng: 138.6 },
@@ -32,16 +31,9 @@ export async function storeTrip(ownerId: string, options: TripOptions = {}): Pro
   const record = { ...createItinerary(draft, Date.now()), ...fields };
   // An older route has no legs, so that only opening it can start a rebuild.
   if (needsRebuild(record)) record.stops = record.stops.map((stop) => ({ ...stop, leg: null }));
-  const metadata: SyncMetadata = {
-    schemaVersion: SCHEMA_VERSION,
-    ownerId,
-    revision: 1,
-    recentEdits: [{ branchId: createId(), sequence: 1, revision: 1 }],
-    isDeleted: false,
-  };
   await getEmulatorAdmin()
     .firestore.doc(`itineraries/${record.id}`)
-    .set({ ...metadata, record, syncedAt: FieldValue.serverTimestamp() });
+    .set(createSyncedDocument(ownerId, record));
   return record;
 }
 
