@@ -1,10 +1,10 @@
 import { formatInteger } from "../format/quantities";
 import { computeRequiredLitres, computeShortfallLitres } from "../fuel/consumption";
+import { hasEstimatedLeg } from "../itinerary/legs";
 import type { Itinerary } from "../schemas/itinerary";
 import type { Vehicle } from "../schemas/vehicle";
 import type { TripCheck } from "../tripCheck/checkTrip";
 import { describeGap } from "../tripCheck/describeFuel";
-import { hasEstimatedLeg } from "../tripCheck/findings";
 
 export type QuantityCategory = "water" | "fuel";
 

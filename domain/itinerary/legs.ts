@@ -93,6 +93,10 @@ export function rebuildIfNeeded(itinerary: Itinerary): Itinerary {
   return needsRebuild(itinerary) ? assembleLegs(itinerary, itinerary.stops) : itinerary;
 }
 
+export function hasEstimatedLeg({ stops }: Itinerary): boolean {
+  return stops.some((stop) => stop.leg?.isEstimate);
+}
+
 /** True for an estimate that the router has not seen yet. */
 export function isAwaitingRoute(leg: Leg | null): boolean {
   return leg !== null && leg.isEstimate && leg.problem === null;

@@ -1,5 +1,6 @@
 import { formatDate, formatTimeWithZone } from "../format/dates";
 import { formatCount, formatKm } from "../format/quantities";
+import { hasEstimatedLeg } from "../itinerary/legs";
 import type { DrivingDay, Schedule } from "../schedule/buildSchedule";
 import { MS_PER_HOUR } from "../schedule/calendar";
 import { getZonedDate } from "../schedule/zonedTime";
@@ -7,7 +8,6 @@ import type { TimeZone } from "../schemas/common";
 import type { Itinerary } from "../schemas/itinerary";
 import type { Vehicle } from "../schemas/vehicle";
 import { VEHICLE_CLASS_LABELS } from "../vehicle/describeVehicle";
-import { hasEstimatedLeg } from "./findings";
 
 interface PlanMessageInput {
   /** Has at least two stops. */

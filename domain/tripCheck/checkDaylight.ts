@@ -1,14 +1,9 @@
 import { formatClockTime, formatTime } from "../format/dates";
 import { formatCount, formatDuration } from "../format/quantities";
+import { hasEstimatedLeg } from "../itinerary/legs";
 import type { DrivingDay } from "../schedule/buildSchedule";
 import { MS_PER_MINUTE, parseClockTime, toClockTime } from "../schedule/calendar";
-import {
-  ESTIMATED_LEG_MESSAGE,
-  hasEstimatedLeg,
-  type CheckContext,
-  type Finding,
-  type Fix,
-} from "./findings";
+import { ESTIMATED_LEG_MESSAGE, type CheckContext, type Finding, type Fix } from "./findings";
 
 const MAX_DAILY_DRIVE_MIN = 10 * 60;
 /** 15 minutes of rest for every 2 hours. */

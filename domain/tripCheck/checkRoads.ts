@@ -1,5 +1,6 @@
 import { formatCount, formatKm } from "../format/quantities";
 import { isEstimatedLeg } from "../geo/lineScale";
+import { hasEstimatedLeg } from "../itinerary/legs";
 import { sumBy } from "../numbers";
 import type { Surface } from "../schemas/common";
 import type { Itinerary } from "../schemas/itinerary";
@@ -9,7 +10,6 @@ import type { SegmentUse } from "./curatedOverlap";
 import {
   describeLegEnds,
   ESTIMATED_LEG_MESSAGE,
-  hasEstimatedLeg,
   type CheckContext,
   type Finding,
   type Fix,

@@ -2,13 +2,13 @@ import { formatCount, formatInteger, formatKm } from "../format/quantities";
 import type { LegLine } from "../geo/legLine";
 import { memoizeByLeg } from "../geo/memoizeByLeg";
 import { buildTripLine } from "../geo/tripLine";
+import { hasEstimatedLeg } from "../itinerary/legs";
 import { createDriveTimeScale } from "../schedule/driveTime";
 import type { Locality } from "../schemas/place";
 import { findSettlementsAlongLine } from "../search/alongLine";
 import type { PlaceIndex } from "../search/placeIndex";
 import {
   ESTIMATED_LEG_MESSAGE,
-  hasEstimatedLeg,
   MISSING_PLACES_MESSAGE,
   type CheckContext,
   type Finding,

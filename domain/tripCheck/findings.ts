@@ -72,10 +72,6 @@ export function needsAttention({ severity }: Finding): boolean {
   return severity !== "info" && severity !== "ok";
 }
 
-export function hasEstimatedLeg({ stops }: Itinerary): boolean {
-  return stops.some((stop) => stop.leg?.isEstimate);
-}
-
 /** "Marree to William Creek" */
 export function describeLegEnds({ stops }: Itinerary, legIndex: number): string {
   return `${stops[legIndex].label} to ${stops[legIndex + 1].label}`;

@@ -1,9 +1,9 @@
 import { useMemo, useState, type ReactNode } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { describeStops, type StopDescription } from "../../../domain/itinerary/describeSchedule";
+import { hasEstimatedLeg } from "../../../domain/itinerary/legs";
 import type { Itinerary } from "../../../domain/schemas/itinerary";
 import type { TripCheck } from "../../../domain/tripCheck/checkTrip";
-import { hasEstimatedLeg } from "../../../domain/tripCheck/findings";
 import { VEHICLE_CLASS_LABELS } from "../../../domain/vehicle/describeVehicle";
 import { SCREEN_MARGIN, SPACING } from "../../constants/layout";
 import { useScrollToIndex } from "../../hooks/Common/useScrollToIndex";
