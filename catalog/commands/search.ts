@@ -1,6 +1,7 @@
 import { parseArgs } from "node:util";
 import { searchQuerySchema, type SearchResult } from "../../domain/schemas/search";
-import { buildPlaceSnapshot, openPlaceIndex } from "../../domain/search/placeIndex";
+import { buildPlaceSnapshot } from "../../domain/search/buildPlaceSnapshot";
+import { openPlaceIndex } from "../../domain/search/placeIndex";
 import { searchIndex } from "../../domain/search/searchIndex";
 import { CatalogError } from "../dataset/CatalogError";
 import { readDataset } from "../dataset/readDataset";

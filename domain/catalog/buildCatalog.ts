@@ -3,7 +3,8 @@ import { buildRoadSnapshot } from "../routing/buildRoadSnapshot";
 import { openRoadGraph, type RoadGraph } from "../routing/roadGraph";
 import type { SnapshotPartName } from "../schemas/catalog";
 import type { CuratedRouteSource, RoadSurfaceOverride } from "../schemas/curatedRoute";
-import { buildPlaceSnapshot, openPlaceIndex, type PlaceIndex } from "../search/placeIndex";
+import { buildPlaceSnapshot } from "../search/buildPlaceSnapshot";
+import { openPlaceIndex, type PlaceIndex } from "../search/placeIndex";
 import { applySurfaces } from "./applySurfaces";
 import {
   computeRoute,

@@ -1,6 +1,7 @@
 import { createLocality, createPlace, createPlaceIndex } from "../../tests/support/placeFixtures";
 import { packSections, SnapshotError } from "../snapshot/container";
-import { buildPlaceSnapshot, listPlaceRecords, openPlaceIndex } from "./placeIndex";
+import { buildPlaceSnapshot } from "./buildPlaceSnapshot";
+import { listPlaceRecords, openPlaceIndex } from "./placeIndex";
 import { searchIndex } from "./searchIndex";
 
 const records = {

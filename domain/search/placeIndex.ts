@@ -5,10 +5,7 @@ import type { LatLng } from "../schemas/common";
 import { facilitySchema, type Ford, type Locality, type Place } from "../schemas/place";
 import { openSections, SnapshotError, type Sections } from "../snapshot/container";
 import { UNITS_PER_DEGREE } from "../snapshot/encoding";
-import { buildPlaceSnapshot, type PlaceRecords } from "./buildPlaceSnapshot";
 import * as layout from "./placeSnapshotLayout";
-
-export { buildPlaceSnapshot, type PlaceRecords };
 
 /** A spatial index. An item is an entry number, or for fords an index into `listFords`. */
 export interface PointLayer {

@@ -1,13 +1,10 @@
 import { deflateSync } from "fflate";
 import { readDataset } from "../../catalog/dataset/readDataset";
 import { computeDistanceKm } from "../../domain/geo/sphere";
+import { buildPlaceSnapshot } from "../../domain/search/buildPlaceSnapshot";
 import { describePosition } from "../../domain/search/describePosition";
 import { findNearestPlaces } from "../../domain/search/nearestPlaces";
-import {
-  buildPlaceSnapshot,
-  listPlaceRecords,
-  openPlaceIndex,
-} from "../../domain/search/placeIndex";
+import { listPlaceRecords, openPlaceIndex } from "../../domain/search/placeIndex";
 import { searchIndex } from "../../domain/search/searchIndex";
 import { DATASET_DIRECTORY } from "../support/dataset";
 

@@ -3,11 +3,8 @@ import { buildTripLine } from "../../domain/geo/tripLine";
 import { summariseNearestServices } from "../../domain/safety/nearestServices";
 import type { Place } from "../../domain/schemas/place";
 import { findHighlights } from "../../domain/search/alongTrip";
-import {
-  buildPlaceSnapshot,
-  listPlaceRecords,
-  openPlaceIndex,
-} from "../../domain/search/placeIndex";
+import { buildPlaceSnapshot } from "../../domain/search/buildPlaceSnapshot";
+import { listPlaceRecords, openPlaceIndex } from "../../domain/search/placeIndex";
 import { searchIndex } from "../../domain/search/searchIndex";
 import { printFigures, printMedians, readCpuMs } from "./measureWork";
 import { prepareDevice, runControllers } from "./prepareDevice";

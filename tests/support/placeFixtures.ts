@@ -3,12 +3,8 @@ import { computePolylineKm } from "../../domain/geo/polylineGeometry";
 import type { LatLng } from "../../domain/schemas/common";
 import type { LegPath } from "../../domain/schemas/leg";
 import type { Locality, Place } from "../../domain/schemas/place";
-import {
-  buildPlaceSnapshot,
-  openPlaceIndex,
-  type PlaceIndex,
-  type PlaceRecords,
-} from "../../domain/search/placeIndex";
+import { buildPlaceSnapshot, type PlaceRecords } from "../../domain/search/buildPlaceSnapshot";
+import { openPlaceIndex, type PlaceIndex } from "../../domain/search/placeIndex";
 
 export function createPlace(fields: Partial<Place> & { name: string }): Place {
   return {
