@@ -1,7 +1,7 @@
 import { networkInterfaces } from "node:os";
 import { parseArgs } from "node:util";
+import { resolveDataset } from "../../catalog/commands/arguments";
 import { LOOPBACK_HOST } from "../ports";
-import { resolveDatasetDirectory } from "../stack/resolveDatasetDirectory";
 import { runWithStack } from "../stack/runWithStack";
 import { INBOX_URL, PORTS, PREVIEW_URL, RUN_DIRECTORY } from "../stack/settings";
 import { createTestLogins, TEST_LOGINS } from "../stack/testLogins";
@@ -37,7 +37,7 @@ void runWithStack(async (stack) => {
   const { values } = parseArgs({
     options: { dataset: { type: "string" }, lan: { type: "boolean" } },
   });
-  const datasetDirectory = values.dataset && resolveDatasetDirectory(values.dataset);
+  const datasetDirectory = values.dataset && resolveDataset(values.dataset);
   const lanHost = values.lan ? findLanAddress() : undefined;
 
   console.log("Starting the emulators, the mail inbox and Metro. This takes about a minute.");

@@ -1,5 +1,5 @@
 import { parseArgs } from "node:util";
-import { resolveDatasetDirectory } from "../stack/resolveDatasetDirectory";
+import { resolveDataset } from "../../catalog/commands/arguments";
 import { runJest } from "../stack/runJest";
 import { runWithStack } from "../stack/runWithStack";
 
@@ -10,6 +10,6 @@ void runWithStack(async () => {
     allowPositionals: true,
   });
   if (!values.dataset) throw new Error("Usage: npm run test:dataset -- --dataset DIR [test path]");
-  process.env.DATASET_DIRECTORY = resolveDatasetDirectory(values.dataset);
+  process.env.DATASET_DIRECTORY = resolveDataset(values.dataset);
   return runJest(["dataset"], positionals);
 });
