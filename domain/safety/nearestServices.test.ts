@@ -3,7 +3,7 @@ import { createPlace, createPlaceIndex } from "../../tests/support/placeFixtures
 import { seedGraph, seedPlaceIndex } from "../../tests/support/seedCatalog";
 import { computeDistanceKm } from "../geo/sphere";
 import { listPlaceRecords } from "../search/placeIndex";
-import { listNearestServices, summariseNearestServices } from "./nearestServices";
+import { listNearestServices, summarizeNearestServices } from "./nearestServices";
 
 const ORIGIN = { lat: -25, lng: 135 };
 
@@ -13,7 +13,7 @@ function summarizeOffsets(offsetByCategory) {
     createPlace({ name: category, category, lat: ORIGIN.lat + offset, lng: ORIGIN.lng }),
   );
   const placeIndex = createPlaceIndex({ places });
-  return summariseNearestServices({ placeIndex, roadGraph: null, point: ORIGIN });
+  return summarizeNearestServices({ placeIndex, roadGraph: null, point: ORIGIN });
 }
 
 const listCategories = (services) => services.map(({ category }) => category);

@@ -36,7 +36,7 @@ export function listNearestServices(
 }
 
 /** The nearest hospital, mechanic and roadhouse, and a clinic nearer than the hospital. */
-export function summariseNearestServices(query: ServiceQuery): NearbyService[] {
+export function summarizeNearestServices(query: ServiceQuery): NearbyService[] {
   const hospitals = listNearestServices(query, "hospital", 1);
   const hospitalKm = hospitals[0]?.distanceKm ?? Infinity;
   const clinics = listNearestServices(query, "remote_clinic", 1).filter(

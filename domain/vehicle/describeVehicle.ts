@@ -20,7 +20,7 @@ export function describeVehicle(vehicle: Vehicle): string {
 }
 
 /** "Prado, diesel · 630 km safe range" */
-export function summariseVehicle(vehicle: Vehicle): string {
+export function summarizeVehicle(vehicle: Vehicle): string {
   const rangeKm = computeSafeRangeKm(vehicle, SURFACE_FACTORS.sealed);
   return `${describeVehicle(vehicle)} · ${formatKm(rangeKm)} safe range`;
 }

@@ -1,6 +1,6 @@
 import { createRandom, type Random } from "../../bench/random";
 import { buildTripLine } from "../../domain/geo/tripLine";
-import { summariseNearestServices } from "../../domain/safety/nearestServices";
+import { summarizeNearestServices } from "../../domain/safety/nearestServices";
 import type { Place } from "../../domain/schemas/place";
 import { findHighlights } from "../../domain/search/alongTrip";
 import { buildPlaceSnapshot } from "../../domain/search/buildPlaceSnapshot";
@@ -50,7 +50,7 @@ export async function measurePlaceQueries(factor: number) {
     const query = { placeIndex, roadGraph: null, point: trip.stops[0] };
     return {
       slowestKeystrokeMs: Math.max(...keystrokeMs),
-      nearestServicesMs: timeTask(() => summariseNearestServices(query)),
+      nearestServicesMs: timeTask(() => summarizeNearestServices(query)),
       alongTripMs: timeTask(() => findHighlights(placeIndex, line)),
     };
   });

@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
-import { summariseNearestServices } from "../../../domain/safety/nearestServices";
+import { summarizeNearestServices } from "../../../domain/safety/nearestServices";
 import { SPACING } from "../../constants/layout";
 import { usePosition } from "../../hooks/Location/usePosition";
 import { useServiceQuery } from "../../hooks/Safety/useServiceQuery";
@@ -15,7 +15,7 @@ export function PositionSections() {
   const navigation = useAppNavigation();
   const fix = usePosition(useIsFocused());
   const query = useServiceQuery(fix);
-  const services = useMemo(() => query && summariseNearestServices(query), [query]);
+  const services = useMemo(() => query && summarizeNearestServices(query), [query]);
 
   return (
     <>

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import type { Itinerary } from "../../../domain/schemas/itinerary";
 import type { TripCheck } from "../../../domain/tripCheck/checkTrip";
 import type { Finding, Fix } from "../../../domain/tripCheck/findings";
-import { selectHeadline } from "../../../domain/tripCheck/summariseCheck";
+import { selectHeadline } from "../../../domain/tripCheck/summarizeCheck";
 import { FindingRow } from "./FindingRow";
 import { FindingSheet } from "./FindingSheet";
 import { FuelOverview } from "./FuelOverview";

@@ -1,5 +1,5 @@
 import type { Itinerary } from "../../../domain/schemas/itinerary";
-import { summariseCheck } from "../../../domain/tripCheck/summariseCheck";
+import { summarizeCheck } from "../../../domain/tripCheck/summarizeCheck";
 import { SEVERITY_TONES } from "../../constants/tripCheck";
 import type { TripCheckState } from "../../hooks/TripCheck/useTripCheck";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
@@ -15,7 +15,7 @@ interface TripCheckRowProps {
 export function TripCheckRow({ trip, state: { check, hasFailed } }: TripCheckRowProps) {
   const navigation = useAppNavigation();
   if (trip.stops.length < 2) return null;
-  const summary = check && summariseCheck(check);
+  const summary = check && summarizeCheck(check);
   const pendingText = hasFailed ? "Trip check: couldn't run" : "Trip check: checking…";
   return (
     <Notice

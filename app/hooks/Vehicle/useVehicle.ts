@@ -1,7 +1,7 @@
 import { useStore } from "zustand";
 
 import { VEHICLE_ID, type Vehicle } from "../../../domain/schemas/vehicle";
-import { summariseVehicle } from "../../../domain/vehicle/describeVehicle";
+import { summarizeVehicle } from "../../../domain/vehicle/describeVehicle";
 import { useAccount } from "../../contexts/RuntimeContext";
 
 /** Null until the traveller sets it up. */
@@ -11,5 +11,5 @@ export function useVehicle(): Vehicle | null {
 
 export function useVehicleSummary(): string {
   const vehicle = useVehicle();
-  return vehicle ? summariseVehicle(vehicle) : "Set it up to check your fuel range";
+  return vehicle ? summarizeVehicle(vehicle) : "Set it up to check your fuel range";
 }

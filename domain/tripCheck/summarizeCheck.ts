@@ -11,7 +11,7 @@ export function selectHeadline({ findings }: TripCheck): Finding {
 }
 
 /** The one line that the Editor shows. */
-export function summariseCheck({ findings }: TripCheck): { severity: Severity; text: string } {
+export function summarizeCheck({ findings }: TripCheck): { severity: Severity; text: string } {
   const openFindings = findings.filter(needsAttention);
   if (openFindings.length === 0) return { severity: "ok", text: "Trip check: all clear" };
   const [{ severity, title }] = openFindings;
