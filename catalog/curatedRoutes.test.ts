@@ -49,9 +49,15 @@ describe.each(routeSources)("$id", (source) => {
     expect(source.days).toBe(source.stops.reduce((sum, stop) => sum + stop.nights, 1));
   });
 
-  test("has must-see stops, tips and a road report for each state", () => {
+  test("has a must-see stop", () => {
     expect(source.stops.some((stop) => stop.mustSee)).toBe(true);
+  });
+
+  test("has at least three tips", () => {
     expect(source.tips.length).toBeGreaterThanOrEqual(3);
+  });
+
+  test("has a road report for each state", () => {
     expect(source.roadReports).toHaveLength(source.states.length);
   });
 

@@ -60,10 +60,19 @@ test("a pending purchase succeeds when the status listener reports it", async ()
   expect(screen.getByText("Welcome to Premium")).toBeOnTheScreen();
 });
 
-test("restore says when there is nothing to restore, and succeeds when there is", async () => {
+test("restore says when there is nothing to restore", async () => {
+  await renderPaywall();
+
+  await pressButton("Restore purchase");
+
+  expect(await screen.findByText("This account has no Premium to restore.")).toBeOnTheScreen();
+});
+
+test("restore finds an entitlement that was granted after an earlier attempt", async () => {
   const device = await renderPaywall();
   await pressButton("Restore purchase");
   await screen.findByText("This account has no Premium to restore.");
+
   await setEntitlement(device.account.userId, { premium: true, premiumUntil: null });
   await pressButton("Restore purchase");
   expect(await screen.findByText("Welcome to Premium")).toBeOnTheScreen();
