@@ -3,7 +3,7 @@ import type { Locator } from "playwright-core";
 const MOVE_STEP_COUNT = 20;
 const SWIPE_START_STEP = 3;
 
-export interface DragOptions {
+interface DragOptions {
   deltaX?: number;
   deltaY?: number;
   /** How long to press before moving. A long press needs about 700 ms. */

@@ -45,7 +45,7 @@ export interface Schedule {
   stops: StopTimes[];
 }
 
-export type SchedulePlan = Pick<Itinerary, "startDate" | "departureTime" | "stops">;
+type SchedulePlan = Pick<Itinerary, "startDate" | "departureTime" | "stops">;
 
 /** An arrival before this time belongs to the previous night. */
 const NIGHT_END_MIN = 4 * 60;

@@ -7,7 +7,7 @@ import { fetchOnNewConnection } from "./fetchOnNewConnection";
 
 const SIGN_IN_URL = `http://${LOOPBACK_HOST}:${PORTS.auth}/identitytoolkit.googleapis.com/v1/accounts:signInWithCustomToken?key=demo`;
 
-export class CallError extends Error {
+class CallError extends Error {
   constructor(
     readonly httpStatus: number,
     /** The HttpsError code, such as "permission-denied". */
