@@ -1,5 +1,5 @@
 import { strFromU8, strToU8 } from "fflate";
-import { addBassStraitFerry } from "../routing/bassStraitFerry";
+import { addFerries } from "../routing/ferries";
 import { buildRoadNetwork } from "../routing/buildRoadNetwork";
 import { buildRoadSnapshot } from "../routing/buildRoadSnapshot";
 import { openRoadGraph, type RoadGraph } from "../routing/roadGraph";
@@ -27,7 +27,7 @@ export interface CompiledDataset extends Omit<Dataset, "roads"> {
 /** The server keeps these bytes, so that it can rebuild the catalog without the directory. */
 export function packDataset(dataset: Dataset, coastlines: Coordinate[][]): Uint8Array {
   const { roads: datasetRoads, ...records } = dataset;
-  const roads = addBassStraitFerry(datasetRoads);
+  const roads = addFerries(datasetRoads);
   return packSections({
     roads: buildRoadSnapshot(buildRoadNetwork(roads, coastlines)),
     records: strToU8(JSON.stringify({ ...records, edgeNames: roads.map((road) => road.name) })),

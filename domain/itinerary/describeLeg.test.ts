@@ -27,6 +27,12 @@ test("the distance from the road is an off-road part", () => {
   ]);
 });
 
+test("a pin near the road adds no off-road part", () => {
+  expect(listLegParts(createLeg({ sealed: 90, unknown: 1.2 }, { offRoadKm: 1.2 }))).toEqual([
+    { kind: "sealed", km: null },
+  ]);
+});
+
 test.each([
   ["2wd", expect.stringContaining("4WD-only")],
   ["caravan", expect.stringContaining("4WD-only")],

@@ -2,8 +2,8 @@ import { formatDuration, formatKm } from "../format/quantities";
 import { type Surface, surfaceSchema, type VehicleClass } from "../schemas/common";
 import type { Leg, LegProblem, SpanKind } from "../schemas/leg";
 
-/** The last metres from the road to a pin are not worth a tag. */
-const MIN_OFF_ROAD_KM = 0.5;
+/** The pin of a town or landmark often lies this far from the nearest mapped road. */
+export const MIN_OFF_ROAD_KM = 2;
 /** A shorter total is within the noise of the surface data. */
 const MIN_SURFACE_KM = 0.5;
 

@@ -90,7 +90,7 @@ function checkPermits({ trip }: CheckContext, uses: readonly SegmentUse[], route
         topic: "permit",
         severity: "warning",
         title: name,
-        message: `A permit applies on the ${route.title}. Arrange it before you go.`,
+        message: "Part of your trip needs this permit. Arrange it before you go.",
         details: [note, ...legIndexes.map((legIndex) => describeLegEnds(trip, legIndex))],
         fixes: url ? [{ kind: "open_link", label: "Open the permit page", url }] : [],
         tag: { label: "Permit", legIndexes },

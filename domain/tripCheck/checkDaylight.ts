@@ -1,6 +1,8 @@
 import { formatClockTime, formatTime } from "../format/dates";
 import { formatCount, formatDuration } from "../format/quantities";
 import { hasEstimatedLeg } from "../itinerary/legs";
+import { sumBy } from "../numbers";
+import { computeDurationMin } from "../routing/travelCosts";
 import type { DrivingDay } from "../schedule/buildSchedule";
 import { MS_PER_MINUTE, parseClockTime, toClockTime } from "../schedule/calendar";
 import { ESTIMATED_LEG_MESSAGE, type CheckContext, type Finding, type Fix } from "./findings";
@@ -92,7 +94,7 @@ function checkSunset(context: CheckContext): Finding | null {
     return { ...unchecked, message: "Set a start date to see each day's sunset.", fixes };
   }
   const lateDays = schedule.days.filter(endsAfterSunset);
-  // A day that is too long, and fits no departure time, is reported once, for its length.
+  // A day that is too long, and fits no departure time, is reported for its length or its ferry.
   const reportedDays = lateDays.filter(
     (day) => !isTooLong(day) || findDepartureMin(day, trip.departureTime) !== null,
   );
@@ -107,8 +109,18 @@ function checkSunset(context: CheckContext): Finding | null {
   };
 }
 
+/** `day` without its time on ferries. */
+function omitFerryTime({ trip }: CheckContext, day: DrivingDay): DrivingDay {
+  const ferryMin = sumBy(trip.stops.slice(day.fromStopIndex + 1, day.toStopIndex + 1), ({ leg }) =>
+    leg?.ferryKm ? computeDurationMin(trip.vehicleClass, "ferry", "unknown", leg.ferryKm) : 0,
+  );
+  return { ...day, durationMin: day.durationMin - ferryMin };
+}
+
 function checkDayLength(context: CheckContext): Finding[] {
-  const longDays = context.schedule.days.filter(isTooLong);
+  const longDays = context.schedule.days
+    .map((day) => omitFerryTime(context, day))
+    .filter(isTooLong);
   if (longDays.length === 0) return [];
   const longestMin = Math.max(...longDays.map((day) => day.durationMin));
   return [

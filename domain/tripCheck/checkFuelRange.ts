@@ -19,6 +19,7 @@ import {
   rankGaps,
 } from "./describeFuel";
 import {
+  describeLegEnds,
   ESTIMATED_LEG_MESSAGE,
   MISSING_PLACES_MESSAGE,
   type CheckContext,
@@ -109,7 +110,10 @@ export function checkFuelRange(context: CheckContext, gaps: readonly FuelGap[]):
   }
   if (rankedGaps.length < gaps.length) {
     const message = `${ESTIMATED_LEG_MESSAGE} The real drive could be twice as far.`;
-    return { ...unchecked, message };
+    const details = trip.stops
+      .slice(1)
+      .flatMap(({ leg }, legIndex) => (leg?.isEstimate ? [describeLegEnds(trip, legIndex)] : []));
+    return { ...unchecked, message, details };
   }
 
   const [worstGap] = rankedGaps;

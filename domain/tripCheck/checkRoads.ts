@@ -1,6 +1,7 @@
 import { formatCount, formatKm } from "../format/quantities";
 import { isEstimatedLeg } from "../geo/lineScale";
 import { hasEstimatedLeg } from "../itinerary/legs";
+import { MIN_OFF_ROAD_KM } from "../itinerary/describeLeg";
 import { sumBy } from "../numbers";
 import type { Surface } from "../schemas/common";
 import type { Itinerary } from "../schemas/itinerary";
@@ -21,7 +22,6 @@ const MIN_REPORTED_KM: Record<Exclude<Surface, "sealed">, number> = {
   gravel: 10,
   unknown: 25,
 };
-const MIN_OFF_ROAD_KM = 2;
 const SURFACE_NOTE =
   "Surface records are old: some gravel has since been sealed, and a graded road can be rough.";
 
@@ -145,6 +145,23 @@ function checkOffRoad({ trip }: CheckContext): Finding[] {
   ];
 }
 
+function checkFerries({ trip }: CheckContext): Finding[] {
+  const details = trip.stops
+    .slice(1)
+    .flatMap(({ leg }, legIndex) => (leg?.ferryKm ? [describeLegEnds(trip, legIndex)] : []));
+  if (details.length === 0) return [];
+  return [
+    {
+      id: "ferries",
+      topic: "roads",
+      severity: "info",
+      title: `A ferry on ${formatCount(details.length, "leg")}`,
+      message: "Check sailings and book ahead. Your times assume that it leaves as you arrive.",
+      details,
+    },
+  ];
+}
+
 function checkCrossings(context: CheckContext, uses: readonly SegmentUse[]): Finding[] {
   const { trip, line, placeIndex, vehicle } = context;
   const fordPasses = placeIndex ? findFordsAlongLine(placeIndex, line) : [];
@@ -170,5 +187,10 @@ function checkCrossings(context: CheckContext, uses: readonly SegmentUse[]): Fin
 }
 
 export function checkRoads(context: CheckContext, uses: readonly SegmentUse[]): Finding[] {
-  return [checkSurfaces(context), ...checkOffRoad(context), ...checkCrossings(context, uses)];
+  return [
+    checkSurfaces(context),
+    ...checkOffRoad(context),
+    ...checkFerries(context),
+    ...checkCrossings(context, uses),
+  ];
 }

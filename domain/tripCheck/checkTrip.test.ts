@@ -1,4 +1,5 @@
 import { createLocality, createPlaceIndex } from "../../tests/support/placeFixtures";
+import { buildSyntheticGraph, createRoad } from "../../tests/support/syntheticRoads";
 import {
   buildHighwayGraph,
   createHighwayStop,
@@ -74,6 +75,23 @@ describe("the daylight check", () => {
     expect(getFinding("daylight", { trip: { ...lateTrip, startDate: null } }).severity).toBe(
       "unknown",
     );
+  });
+});
+
+describe("a day with a long ferry crossing", () => {
+  const graph = buildSyntheticGraph([
+    createRoad([getHighwayPoint(0), getHighwayPoint(100)]),
+    createRoad([getHighwayPoint(100), getHighwayPoint(600)], { roadClass: "ferry" }),
+    createRoad([getHighwayPoint(600), getHighwayPoint(700)]),
+  ]);
+  const trip = createHighwayTrip([0, 700], graph);
+
+  it("is not a long drive", () => {
+    expect(getFinding("long-day", { trip })).toBeUndefined();
+  });
+
+  it("names the leg with the ferry", () => {
+    expect(getFinding("ferries", { trip }).details).toEqual(["Km 0 to Km 700"]);
   });
 });
 
