@@ -18,7 +18,7 @@ export function addNights(trip: Itinerary, nights: readonly ProposedNight[]): It
   const stops = trip.stops.slice(0, 1);
   trip.geometry?.forEach((path, legIndex) => {
     let legEnd = trip.stops[legIndex + 1];
-    for (const { place } of nights.filter((night) => night.legIndex === legIndex)) {
+    for (const { place, label } of nights.filter((night) => night.legIndex === legIndex)) {
       const previous = stops[stops.length - 1];
       if (computeDistanceKm(previous, place) < SAME_STOP_KM) {
         stops[stops.length - 1] = { ...previous, nights: Math.max(1, previous.nights) };
@@ -27,7 +27,7 @@ export function addNights(trip: Itinerary, nights: readonly ProposedNight[]): It
       } else {
         // Every split uses the leg's original road, so that its via points stay in order.
         const [guide, rest] = legEnd.guide ? splitGuide(legEnd.guide, path, place) : [null, null];
-        stops.push({ ...createPlaceStop(place, 1), guide });
+        stops.push({ ...createPlaceStop(place, 1), label, guide });
         legEnd = { ...legEnd, guide: rest };
       }
     }

@@ -5,10 +5,13 @@ export interface NightOption {
   /** One way. */
   detour: number;
   isPreferred: boolean;
+  /** False for a place that is neither attended nor known to have toilets. */
+  hasFacilities: boolean;
 }
 
 // Costs, where one more day costs 1.
 const OTHER_STYLE_COST = 1.5;
+const NO_FACILITIES_COST = 0.15;
 /** For a detour as long as the daily limit. */
 const DETOUR_COST = 4;
 /** For an empty day. It is squared, so the days come out even. */
@@ -22,8 +25,10 @@ export function measureDay(from: NightOption, to: NightOption): number {
   return to.position - from.position + from.detour + to.detour;
 }
 
-function computeOptionCost({ isPreferred, detour }: NightOption, limit: number): number {
-  return (isPreferred ? 0 : OTHER_STYLE_COST) + (DETOUR_COST * detour) / limit;
+function computeOptionCost(option: NightOption, limit: number): number {
+  const styleCost = option.isPreferred ? 0 : OTHER_STYLE_COST;
+  const facilitiesCost = option.hasFacilities ? 0 : NO_FACILITIES_COST;
+  return styleCost + facilitiesCost + (DETOUR_COST * option.detour) / limit;
 }
 
 function computeDayCost(amount: number, limit: number): number {

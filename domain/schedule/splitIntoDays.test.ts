@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { createPlace, createPlaceIndex } from "../../tests/support/placeFixtures";
+import { createLocality, createPlace, createPlaceIndex } from "../../tests/support/placeFixtures";
 import {
   createHighwayStop,
   createHighwayTrip,
@@ -38,6 +38,24 @@ describe("splitIntoDays", () => {
   it("prefers the travel style", () => {
     const camps = [createCamp(400), createCamp(320, "caravan_park")];
     expect(splitTrip(camps, { limit: 500, style: "caravan_parks" })[0].label).toBe("Camp 320");
+  });
+
+  it("prefers a place with facilities to one that gives slightly more even days", () => {
+    const camps = [createCamp(400), createCamp(370, "caravan_park")];
+    expect(splitTrip(camps, { limit: 500, style: "any" })[0].label).toBe("Camp 370");
+  });
+
+  it("labels a camp that has a generic name by its position", () => {
+    const placeIndex = createPlaceIndex({
+      places: [{ ...createCamp(400), name: "Free Camping" }],
+      localities: [createLocality({ name: "Marla", ...getHighwayPoint(380) })],
+    });
+    const [{ night }] = splitIntoDays(TRIP, placeIndex, null, {
+      unit: "km",
+      limit: 500,
+      style: "any",
+    });
+    expect(addNights(TRIP, [night]).stops[1].label).toBe("Camp, 20 km east of Marla");
   });
 
   it("marks a night of another style when the chosen style has none", () => {

@@ -5,6 +5,7 @@ import type { RoadGraph } from "../routing/roadGraph";
 import type { Itinerary } from "../schemas/itinerary";
 import type { Place, PlaceCategory } from "../schemas/place";
 import { findPlacesAlongLine, type PlacePass } from "../search/alongLine";
+import { describePosition } from "../search/describePosition";
 import { CAMP_CATEGORIES } from "../search/placeAccess";
 import type { PlaceIndex } from "../search/placeIndex";
 import { chooseNights, measureDay, type NightOption } from "./chooseNights";
@@ -20,6 +21,7 @@ export interface SplitOptions {
 }
 
 export interface ProposedNight {
+  label: string;
   place: Place;
   legIndex: number;
   detourKm: number;
@@ -48,6 +50,7 @@ const STYLE_CATEGORIES: Record<TravelStyle, readonly PlaceCategory[]> = {
   roadhouses: ["roadhouse"],
 };
 const SEARCH_RADIUS_KM = 10;
+const GENERIC_NAME_PATTERN = /^(unnamed .*|(free )?camp(ing)? ?(site|ground|area)?)$/i;
 const DETOUR_SPEED_KMH = 50;
 /** A night is not proposed this close to one that the trip already has. */
 const MIN_DAY_KM = 10;
@@ -60,6 +63,16 @@ interface DayEnd extends NightOption, Detour {
 }
 
 type DayEndFactory = (label: string, detour: Detour, pass: PlacePass | null) => DayEnd;
+
+function hasFacilities({ category, facilities }: Place): boolean {
+  return category === "caravan_park" || category === "roadhouse" || facilities.includes("toilets");
+}
+
+/** Many camps are named only "Free Camping" or "Unnamed campsite", which no plan can tell apart. */
+function getNightLabel(placeIndex: PlaceIndex, place: Place): string {
+  if (!GENERIC_NAME_PATTERN.test(place.name)) return place.name;
+  return `Camp, ${describePosition(placeIndex, place)}`;
+}
 
 function toDetourMin(detourKm: number): number {
   return (detourKm / DETOUR_SPEED_KMH) * 60;
@@ -120,6 +133,7 @@ export function splitIntoDays(
     position: unit === "km" ? detour.km : toDriveMin(detour.km) / 60,
     detour: unit === "km" ? detour.detourKm : toDetourMin(detour.detourKm) / 60,
     isPreferred: !pass || STYLE_CATEGORIES[style].includes(pass.place.category),
+    hasFacilities: !pass || hasFacilities(pass.place),
   });
   const routeOption = (option: DayEnd) => {
     if (!graph || !option.pass) return option;
@@ -149,9 +163,11 @@ export function splitIntoDays(
     const from = ends[index];
     const detourKm = from.detourKm + to.detourKm;
     const { pass, isPreferred } = to;
+    const label = pass ? getNightLabel(placeIndex, pass.place) : to.label;
     return {
-      label: to.label,
+      label,
       night: pass && {
+        label,
         place: pass.place,
         legIndex: pass.legIndex,
         detourKm: to.detourKm,
