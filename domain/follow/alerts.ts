@@ -19,6 +19,9 @@ export interface FollowAlert {
 function describeGap({ gap, name }: FuelWarning): string {
   if (!gap) return `The distance to the next fuel${name ? ` after ${name}` : ""} is unknown.`;
   const lead = name ? `After ${name} it is` : "It is";
+  if (name && name === gap.nextFuelName) {
+    return `${lead} ${formatKm(gap.distanceKm)} until you're back there.`;
+  }
   const destination = gap.nextFuelName ?? "the end of the trip, with no fuel";
   return `${lead} ${formatKm(gap.distanceKm)} to ${destination}.`;
 }

@@ -83,6 +83,11 @@ describe("last fuel", () => {
     ]);
   });
 
+  test("a gap that returns to the same pump says so", () => {
+    const [{ message }] = driveWholeTrip(createTrip([0, 300, 0]), { pumpKms: [100] });
+    expect(message).toBe("After Pump 100 it is 400 km until you're back there. Fill everything.");
+  });
+
   test("a gap that runs to the end of the trip says so", () => {
     expect(driveWholeTrip(createTrip([0, 300]), { pumpKms: [100] })).toMatchObject([
       { message: expect.stringContaining("200 km to the end of the trip, with no fuel") },
