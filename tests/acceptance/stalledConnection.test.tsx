@@ -18,7 +18,7 @@ jest.mock("../../app/components/Common/Skeleton", () => ({ Skeleton: () => null 
 const MAX_WAIT_MS = 65_000;
 
 /** No request completes on a stalled connection, so only timers change the screen. */
-function useSimulatedTime() {
+function startSimulatedTime() {
   jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] });
 }
 
@@ -31,7 +31,7 @@ function findMessage(text: string | RegExp) {
 describe("a first launch on a connection that passes nothing", () => {
   async function launchStalled(options: DeviceOptions = {}) {
     const device = await createDevice(options);
-    useSimulatedTime();
+    startSimulatedTime();
     await device.launch({ ...options, isStalled: true });
     // With no session record, the app waits for the Auth SDK's own timeout.
     await act(() => jest.advanceTimersByTimeAsync(MAX_WAIT_MS));
@@ -86,7 +86,7 @@ describe("a phone with a trip on a connection that passes nothing", () => {
   beforeEach(async () => {
     const { device } = await renderAppWithTrips();
     await device.kill();
-    useSimulatedTime();
+    startSimulatedTime();
     await device.launch({ isStalled: true });
     await screen.findByRole("tab", { name: "Trips" });
   });
