@@ -67,7 +67,7 @@ module.exports = {
   // A worker retains about 100 MB for each React Native test file that it has run.
   workerIdleMemoryLimit: "1500MB",
   projects: [
-    createNodeProject("unit", ["<rootDir>/{app,catalog,dev,domain,functions}/**/*.test.ts"]),
+    createNodeProject("unit", ["<rootDir>/{app,bench,catalog,dev,domain,functions}/**/*.test.ts"]),
     createPhoneProject("ios"),
     createPhoneProject("android"),
     createNodeProject("rules", ["<rootDir>/tests/rules/**/*.test.ts"]),
