@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { formatCode } from "../../domain/account/codes";
 import { Button } from "../components/Common/Button";
+import { CompactText } from "../components/Common/CompactText";
 import { Notice } from "../components/Common/Notice";
 import { PolicyLinks } from "../components/Common/PolicyLinks";
 import { SafetyButton } from "../components/Common/SafetyButton";
@@ -45,7 +46,7 @@ export function SignInScreen({ navigation }: RootScreenProps<"SignIn">) {
   return (
     <SignInBackdrop
       topBar={
-        <>
+        <CompactText>
           <Button
             label="Not now"
             accessibilityHint="Plan trips on this phone without an account"
@@ -55,7 +56,7 @@ export function SignInScreen({ navigation }: RootScreenProps<"SignIn">) {
             style={styles.pill}
           />
           <SafetyButton onPress={() => navigation.navigate("Safety")} />
-        </>
+        </CompactText>
       }
     >
       {hasPendingTrip && <Notice icon="map" message="Sign in to open the trip shared with you." />}

@@ -90,6 +90,7 @@ export function TripsScreen() {
                   variant="tinted"
                   loading={isImporting}
                   onPress={importGpx}
+                  style={styles.importButton}
                 />
               </View>
             )}
@@ -120,5 +121,6 @@ const styles = StyleSheet.create({
   header: { gap: SPACING.md },
   section: { gap: SPACING.md },
   buttons: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
-  newTrip: { flexGrow: 1 },
+  newTrip: { flexGrow: 3 },
+  importButton: { flexGrow: 1 },
 });

@@ -60,9 +60,10 @@ void runWithStack(async (stack) => {
 
   let failureCount = 0;
   for (const scenario of scenarios) {
-    for (const variant of variants) {
-      if (!(await runScenario(browser, scenario, variant))) failureCount++;
-    }
+    const results = await Promise.all(
+      variants.map((variant) => runScenario(browser, scenario, variant)),
+    );
+    failureCount += results.filter((hasPassed) => !hasPassed).length;
   }
   await browser.close();
   return failureCount === 0 ? 0 : 1;

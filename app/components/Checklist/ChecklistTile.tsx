@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 import type { ChecklistCategory } from "../../../domain/schemas/checklist";
 import { SPACING } from "../../constants/layout";
 import { CHECKLIST_ICONS } from "../../constants/safety";
+import { useIsLargeText } from "../../hooks/Common/useIsLargeText";
 import { AppText } from "../Common/AppText";
 import { Card } from "../Common/Card";
 import { Icon } from "../Common/Icon";
@@ -17,12 +18,13 @@ interface ChecklistTileProps {
 
 export function ChecklistTile(props: ChecklistTileProps) {
   const { title, category, doneCount, itemCount, onPress } = props;
+  const isLargeText = useIsLargeText();
   const tone = itemCount > 0 && doneCount === itemCount ? "success" : "primary";
   return (
     <Card
       accessibilityLabel={`${title} checklist, ${doneCount} of ${itemCount} done`}
       onPress={onPress}
-      style={styles.tile}
+      style={[styles.tile, isLargeText && styles.fullWidth]}
     >
       <View style={styles.row}>
         <Icon name={CHECKLIST_ICONS[category]} tone={tone} />
@@ -44,6 +46,7 @@ export function ChecklistTile(props: ChecklistTileProps) {
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, flexBasis: "45%", justifyContent: "space-between", padding: SPACING.md },
+  fullWidth: { flexBasis: "100%" },
   row: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
   fill: { flex: 1 },
 });

@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 import { ScrollView } from "react-native-gesture-handler";
 
 import { SCREEN_MARGIN, SPACING } from "../../constants/layout";
+import { CompactText } from "./CompactText";
 
 interface ChipRowProps {
   children: ReactNode;
@@ -18,7 +19,7 @@ export function ChipRow({ children }: ChipRowProps) {
       style={styles.scroll}
       contentContainerStyle={styles.content}
     >
-      {children}
+      <CompactText>{children}</CompactText>
     </ScrollView>
   );
 }

@@ -4,6 +4,7 @@ import { RADIUS, SPACING } from "../../constants/layout";
 import { useTheme } from "../../contexts/ThemeContext";
 import { AppText } from "./AppText";
 import { Button } from "./Button";
+import { CompactText } from "./CompactText";
 import { Overlay } from "./Overlay";
 
 interface ConfirmDialogProps {
@@ -39,15 +40,18 @@ export function ConfirmDialog({
             {title}
           </AppText>
           {message ? <AppText tone="muted">{message}</AppText> : null}
-          <Button
-            label={confirmLabel}
-            variant={destructive ? "danger" : "primary"}
-            loading={loading}
-            onPress={onConfirm}
-            style={styles.confirm}
-          />
-          <Button label={cancelLabel} variant="surface" color={colors.text} onPress={onCancel} />
         </ScrollView>
+        <View style={styles.actions}>
+          <CompactText>
+            <Button
+              label={confirmLabel}
+              variant={destructive ? "danger" : "primary"}
+              loading={loading}
+              onPress={onConfirm}
+            />
+            <Button label={cancelLabel} variant="surface" color={colors.text} onPress={onCancel} />
+          </CompactText>
+        </View>
       </View>
     </Overlay>
   );
@@ -58,9 +62,9 @@ const styles = StyleSheet.create({
     alignSelf: "center",
     width: "88%",
     maxWidth: 360,
-    maxHeight: "80%",
+    maxHeight: "88%",
     borderRadius: RADIUS.sheet,
   },
-  content: { gap: SPACING.sm, padding: SPACING.xxl },
-  confirm: { marginTop: SPACING.md },
+  content: { gap: SPACING.sm, padding: SPACING.xxl, paddingBottom: SPACING.sm },
+  actions: { gap: SPACING.sm, padding: SPACING.xxl, paddingTop: SPACING.md },
 });

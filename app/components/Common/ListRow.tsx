@@ -4,6 +4,7 @@ import { Pressable, StyleSheet, View } from "react-native";
 import type { Tone } from "../../constants/colors";
 import { PRESSED_OPACITY, SPACING } from "../../constants/layout";
 import { useTheme } from "../../contexts/ThemeContext";
+import { useIsLargeText } from "../../hooks/Common/useIsLargeText";
 import { AppText, type TextTone } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 import { IconTile } from "./IconTile";
@@ -42,9 +43,11 @@ export function ListRow({
   testID,
 }: ListRowProps) {
   const { colors } = useTheme();
+  // Large text between a tile and a button would break inside its words.
+  const hasRoomForTile = !(useIsLargeText() && trailing);
   const content = (
     <>
-      {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+      {leading ?? (icon && hasRoomForTile && <IconTile icon={icon} tone={tone} />)}
       <View style={styles.text}>
         <AppText variant="bodyStrong" tone={titleTone}>
           {title}

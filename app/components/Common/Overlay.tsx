@@ -4,6 +4,8 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
 import { OVERLAY_COLORS } from "../../constants/colors";
+import { MAX_FONT_SCALE } from "../../constants/typography";
+import { MaxFontScaleContext } from "../../contexts/MaxFontScaleContext";
 import { ModalToastOutlet } from "../../contexts/ToastContext";
 import { useEntranceProgress } from "../../hooks/Common/useEntranceProgress";
 
@@ -34,7 +36,7 @@ export function Overlay({ align, onClose, children }: OverlayProps) {
           behavior="padding"
           style={[styles.content, { justifyContent: align }]}
         >
-          {children}
+          <MaxFontScaleContext value={MAX_FONT_SCALE.standard}>{children}</MaxFontScaleContext>
         </KeyboardAvoidingView>
         <ModalToastOutlet />
       </GestureHandlerRootView>

@@ -8,6 +8,7 @@ import { RADIUS, SPACING } from "../../constants/layout";
 import { useTheme } from "../../contexts/ThemeContext";
 import { useIsNarrow } from "../../hooks/Common/useIsNarrow";
 import { AppText } from "./AppText";
+import { CompactText } from "./CompactText";
 import { FadeInView } from "./FadeInView";
 import { Landscape, type LandscapeKind } from "./Landscape";
 import { PressableScale } from "./PressableScale";
@@ -73,25 +74,27 @@ export function PictureCard({
         {...pressableProps}
       >
         <Landscape kind={landscape} />
-        <View style={[styles.top, accessory ? styles.topBesideAccessory : null]}>
-          <View style={styles.badge}>{badge && renderPill(badge)}</View>
-          {line && <RouteShape paths={line} width={isNarrow ? 56 : 88} height={68} />}
-        </View>
-        <LinearGradient colors={SCRIM_COLORS} locations={SCRIM_LOCATIONS} style={styles.caption}>
-          <AppText variant="title" tone="onDark" numberOfLines={2}>
-            {title}
-          </AppText>
-          {subtitle ? (
-            <AppText variant="label" tone="onDark" numberOfLines={2}>
-              {subtitle}
+        <CompactText>
+          <View style={[styles.top, accessory ? styles.topBesideAccessory : null]}>
+            <View style={styles.badge}>{badge && renderPill(badge)}</View>
+            {line && <RouteShape paths={line} width={isNarrow ? 56 : 88} height={68} />}
+          </View>
+          <LinearGradient colors={SCRIM_COLORS} locations={SCRIM_LOCATIONS} style={styles.caption}>
+            <AppText variant="title" tone="onDark" numberOfLines={2}>
+              {title}
             </AppText>
-          ) : null}
-          {pills.length > 0 && (
-            <View style={styles.pills}>
-              <TagRow>{pills.map(renderPill)}</TagRow>
-            </View>
-          )}
-        </LinearGradient>
+            {subtitle ? (
+              <AppText variant="label" tone="onDark" numberOfLines={2}>
+                {subtitle}
+              </AppText>
+            ) : null}
+            {pills.length > 0 && (
+              <View style={styles.pills}>
+                <TagRow>{pills.map(renderPill)}</TagRow>
+              </View>
+            )}
+          </LinearGradient>
+        </CompactText>
         {selected && <View style={[styles.outline, { borderColor: colors.primary }]} />}
       </PressableScale>
       {accessory ? <View style={styles.accessory}>{accessory}</View> : null}

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "../../constants/layout";
+import { useIsLargeText } from "../../hooks/Common/useIsLargeText";
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
 
@@ -25,9 +26,10 @@ export function Stepper({
   step = 1,
   formatValue = String,
 }: StepperProps) {
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.row}>
-      <View style={styles.text}>
+      <View style={[styles.text, isLargeText && styles.fullWidth]}>
         <AppText variant="bodyStrong">{label}</AppText>
         {hint ? (
           <AppText variant="label" tone="muted">
@@ -61,6 +63,7 @@ export function Stepper({
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACING.sm },
   text: { flexGrow: 1, flexBasis: 100 },
+  fullWidth: { flexBasis: "100%" },
   controls: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
   value: { minWidth: 32 },
 });

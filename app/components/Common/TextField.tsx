@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode, type Ref } from "react";
+import { use, useEffect, useState, type ReactNode, type Ref } from "react";
 import {
   AccessibilityInfo,
   StyleSheet,
@@ -11,7 +11,8 @@ import {
 
 import { OVERLAY_COLORS, type ThemeColors } from "../../constants/colors";
 import { RADIUS, SPACING } from "../../constants/layout";
-import { FONT_FAMILY, MAX_FONT_SCALE, TYPE_SCALE } from "../../constants/typography";
+import { FONT_FAMILY, TYPE_SCALE } from "../../constants/typography";
+import { MaxFontScaleContext } from "../../contexts/MaxFontScaleContext";
 import { useTheme } from "../../contexts/ThemeContext";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
@@ -56,6 +57,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const { colors, isDark } = useTheme();
+  const maxFontScale = use(MaxFontScaleContext);
   const [isFocused, setIsFocused] = useState(false);
   const fieldColors = getFieldColors(colors, onDark);
   const focusBorderColor = isFocused ? fieldColors.focus : "transparent";
@@ -79,7 +81,7 @@ export function TextField({
           accessibilityLabel={label}
           accessibilityHint={error ?? hint}
           keyboardAppearance={isDark || onDark ? "dark" : "light"}
-          maxFontSizeMultiplier={MAX_FONT_SCALE.standard}
+          maxFontSizeMultiplier={maxFontScale}
           placeholderTextColor={fieldColors.muted}
           onFocus={(event) => {
             setIsFocused(true);

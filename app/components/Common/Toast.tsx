@@ -7,6 +7,7 @@ import { useTheme } from "../../contexts/ThemeContext";
 import { useEntranceProgress } from "../../hooks/Common/useEntranceProgress";
 import { AppText } from "./AppText";
 import { Button, type ButtonAction } from "./Button";
+import { CompactText } from "./CompactText";
 
 /** Clears the tab bar and a screen's pinned footer. */
 const BOTTOM_OFFSET = 88;
@@ -42,21 +43,23 @@ export function Toast({ message, action, edge, onDismiss }: ToastProps) {
         slideStyle,
       ]}
     >
-      <AppText variant="label" color={toast.foreground} style={styles.message}>
-        {message}
-      </AppText>
-      {action && (
-        <Button
-          label={action.label}
-          variant="plain"
-          size="small"
-          color={toast.action}
-          onPress={() => {
-            onDismiss();
-            action.onPress();
-          }}
-        />
-      )}
+      <CompactText>
+        <AppText variant="label" color={toast.foreground} style={styles.message}>
+          {message}
+        </AppText>
+        {action && (
+          <Button
+            label={action.label}
+            variant="plain"
+            size="small"
+            color={toast.action}
+            onPress={() => {
+              onDismiss();
+              action.onPress();
+            }}
+          />
+        )}
+      </CompactText>
     </Animated.View>
   );
 }

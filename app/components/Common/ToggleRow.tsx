@@ -4,6 +4,7 @@ import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated"
 
 import { OVERLAY_COLORS } from "../../constants/colors";
 import { DISABLED_OPACITY, DURATION_MS, RADIUS, SPACING } from "../../constants/layout";
+import { MAX_FONT_SCALE } from "../../constants/typography";
 import { useTheme } from "../../contexts/ThemeContext";
 import { AppText } from "./AppText";
 import { PressableScale } from "./PressableScale";
@@ -46,7 +47,7 @@ export function ToggleRow({ title, subtitle, value, onValueChange, disabled }: T
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="label" tone="muted">
+          <AppText variant="label" tone="muted" maxFontSizeMultiplier={MAX_FONT_SCALE.compact}>
             {subtitle}
           </AppText>
         ) : null}

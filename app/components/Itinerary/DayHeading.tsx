@@ -14,9 +14,11 @@ export function DayHeading({ title, detail, action }: DayHeadingProps) {
     <View style={[styles.heading, !action && styles.spaced]}>
       <View accessible accessibilityRole="header" style={styles.text}>
         <AppText variant="labelStrong">{title}</AppText>
-        <AppText variant="caption" tone="muted" tabular>
-          {detail}
-        </AppText>
+        {detail ? (
+          <AppText variant="caption" tone="muted" tabular>
+            {detail}
+          </AppText>
+        ) : null}
       </View>
       {action}
     </View>

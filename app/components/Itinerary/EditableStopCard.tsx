@@ -8,6 +8,7 @@ import { useIsActive, useReorderableDrag } from "react-native-reorderable-list";
 import type { ItineraryStop } from "../../../domain/schemas/itinerary";
 import { PRESSED_OPACITY, RADIUS, SPACING } from "../../constants/layout";
 import { useTheme } from "../../contexts/ThemeContext";
+import { useIsLargeText } from "../../hooks/Common/useIsLargeText";
 import type { StopActions } from "../../hooks/Itinerary/useStopActions";
 import { AppText } from "../Common/AppText";
 import { Icon } from "../Common/Icon";
@@ -37,6 +38,7 @@ export const EditableStopCard = memo(function EditableStopCard({
   onPress,
 }: EditableStopCardProps) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const startDrag = useReorderableDrag();
   const isDragging = useIsActive();
   const swipeable = useRef<SwipeableMethods>(null);
@@ -95,7 +97,7 @@ export const EditableStopCard = memo(function EditableStopCard({
           stop={stop}
           time={time}
           highlighted={isDragging}
-          trailing={<Icon name="drag-vertical" size={24} tone="muted" />}
+          trailing={!isLargeText && <Icon name="drag-vertical" size={24} tone="muted" />}
         />
       </Pressable>
     </ReanimatedSwipeable>

@@ -3,11 +3,12 @@ import { StyleSheet, View } from "react-native";
 import { formatDuration, formatKm } from "../../../domain/format/quantities";
 import type { Itinerary } from "../../../domain/schemas/itinerary";
 import { SPACING } from "../../constants/layout";
-import { MAX_FONT_SCALE } from "../../constants/typography";
+import { useIsLargeText } from "../../hooks/Common/useIsLargeText";
 import { useIsNarrow } from "../../hooks/Common/useIsNarrow";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
 import { AppText } from "../Common/AppText";
 import { Button } from "../Common/Button";
+import { IconButton } from "../Common/IconButton";
 
 interface EditorFooterProps {
   trip: Itinerary;
@@ -21,36 +22,31 @@ export function EditorFooter({ trip, children, primaryButton }: EditorFooterProp
   const navigation = useAppNavigation();
   const isNarrow = useIsNarrow();
   const hasEstimates = trip.stops.some((stop) => stop.leg?.isEstimate);
+  const isLargeText = useIsLargeText();
+  const followProps = {
+    label: "Follow",
+    disabled: trip.stops.length < 2,
+    onPress: () => navigation.navigate("Follow", { tripId: trip.id }),
+  };
   return (
     <View style={styles.footer}>
       <View accessible testID="trip-totals" style={styles.totals}>
-        <AppText
-          variant={isNarrow ? "bodyStrong" : "heading"}
-          maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
-          tabular
-        >
+        <AppText variant={isNarrow ? "bodyStrong" : "heading"} tabular>
           {hasEstimates ? "~" : ""}
           {formatKm(trip.totalKm)}
         </AppText>
-        <AppText
-          variant="caption"
-          tone="muted"
-          maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
-          tabular
-        >
+        <AppText variant="caption" tone="muted" tabular>
           {hasEstimates ? "~" : ""}
           {formatDuration(trip.totalMin)}
         </AppText>
       </View>
       {children}
-      {primaryButton ?? (
-        <Button
-          label="Follow"
-          icon={isNarrow ? undefined : "navigate"}
-          disabled={trip.stops.length < 2}
-          onPress={() => navigation.navigate("Follow", { tripId: trip.id })}
-        />
-      )}
+      {primaryButton ??
+        (isLargeText ? (
+          <IconButton {...followProps} icon="navigate" variant="primary" />
+        ) : (
+          <Button {...followProps} icon={isNarrow ? undefined : "navigate"} />
+        ))}
     </View>
   );
 }

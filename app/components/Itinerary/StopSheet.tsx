@@ -88,6 +88,6 @@ export function StopSheet({ stop, stopCount, actions, onClose }: StopSheetProps)
 }
 
 const styles = StyleSheet.create({
-  moveButtons: { flexDirection: "row", gap: SPACING.sm },
-  moveButton: { flex: 1 },
+  moveButtons: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
+  moveButton: { flexGrow: 1, minWidth: "45%" },
 });

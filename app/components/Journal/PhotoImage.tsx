@@ -34,7 +34,7 @@ export function PhotoImage({ photoKey, variant }: PhotoImageProps) {
 
   const tone = isFull ? "onDarkMuted" : "muted";
   return (
-    <View style={styles.placeholder}>
+    <View style={[styles.placeholder, isFull && styles.fullPlaceholder]}>
       <Icon name="image-off-outline" size={isFull ? 48 : 18} tone={tone} />
       <AppText
         variant={isFull ? "heading" : "caption"}
@@ -61,4 +61,5 @@ const styles = StyleSheet.create({
     gap: 2,
     padding: SPACING.xs,
   },
+  fullPlaceholder: { padding: SPACING.xl },
 });

@@ -6,6 +6,7 @@ import { PRESSED_OPACITY, SPACING, TOUCH_TARGET } from "../../constants/layout";
 import { PLACE_CATEGORIES } from "../../constants/placeCategories";
 import { useTheme } from "../../contexts/ThemeContext";
 import { useExternalLink } from "../../hooks/Common/useExternalLink";
+import { useIsLargeText } from "../../hooks/Common/useIsLargeText";
 import { AppText } from "../Common/AppText";
 import { Button } from "../Common/Button";
 import { Icon } from "../Common/Icon";
@@ -31,6 +32,7 @@ interface ServiceRowProps {
 export function ServiceRow({ service, accessibilityHint, onPress }: ServiceRowProps) {
   const { colors } = useTheme();
   const { callPhone } = useExternalLink();
+  const isLargeText = useIsLargeText();
   const { place, category, distanceKm, bearing, roadKm } = service;
   const { name, phone } = place;
   const { label, icon, tone } = PLACE_CATEGORIES[category];
@@ -50,15 +52,15 @@ export function ServiceRow({ service, accessibilityHint, onPress }: ServiceRowPr
         onPress={() => onPress()}
         style={({ pressed }) => [styles.main, pressed && styles.pressed]}
       >
-        <View style={styles.summary}>
-          <IconTile icon={icon} tone={tone} />
-          <View style={styles.text}>
+        <View style={!isLargeText && styles.summary}>
+          {!isLargeText && <IconTile icon={icon} tone={tone} />}
+          <View style={!isLargeText && styles.text}>
             <AppText variant="bodyStrong">{name}</AppText>
             <AppText variant="label" tone="muted">
               {subtitle}
             </AppText>
           </View>
-          <View style={styles.distance}>
+          <View style={isLargeText ? styles.inlineDistance : styles.distance}>
             <AppText variant="bodyStrong" tabular>
               {formatKm(distanceKm)}
             </AppText>
@@ -73,7 +75,7 @@ export function ServiceRow({ service, accessibilityHint, onPress }: ServiceRowPr
           </View>
         </View>
         {caution && (
-          <AppText variant="captionStrong" tone="warning" style={styles.indented}>
+          <AppText variant="captionStrong" tone="warning" style={!isLargeText && styles.indented}>
             {caution}
           </AppText>
         )}
@@ -86,7 +88,7 @@ export function ServiceRow({ service, accessibilityHint, onPress }: ServiceRowPr
           variant="plain"
           size="small"
           onPress={() => callPhone(phone)}
-          style={[styles.indented, styles.phone]}
+          style={[!isLargeText && styles.indented, styles.phone]}
         />
       )}
     </View>
@@ -100,6 +102,7 @@ const styles = StyleSheet.create({
   summary: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
   text: { flex: 1 },
   distance: { alignItems: "flex-end" },
+  inlineDistance: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
   bearing: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
   indented: { marginLeft: TOUCH_TARGET.standard + SPACING.md },
   phone: { alignSelf: "flex-start", marginTop: -SPACING.sm, paddingHorizontal: 0 },

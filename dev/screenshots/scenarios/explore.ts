@@ -139,7 +139,8 @@ export const scenarios: Scenario[] = [
       await page.context().setOffline(false);
       await page.getByText("This route is no longer listed").waitFor();
       await capture("detail");
-      await pressButton(page, "Go back");
+      await page.reload();
+      await openExplore(page);
       await page.getByText("No routes yet").waitFor();
       await capture("explore");
     },

@@ -1,5 +1,6 @@
 import type { Page } from "playwright-core";
 import type { StopDraft } from "../../../domain/itinerary/createItinerary";
+import type { LatLng } from "../../../domain/schemas/common";
 import { pressButton } from "../../browser/pressButton";
 import { storeTrip, TOWNS } from "../../stack/trips";
 import type { Scenario, ScenarioContext } from "../Scenario";
@@ -7,6 +8,7 @@ import type { Scenario, ScenarioContext } from "../Scenario";
 const TITLE = "Tanami crossing";
 const YUENDUMU = { label: "Yuendumu", lat: -22.255, lng: 131.797, nights: 1 };
 const HOME_VALLEY = { label: "Home Valley", lat: -15.72, lng: 127.82 };
+const PENTECOST_APPROACH = { lat: -15.794, lng: 127.876 };
 const TANAMI_STOPS = [TOWNS.aliceSprings, YUENDUMU, TOWNS.hallsCreek];
 
 async function openEditor(
@@ -36,6 +38,10 @@ async function openRoutedFollow(context: ScenarioContext) {
   await page.evaluate(() => window.preview.services.location.setAccess("granted"));
   await pressButton(page, "Follow");
   await page.getByLabel(/^Next fuel: \d/).waitFor();
+}
+
+function emitFix(page: Page, point: LatLng) {
+  return page.evaluate((fix) => window.preview.services.location.emitFix(fix), point);
 }
 
 /** Parks the simulated vehicle at `km`. */
@@ -164,11 +170,11 @@ export const scenarios: Scenario[] = [
       await page.getByText("Location didn't start").waitFor();
       await capture("tracking-failure");
       await pressButton(page, /Location didn't start/);
-      await moveToKm(page, 1);
+      await emitFix(page, HOME_VALLEY);
       await page.getByText("Notifications are off").waitFor();
       await capture("notifications-off");
       await pressButton(page, /Notifications are off/);
-      await moveToKm(page, 8);
+      await emitFix(page, PENTECOST_APPROACH);
       await page
         .getByTestId("drive-overlay")
         .getByText(/^River crossing/)

@@ -160,8 +160,9 @@ export const scenarios: Scenario[] = [
       // The check runs in zero-delay timers, so dropping those keeps it pending.
       await page.evaluate(() => {
         window.setTimeout = new Proxy(window.setTimeout, {
-          apply: (setTimer, _, [handler, delayMs]) =>
-            delayMs === 0 ? 0 : setTimer(handler, delayMs),
+          apply(setTimer, _, [handler, delayMs]) {
+            return delayMs === 0 ? 0 : setTimer(handler, delayMs);
+          },
         });
       });
       await page.getByTestId("trip-check-row").click();

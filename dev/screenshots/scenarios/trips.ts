@@ -1,4 +1,3 @@
-import { dragElement } from "../../browser/dragElement";
 import { pressButton } from "../../browser/pressButton";
 import { storeTrip, TOWNS } from "../../stack/trips";
 import type { Scenario } from "../Scenario";
@@ -55,7 +54,7 @@ export const scenarios: Scenario[] = [
       await pressButton(page, "Keep it");
 
       await page.context().setOffline(true);
-      await dragElement(page.getByTestId("map"), { holdMs: 900 });
+      await page.getByTestId("map").click({ position: { x: 24, y: 90 }, delay: 900 });
       await page.getByText("1 leg is an estimate").scrollIntoViewIfNeeded();
       await capture("editor-offline");
     },
