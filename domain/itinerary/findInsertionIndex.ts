@@ -41,7 +41,7 @@ export function findMatchingStop(
   );
 }
 
-function isLoop({ stops }: Itinerary): boolean {
+export function isLoop({ stops }: Itinerary): boolean {
   const isNearStart = (stop: LatLng) => computeDistanceKm(stops[0], stop) < LOOP_GAP_KM;
   return isNearStart(stops[stops.length - 1]) && !stops.every(isNearStart);
 }
