@@ -126,13 +126,16 @@ export function createAccountRuntime(runtime: AppRuntime, accountId: string | nu
       await checklists.pull();
       await journal.pull();
     },
-    /** Removes this account's records and files from the phone. */
+    /** Removes this account's records and files from the phone. A failed step stops no other. */
     async eraseLocalData() {
-      await downloads.eraseDownloads();
-      await itineraries.eraseFiles();
-      await journal.eraseFiles();
-      await sharedTrips.eraseFiles();
-      await storage.clear();
+      const steps = [
+        downloads.eraseDownloads,
+        itineraries.eraseFiles,
+        journal.eraseFiles,
+        sharedTrips.eraseFiles,
+        storage.clear,
+      ];
+      for (const runStep of steps) await runStep().catch(services.reportError);
     },
     ...combineLifecycles([
       sync,

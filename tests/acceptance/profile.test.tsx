@@ -2,7 +2,12 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { getEmulatorAdmin } from "../../dev/stack/admin";
 import { renderApp } from "../support/renderApp";
 import { createMember, readDocument } from "../support/signIn";
-import { confirmSignOut, openProfile, signInWithCode } from "../support/signInSteps";
+import {
+  confirmAccountDeletion,
+  confirmSignOut,
+  openProfile,
+  signInWithCode,
+} from "../support/signInSteps";
 import { pressButton } from "../support/trips";
 
 async function renderProfile() {
@@ -19,12 +24,6 @@ async function saveName(name: string) {
   fireEvent.changeText(screen.getByLabelText("Your name"), name);
   await pressButton("Save");
   await screen.findByText(name.trim());
-}
-
-async function confirmDeletion() {
-  await pressButton("Delete account");
-  fireEvent.press(screen.getByRole("checkbox"));
-  await pressButton("Delete for good");
 }
 
 function waitForStoredName(userId: string, name: string) {
@@ -106,7 +105,7 @@ describe("signing out with unsynced work", () => {
 describe("Delete account", () => {
   test("removes the account from the server and the phone", async () => {
     const { member, device } = await renderProfile();
-    await confirmDeletion();
+    await confirmAccountDeletion();
     await screen.findByText("Your account has been deleted.");
     await expect(getEmulatorAdmin().auth.getUser(member.userId)).rejects.toThrow();
     const keys = await device.keyValueStore.getAllKeys();
@@ -117,7 +116,7 @@ describe("Delete account", () => {
   test("with no signal says so and keeps the account", async () => {
     const { member, device } = await renderProfile();
     await device.setOnline(false);
-    await confirmDeletion();
+    await confirmAccountDeletion();
     await screen.findByText(/Couldn't finish deleting your account/);
     expect(screen.getByText(member.email, { includeHiddenElements: true })).toBeOnTheScreen();
   });

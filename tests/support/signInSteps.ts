@@ -53,3 +53,10 @@ export async function openLink(url: string): Promise<void> {
   );
   await act(async () => activeCalls.forEach(([, listener]) => listener({ url })));
 }
+
+/** Starts from Profile. */
+export async function confirmAccountDeletion() {
+  await pressButton("Delete account");
+  fireEvent.press(screen.getByRole("checkbox"));
+  await pressButton("Delete for good");
+}

@@ -14,7 +14,7 @@ export function useAccountDeletion() {
       await backend.call(deleteAccountContract, { userId });
       // Signing out first stops the account's controllers, so that none writes after the erase.
       await session.signOut();
-      await account.eraseLocalData().catch(services.reportError);
+      await account.eraseLocalData();
       signIn.setAnnouncement("account_deleted");
     },
   });
