@@ -1,3 +1,4 @@
+import { useRef } from "react";
 import { View } from "react-native";
 
 import type { ButtonAction } from "./Button";
@@ -19,9 +20,17 @@ interface ActionSheetProps {
 }
 
 export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps) {
+  const isActionPending = useRef(false);
+
   function runAction(action: SheetAction) {
+    // A second tap can arrive before the sheet has closed.
+    if (isActionPending.current) return;
+    isActionPending.current = true;
     sheetProps.onClose();
-    runAfterModalDismissal(() => action.onPress());
+    runAfterModalDismissal(() => {
+      isActionPending.current = false;
+      action.onPress();
+    });
   }
 
   return (

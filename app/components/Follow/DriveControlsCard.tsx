@@ -57,7 +57,7 @@ export function DriveControlsCard({ route, session, summary, now }: DriveControl
 
   function confirmSkip() {
     setStopIdToSkip(null);
-    follow.skipStop();
+    follow.skipStop(nextStop.id);
   }
 
   return (

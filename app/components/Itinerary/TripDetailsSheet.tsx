@@ -2,13 +2,14 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { Controller, useForm } from "react-hook-form";
 import type { z } from "zod";
 import { itinerarySchema } from "../../../domain/schemas/itinerary";
+import { useSingleFlight } from "../../hooks/Common/useSingleFlight";
 import { Button } from "../Common/Button";
 import { Sheet } from "../Common/Sheet";
 import { TextField } from "../Common/TextField";
 import { VehicleClassControl } from "./VehicleClassControl";
 
 const tripDetailsSchema = itinerarySchema.pick({ title: true, vehicleClass: true });
-export type TripDetails = z.infer<typeof tripDetailsSchema>;
+type TripDetails = z.infer<typeof tripDetailsSchema>;
 
 interface TripDetailsSheetProps {
   title: string;
@@ -26,9 +27,12 @@ export function TripDetailsSheet(props: TripDetailsSheetProps) {
     resolver: zodResolver(tripDetailsSchema),
     defaultValues: initialValues,
   });
-  const submitForm = handleSubmit(async (details) => {
+  const runSingleFlight = useSingleFlight();
+
+  async function saveDetails(details: TripDetails) {
     if (await onSubmit(details)) onClose();
-  });
+  }
+  const submitForm = () => runSingleFlight(handleSubmit(saveDetails));
 
   return (
     <Sheet
@@ -46,7 +50,7 @@ export function TripDetailsSheet(props: TripDetailsSheetProps) {
             placeholder="Winter run north"
             value={field.value}
             onChangeText={field.onChange}
-            onSubmitEditing={() => submitForm()}
+            onSubmitEditing={submitForm}
             error={fieldState.error?.message}
             autoFocus={initialValues.title === ""}
             returnKeyType="done"

@@ -5,6 +5,7 @@ import type { Itinerary } from "../../../domain/schemas/itinerary";
 import type { SearchResult } from "../../../domain/schemas/search";
 import { SPACING } from "../../constants/layout";
 import { MAX_FONT_SCALE } from "../../constants/typography";
+import { useSingleFlight } from "../../hooks/Common/useSingleFlight";
 import {
   describeInsertion,
   useStopAddition,
@@ -30,14 +31,16 @@ export function AddToTripFooter(props: AddToTripFooterProps) {
   const { result, trip, range, insertionIndex, isInTrip } = props;
   const navigation = useAppNavigation();
   const addStop = useStopAddition();
+  const runSingleFlight = useSingleFlight();
   const [sheet, setSheet] = useState<"options" | "trips" | null>(null);
   const [isAdding, setIsAdding] = useState(false);
 
-  async function addAndReturn(tripId: string, placement?: Placement) {
-    setIsAdding(true);
-    if (await addStop(tripId, result, placement)) navigation.goBack();
-    else setIsAdding(false);
-  }
+  const addAndReturn = (tripId: string, placement?: Placement) =>
+    runSingleFlight(async () => {
+      setIsAdding(true);
+      if (await addStop(tripId, result, placement)) navigation.goBack();
+      else setIsAdding(false);
+    });
 
   return (
     <View style={styles.footer}>

@@ -5,6 +5,7 @@ import {
   canFollowTrip,
   type FollowRoute,
 } from "../../../domain/follow/followRoute";
+import { getNextStopIndex } from "../../../domain/follow/progress";
 import type { RouteWarning } from "../../../domain/follow/routeWarnings";
 import {
   alignSession,
@@ -112,7 +113,12 @@ export function createFollowController(dependencies: FollowDependencies) {
     pauseFollowing: () => updateActiveSession((session) => ({ ...session, state: "paused" })),
     resumeFollowing: () => updateActiveSession((session) => ({ ...session, state: "following" })),
     finishFollowing,
-    skipStop: () => updateActiveSession((session, route) => skipStop(route, session, Date.now())),
+    /** Does nothing unless `stopId` is the next stop. */
+    skipStop: (stopId: string) =>
+      updateActiveSession((session, route) => {
+        const isNextStop = route.trip.stops[getNextStopIndex(session.progress)].id === stopId;
+        return isNextStop ? skipStop(route, session, Date.now()) : session;
+      }),
     dismissWarning: (warning: RouteWarning) =>
       updateActiveSession((session) => dismissWarning(session, warning)),
     /** The next session of `tripId` starts from its first stop. */

@@ -1,4 +1,3 @@
-import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useStore } from "zustand";
 import { countDoneItems, type ChecklistDraft } from "../../../domain/checklist/editChecklist";
@@ -7,12 +6,14 @@ import { checklistCategorySchema, type Checklist } from "../../../domain/schemas
 import { useAccount } from "../../contexts/RuntimeContext";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
 import { useSaveAttempt } from "../Common/useSaveAttempt";
+import { useSingleFlight } from "../Common/useSingleFlight";
 
 /** The checklists of the selected trip, or the general ones, with the templates not yet used. */
 export function useChecklistTiles() {
   const navigation = useAppNavigation();
   const { checklists, trips } = useAccount();
   const attemptSave = useSaveAttempt();
+  const runSingleFlight = useSingleFlight();
   const { records, unreadableIds } = useStore(checklists.store);
   const tripById = useStore(trips.store, (state) => state.records);
   const [selectedTripId, selectTrip] = useState<string | null>(null);
@@ -23,11 +24,10 @@ export function useChecklistTiles() {
   const openChecklist = ({ id }: Checklist) =>
     navigation.navigate("Checklist", { checklistId: id });
 
-  const creation = useMutation({
-    gcTime: 0,
-    mutationFn: (draft: Omit<ChecklistDraft, "itineraryId">) =>
+  const createChecklist = (draft: Omit<ChecklistDraft, "itineraryId">) =>
+    runSingleFlight(() =>
       attemptSave(checklists.addChecklist({ ...draft, itineraryId: tripId }).then(openChecklist)),
-  });
+    );
 
   const storedTiles = Object.values(records)
     .filter(({ itineraryId }) => resolveTripId(itineraryId) === tripId)
@@ -50,9 +50,7 @@ export function useChecklistTiles() {
       category,
       doneCount: 0,
       itemCount: template.itemTexts.length,
-      onPress() {
-        if (!creation.isPending) creation.mutate({ ...template, category });
-      },
+      onPress: () => createChecklist({ ...template, category }),
     };
   });
 
@@ -65,6 +63,6 @@ export function useChecklistTiles() {
     ),
     hasUnreadable: unreadableIds.length > 0,
     startEmptyChecklist: (title: string) =>
-      creation.mutateAsync({ title, category: "other", itemTexts: [] }),
+      createChecklist({ title, category: "other", itemTexts: [] }),
   };
 }

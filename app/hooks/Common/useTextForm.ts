@@ -1,6 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useController, useForm } from "react-hook-form";
 import { z } from "zod";
+import { useSingleFlight } from "./useSingleFlight";
 
 /** A form of one text field. Spread `fieldProps` on its `TextField`. */
 export function useTextForm(
@@ -14,7 +15,9 @@ export function useTextForm(
     reValidateMode: "onSubmit",
   });
   const { field, fieldState } = useController({ control, name: "text" });
-  const submitForm = () => handleSubmit(({ text }) => onSubmit(text, () => reset()))();
+  const runSingleFlight = useSingleFlight();
+  const resetForm = () => reset();
+  const submitForm = () => runSingleFlight(handleSubmit(({ text }) => onSubmit(text, resetForm)));
 
   return {
     fieldProps: {
@@ -25,7 +28,7 @@ export function useTextForm(
     },
     isSubmitting: formState.isSubmitting,
     submitForm,
-    resetForm: () => reset(),
+    resetForm,
     isDirty: formState.isDirty,
   };
 }

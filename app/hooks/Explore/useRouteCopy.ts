@@ -10,6 +10,7 @@ import {
 import { useRuntime } from "../../contexts/RuntimeContext";
 import { useToast } from "../../contexts/ToastContext";
 import { BackendError } from "../../services/runRequest";
+import { useSingleFlight } from "../Common/useSingleFlight";
 import { useTripCreation } from "../Itinerary/useTripCreation";
 import { usePaywall } from "../Paywall/usePaywall";
 import type { RouteDetailState } from "./useRouteDetail";
@@ -22,6 +23,7 @@ export function useRouteCopy(route: CuratedRoute, detailState: RouteDetailState)
   const { createTrip, requireTripQuota } = useTripCreation();
   const openPaywall = usePaywall();
   const { showToast } = useToast();
+  const runSingleFlight = useSingleFlight();
 
   /** The server decides a premium copy. If it is unreachable, a detail it served earlier is used. */
   async function loadCopy(): Promise<RouteCopy> {
@@ -50,7 +52,7 @@ export function useRouteCopy(route: CuratedRoute, detailState: RouteDetailState)
   }
 
   const { mutate: startCopy, isPending } = useMutation({
-    mutationFn: async () => createTrip(await loadCopy()),
+    mutationFn: () => runSingleFlight(async () => createTrip(await loadCopy())),
     onError: handleError,
   });
 

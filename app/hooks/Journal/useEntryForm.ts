@@ -5,12 +5,14 @@ import { isDraftEmpty, journalFormSchema } from "../../../domain/journal/journal
 import { useAccount } from "../../contexts/RuntimeContext";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
 import { useSaveAttempt } from "../Common/useSaveAttempt";
+import { useSingleFlight } from "../Common/useSingleFlight";
 import type { EntryDraft } from "./useEntryDraft";
 
 export function useEntryForm({ trip, initialDraft, getDraft, updateDraft }: EntryDraft) {
   const navigation = useAppNavigation();
   const { journal } = useAccount();
   const attemptSave = useSaveAttempt();
+  const runSingleFlight = useSingleFlight();
   const { date, note, kmText } = initialDraft;
   const { control, handleSubmit, formState, getValues, setError, subscribe } = useForm({
     resolver: zodResolver(journalFormSchema),
@@ -36,7 +38,11 @@ export function useEntryForm({ trip, initialDraft, getDraft, updateDraft }: Entr
     }
   }
 
-  return { control, isSaving: formState.isSubmitting, submitForm: handleSubmit(saveEntry) };
+  return {
+    control,
+    isSaving: formState.isSubmitting,
+    submitForm: () => runSingleFlight(handleSubmit(saveEntry)),
+  };
 }
 
 export type EntryFormControl = ReturnType<typeof useEntryForm>["control"];
