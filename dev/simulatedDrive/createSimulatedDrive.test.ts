@@ -1,6 +1,7 @@
-import { offsetPoint, TOWNS } from "../../tests/support/followDrive";
+import { offsetPoint } from "../../tests/support/followDrive";
 import { createLegPath } from "../../tests/support/placeFixtures";
 import { createFakeLocation } from "../fakes/createFakeLocation";
+import { TOWNS } from "../fakes/towns";
 import { createSimulatedDrive } from "./createSimulatedDrive";
 
 async function startTrackedDrive() {

@@ -2,23 +2,11 @@ import { FieldValue } from "firebase-admin/firestore";
 import { createItinerary, type StopDraft } from "../../domain/itinerary/createItinerary";
 import { needsRebuild } from "../../domain/itinerary/legs";
 import { itinerarySchema, type Itinerary } from "../../domain/schemas/itinerary";
+import { TOWNS } from "../fakes/towns";
 import { getEmulatorAdmin } from "./admin";
 import { createSyncedDocument } from "./createSyncedDocument";
 
-export const TOWNS = {
-  adelaide: { label: "Adelaide", lat: -34.928, lng: 138.6 },
-  aliceSprings: { label: "Alice Springs", lat: -23.698, lng: 133.881 },
-  cooberPedy: { label: "Coober Pedy", lat: -29.013, lng: 134.754 },
-  derby: { label: "Derby", lat: -17.305, lng: 123.635 },
-  hallsCreek: { label: "Halls Creek", lat: -18.225, lng: 127.668 },
-  hawker: { label: "Hawker", lat: -31.889, lng: 138.42 },
-  kununurra: { label: "Kununurra", lat: -15.773, lng: 128.739 },
-  marla: { label: "Marla", lat: -27.303, lng: 133.622 },
-  marree: { label: "Marree", lat: -29.648, lng: 138.064 },
-  oodnadatta: { label: "Oodnadatta", lat: -27.547, lng: 135.447 },
-  williamCreek: { label: "William Creek", lat: -28.907, lng: 136.339 },
-  yulara: { label: "Yulara", lat: -25.241, lng: 130.987 },
-} satisfies Record<string, StopDraft>;
+export { TOWNS };
 
 export interface TripOptions extends Partial<Omit<Itinerary, "stops">> {
   stops?: StopDraft[];

@@ -1,5 +1,6 @@
 import fc from "fast-check";
-import { createRoutedTrip, offsetPoint, TestDrive, TOWNS } from "../../tests/support/followDrive";
+import { TOWNS } from "../../dev/fakes/towns";
+import { createRoutedTrip, offsetPoint, TestDrive } from "../../tests/support/followDrive";
 import { routeOnSeed, seedGraph } from "../../tests/support/seedCatalog";
 import { getPointAtKm } from "../geo/tripLine";
 import { createItinerary, createStop } from "../itinerary/createItinerary";

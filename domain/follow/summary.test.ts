@@ -1,4 +1,5 @@
-import { DEPARTURE_AT, offsetPoint, TestDrive, TOWNS } from "../../tests/support/followDrive";
+import { TOWNS } from "../../dev/fakes/towns";
+import { DEPARTURE_AT, offsetPoint, TestDrive } from "../../tests/support/followDrive";
 import { encodePolyline } from "../geo/polyline";
 import { createItinerary } from "../itinerary/createItinerary";
 import { estimateLeg } from "../itinerary/estimateLeg";

@@ -1,4 +1,5 @@
-import { DEPARTURE_AT, offsetPoint, TOWNS } from "../../tests/support/followDrive";
+import { TOWNS } from "../../dev/fakes/towns";
+import { DEPARTURE_AT, offsetPoint } from "../../tests/support/followDrive";
 import { createItinerary } from "../itinerary/createItinerary";
 import { MAX_FORECAST_POINT_COUNT } from "../limits";
 import { findDailyWeather, listForecastPoints, listTripDays } from "./tripForecast";

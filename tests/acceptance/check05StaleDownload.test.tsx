@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { TOWNS } from "../../dev/stack/trips";
+import { TOWNS } from "../../dev/fakes/towns";
 import { findInDownloadSheet, renderDownloadedTrip } from "../support/downloads";
 import { loadMap, longPressMap } from "../support/map";
 import { pressButton } from "../support/trips";

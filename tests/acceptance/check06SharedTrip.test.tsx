@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
+import { TOWNS } from "../../dev/fakes/towns";
 import { createUniqueEmail } from "../../dev/stack/accounts";
 import { storeSharedTrip } from "../../dev/stack/sharedTrips";
-import { TOWNS } from "../../dev/stack/trips";
 import { getMapProps } from "../support/map";
 import { renderApp } from "../support/renderApp";
 import {

@@ -1,7 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import * as Linking from "expo-linking";
 import { Platform } from "react-native";
-import { TOWNS } from "../../dev/stack/trips";
+import { TOWNS } from "../../dev/fakes/towns";
 import { openFollow } from "../support/follow";
 import { openTrip, pressButton, renderAppWithTrips, waitForRoutedLegs } from "../support/trips";
 

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { createMapboxOfflineMaps } from "../../app/services/createMapboxOfflineMaps";
-import { TOWNS } from "../../dev/stack/trips";
+import { TOWNS } from "../../dev/fakes/towns";
 import {
   downloadOpenTrip,
   findInDownloadSheet,

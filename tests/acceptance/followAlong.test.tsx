@@ -1,11 +1,12 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { TOWNS } from "../../dev/fakes/towns";
 import {
   deleteShareToken,
   editStoredTrip,
   storeSharedTrip,
   storeShareToken,
 } from "../../dev/stack/sharedTrips";
-import { listStoredTrips, TOWNS } from "../../dev/stack/trips";
+import { listStoredTrips } from "../../dev/stack/trips";
 import { removeStop } from "../../domain/itinerary/editItinerary";
 import { getMapProps } from "../support/map";
 import { renderApp } from "../support/renderApp";

@@ -1,7 +1,8 @@
 import { screen } from "@testing-library/react-native";
 import capeYork from "../../catalog/routes/cape-york.json";
+import { TOWNS } from "../../dev/fakes/towns";
 import { createAccount, createUniqueEmail } from "../../dev/stack/accounts";
-import { listStoredTrips, TOWNS } from "../../dev/stack/trips";
+import { listStoredTrips } from "../../dev/stack/trips";
 import { waitUntil } from "../../dev/stack/waitUntil";
 import { openRoute } from "../support/explore";
 import { loadMap, longPressMap } from "../support/map";

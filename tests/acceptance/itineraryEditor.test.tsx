@@ -1,5 +1,5 @@
 import { screen, waitFor } from "@testing-library/react-native";
-import { TOWNS } from "../../dev/stack/trips";
+import { TOWNS } from "../../dev/fakes/towns";
 import { dragPin, loadMap, longPressMap, zoomMapTo } from "../support/map";
 import {
   listStopLabels,

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { listStoredTrips, TOWNS } from "../../dev/stack/trips";
+import { TOWNS } from "../../dev/fakes/towns";
+import { listStoredTrips } from "../../dev/stack/trips";
 import { isAwaitingRoute } from "../../domain/itinerary/legs";
 import { openTrip, pressButton, renderAppWithTrips, waitForRoutedLegs } from "../support/trips";
 

@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { TOWNS } from "../../dev/stack/trips";
+import { TOWNS } from "../../dev/fakes/towns";
 import { formatDuration, formatKm } from "../../domain/format/quantities";
 import { computeLegsContract } from "../../domain/schemas/leg";
 import { callFunction } from "../support/callFunction";

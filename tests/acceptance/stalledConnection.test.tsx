@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { RefreshControl } from "react-native";
-import { TOWNS } from "../../dev/stack/trips";
+import { TOWNS } from "../../dev/fakes/towns";
 import { openDownloadSheet } from "../support/downloads";
 import { openExplore } from "../support/explore";
 import { loadMap, longPressMap } from "../support/map";

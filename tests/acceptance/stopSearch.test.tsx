@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import * as Linking from "expo-linking";
-import { TOWNS } from "../../dev/stack/trips";
+import { TOWNS } from "../../dev/fakes/towns";
 import { loadMap, longPressMap } from "../support/map";
 import { createPlace } from "../support/placeFixtures";
 import { renderApp } from "../support/renderApp";

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { TOWNS } from "../../dev/fakes/towns";
 import { createAccount } from "../../dev/stack/accounts";
 import { getEmulatorAdmin } from "../../dev/stack/admin";
-import { storeTrip, TOWNS } from "../../dev/stack/trips";
+import { storeTrip } from "../../dev/stack/trips";
 import { findInDownloadSheet, openDownloadSheet, renderDownloadedTrip } from "../support/downloads";
 import { openExplore } from "../support/explore";
 import { damageFiles, fillDisk, flipMiddleByte, truncateToHalf } from "../support/faults";

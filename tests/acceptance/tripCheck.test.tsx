@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor, within } from "@testing-library/react-native";
-import { listStoredTrips, TOWNS } from "../../dev/stack/trips";
+import { TOWNS } from "../../dev/fakes/towns";
+import { listStoredTrips } from "../../dev/stack/trips";
 import { NativeDateTimePicker } from "../../app/services/NativeDateTimePicker";
 import { openTrip, pressButton, renderRoutedTrip } from "../support/trips";
 import { saveVehicle } from "../support/vehicleSteps";

@@ -1,6 +1,7 @@
 import { pressButton } from "../../dev/browser/pressButton";
 import { SCREEN_SIZES } from "../../dev/browser/screenSizes";
-import { storeTrip, TOWNS } from "../../dev/stack/trips";
+import { TOWNS } from "../../dev/fakes/towns";
+import { storeTrip } from "../../dev/stack/trips";
 import { setUpBrowser } from "../support/setUpBrowser";
 
 const browser = setUpBrowser();

@@ -1,7 +1,8 @@
 import { readFile } from "node:fs/promises";
 import { pressButton } from "../../dev/browser/pressButton";
+import { TOWNS } from "../../dev/fakes/towns";
 import { createAccount } from "../../dev/stack/accounts";
-import { storeTrip, TOWNS } from "../../dev/stack/trips";
+import { storeTrip } from "../../dev/stack/trips";
 import { setUpBrowser } from "../support/setUpBrowser";
 
 const browser = setUpBrowser();

@@ -1,9 +1,10 @@
 import { doc, getDoc, updateDoc } from "firebase/firestore/lite";
 import { createJournalEntry } from "../../dev/fakes/createJournalEntry";
+import { TOWNS } from "../../dev/fakes/towns";
 import { createAccount } from "../../dev/stack/accounts";
 import { getEmulatorAdmin } from "../../dev/stack/admin";
 import { listStoredEntries } from "../../dev/stack/journal";
-import { listStoredTrips, TOWNS } from "../../dev/stack/trips";
+import { listStoredTrips } from "../../dev/stack/trips";
 import {
   FOUNDING_REFERRER_BADGE,
   QUALIFYING_ACTIVE_DAY_COUNT,

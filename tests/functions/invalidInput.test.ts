@@ -1,5 +1,5 @@
+import { TOWNS } from "../../dev/fakes/towns";
 import { createAccount } from "../../dev/stack/accounts";
-import { TOWNS } from "../../dev/stack/trips";
 import { createItinerary } from "../../domain/itinerary/createItinerary";
 import { MAX_FUNCTION_INSTANCE_COUNT, MAX_REQUEST_BYTES } from "../../domain/limits";
 import * as deployedFunctions from "../../functions/src/index";

@@ -1,5 +1,5 @@
+import { TOWNS } from "../../dev/fakes/towns";
 import { createAccount } from "../../dev/stack/accounts";
-import { TOWNS } from "../../dev/stack/trips";
 import { MAX_SEARCH_RESULT_COUNT, MAX_SEARCH_TEXT_LENGTH } from "../../domain/limits";
 import { searchPlacesContract } from "../../domain/schemas/search";
 import { searchIndex } from "../../domain/search/searchIndex";

@@ -1,8 +1,9 @@
 import { z } from "zod";
+import { TOWNS } from "../../dev/fakes/towns";
 import { createAccount } from "../../dev/stack/accounts";
 import { getEmulatorAdmin } from "../../dev/stack/admin";
 import { editStoredTrip } from "../../dev/stack/sharedTrips";
-import { storeTrip, TOWNS } from "../../dev/stack/trips";
+import { storeTrip } from "../../dev/stack/trips";
 import {
   createShareTokenContract,
   getSharedTripContract,

@@ -1,7 +1,7 @@
 import { performance } from "node:perf_hooks";
 import { createBackend } from "../../app/services/Backend";
+import { TOWNS } from "../../dev/fakes/towns";
 import { PORTS } from "../../dev/stack/settings";
-import { TOWNS } from "../../dev/stack/trips";
 import { setItemDone } from "../../domain/checklist/editChecklist";
 import { createStop } from "../../domain/itinerary/createItinerary";
 import { insertStop } from "../../domain/itinerary/editItinerary";

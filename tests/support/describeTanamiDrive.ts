@@ -1,8 +1,9 @@
+import { TOWNS } from "../../dev/fakes/towns";
 import { buildFollowRoute } from "../../domain/follow/followRoute";
 import { findNearestOnLine } from "../../domain/geo/lineIndex";
 import type { RoadGraph } from "../../domain/routing/roadGraph";
 import type { PlaceIndex } from "../../domain/search/placeIndex";
-import { createRoutedTrip, replayNoisyDrive, TOWNS } from "./followDrive";
+import { createRoutedTrip, replayNoisyDrive } from "./followDrive";
 
 /** The replayed drive, which the seed and the national dataset must both pass. */
 export function describeTanamiDrive(roadGraph: RoadGraph, placeIndex: PlaceIndex): void {

@@ -1,7 +1,8 @@
+import { TOWNS } from "../../dev/fakes/towns";
 import type { RoadGraph } from "../../domain/routing/roadGraph";
 import type { CuratedRoute } from "../../domain/schemas/curatedRoute";
 import type { PlaceIndex } from "../../domain/search/placeIndex";
-import { createRoutedTrip, TOWNS } from "./followDrive";
+import { createRoutedTrip } from "./followDrive";
 import { createVehicle, getFinding, listFindings } from "./tripCheck";
 
 const PORT_AUGUSTA = { label: "Port Augusta", lat: -32.492, lng: 137.765 };

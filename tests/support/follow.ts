@@ -1,8 +1,8 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
+import { TOWNS } from "../../dev/fakes/towns";
 import type { TripOptions } from "../../dev/stack/trips";
 import { buildTripLine, getBearingAtKm, getPointAtKm } from "../../domain/geo/tripLine";
 import type { PositionFix } from "../../domain/schemas/position";
-import { TOWNS } from "./followDrive";
 import { getMapProps } from "./map";
 import type { TestDevice } from "./renderApp";
 import { pressButton, renderRoutedTrip } from "./trips";

@@ -14,20 +14,6 @@ import { followSessionSchema, type FollowSession } from "../../domain/schemas/fo
 import type { Itinerary } from "../../domain/schemas/itinerary";
 import type { PositionFix } from "../../domain/schemas/position";
 
-export const TOWNS = {
-  aliceSprings: { label: "Alice Springs", lat: -23.6984, lng: 133.8813 },
-  yuendumu: { label: "Yuendumu", lat: -22.2546, lng: 131.7953 },
-  hallsCreek: { label: "Halls Creek", lat: -18.2245, lng: 127.6681 },
-  kingsCanyon: { label: "Kings Canyon", lat: -24.2515, lng: 131.5113 },
-  yulara: { label: "Yulara", lat: -25.2406, lng: 130.9889 },
-  erldunda: { label: "Erldunda", lat: -25.1979, lng: 133.2008 },
-  curtinSprings: { label: "Curtin Springs", lat: -25.314, lng: 131.757 },
-  marree: { label: "Marree", lat: -29.6456, lng: 138.0636 },
-  williamCreek: { label: "William Creek", lat: -28.9075, lng: 136.3397 },
-  oodnadatta: { label: "Oodnadatta", lat: -27.5467, lng: 135.4469 },
-  marla: { label: "Marla", lat: -27.3036, lng: 133.6228 },
-};
-
 /** 8:00 am in Alice Springs on 7 June 2027. */
 export const DEPARTURE_AT = Date.parse("2027-06-07T08:00:00+09:30");
 const MS_PER_KM = 45_000;

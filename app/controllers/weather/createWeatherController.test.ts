@@ -1,9 +1,10 @@
 import { createFakeWeather } from "../../../dev/fakes/createFakeWeather";
 import { createMemoryKeyValueStore } from "../../../dev/fakes/createMemoryKeyValueStore";
+import { TOWNS } from "../../../dev/fakes/towns";
 import { createItinerary, createStop } from "../../../domain/itinerary/createItinerary";
 import { insertStop } from "../../../domain/itinerary/editItinerary";
 import { MS_PER_DAY } from "../../../domain/schedule/calendar";
-import { DEPARTURE_AT, TOWNS } from "../../../tests/support/followDrive";
+import { DEPARTURE_AT } from "../../../tests/support/followDrive";
 import { BackendError } from "../../services/runRequest";
 import { createStorage } from "../../stores/recordStorage";
 import { createWeatherController } from "./createWeatherController";

@@ -1,7 +1,8 @@
 import type { Page } from "playwright-core";
 import { pressButton } from "../../browser/pressButton";
 import type { FakeOfflineMapsSettings } from "../../fakes/createFakeOfflineMaps";
-import { storeTrip, TOWNS } from "../../stack/trips";
+import { TOWNS } from "../../fakes/towns";
+import { storeTrip } from "../../stack/trips";
 import type { Scenario } from "../Scenario";
 
 const WINTER_STOPS = [TOWNS.hawker, TOWNS.marree, TOWNS.williamCreek, TOWNS.marla];

@@ -2,7 +2,8 @@ import type { Page } from "playwright-core";
 import type { StopDraft } from "../../../domain/itinerary/createItinerary";
 import type { LatLng } from "../../../domain/schemas/common";
 import { pressButton } from "../../browser/pressButton";
-import { storeTrip, TOWNS } from "../../stack/trips";
+import { TOWNS } from "../../fakes/towns";
+import { storeTrip } from "../../stack/trips";
 import type { Scenario, ScenarioContext } from "../Scenario";
 
 const TITLE = "Tanami crossing";

@@ -1,5 +1,6 @@
 import { pressButton } from "../../browser/pressButton";
-import { storeTrip, TOWNS } from "../../stack/trips";
+import { TOWNS } from "../../fakes/towns";
+import { storeTrip } from "../../stack/trips";
 import type { Scenario } from "../Scenario";
 
 const NEAR_OODNADATTA = { lat: -27.9012, lng: 135.8104 };

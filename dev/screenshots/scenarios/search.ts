@@ -1,6 +1,7 @@
 import type { Page, Route } from "playwright-core";
 import { pressButton } from "../../browser/pressButton";
-import { storeTrip, TOWNS } from "../../stack/trips";
+import { TOWNS } from "../../fakes/towns";
+import { storeTrip } from "../../stack/trips";
 import type { Scenario, ScenarioContext } from "../Scenario";
 
 const TRIP_TITLE = "Winter run north";

@@ -2,9 +2,10 @@ import type { Page } from "playwright-core";
 import { updateStop } from "../../../domain/itinerary/editItinerary";
 import { getFunctionUrl } from "../../../tests/support/callFunction";
 import { pressButton } from "../../browser/pressButton";
+import { TOWNS } from "../../fakes/towns";
 import { PREVIEW_URL } from "../../stack/settings";
 import { deleteShareToken, editStoredTrip, storeSharedTrip } from "../../stack/sharedTrips";
-import { storeTrip, TOWNS } from "../../stack/trips";
+import { storeTrip } from "../../stack/trips";
 import type { Scenario } from "../Scenario";
 
 const LINK_ORIGIN = getFunctionUrl("links");

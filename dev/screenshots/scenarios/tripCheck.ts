@@ -1,6 +1,7 @@
 import type { Page } from "playwright-core";
 import { pressButton } from "../../browser/pressButton";
-import { TOWNS, type TripOptions } from "../../stack/trips";
+import { TOWNS } from "../../fakes/towns";
+import type { TripOptions } from "../../stack/trips";
 import { openTrip } from "../openTrip";
 import type { Scenario, ScenarioContext } from "../Scenario";
 

@@ -1,7 +1,8 @@
 import { readDataset, SEED_DIRECTORY } from "../../../catalog/dataset/readDataset";
 import { computeDistanceKm } from "../../../domain/geo/sphere";
 import { pressButton } from "../../browser/pressButton";
-import { deleteStoredTrip, storeTrip, TOWNS } from "../../stack/trips";
+import { TOWNS } from "../../fakes/towns";
+import { deleteStoredTrip, storeTrip } from "../../stack/trips";
 import { openTrip } from "../openTrip";
 import type { Scenario } from "../Scenario";
 

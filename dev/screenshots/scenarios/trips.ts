@@ -1,5 +1,6 @@
 import { pressButton } from "../../browser/pressButton";
-import { storeTrip, TOWNS } from "../../stack/trips";
+import { TOWNS } from "../../fakes/towns";
+import { storeTrip } from "../../stack/trips";
 import type { Scenario } from "../Scenario";
 
 const WINTER_STOPS = [
