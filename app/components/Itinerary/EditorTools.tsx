@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 import type { Itinerary } from "../../../domain/schemas/itinerary";
 import { SPACING } from "../../constants/layout";
 import type { TripCheckState } from "../../hooks/TripCheck/useTripCheck";
+import { CompactText } from "../Common/CompactText";
 import { DownloadNotice } from "../Downloads/DownloadNotice";
 import { CarNavigationButton } from "../Follow/CarNavigationButton";
 import { TripCheckRow } from "../TripCheck/TripCheckRow";
@@ -17,8 +18,10 @@ interface EditorToolsProps {
 export function EditorTools({ trip, checkState }: EditorToolsProps) {
   return (
     <View style={styles.tools}>
-      {trip.stops.length > 1 && <CarNavigationButton trip={trip} />}
-      <TripCheckRow trip={trip} state={checkState} />
+      <CompactText>
+        {trip.stops.length > 1 && <CarNavigationButton trip={trip} />}
+        <TripCheckRow trip={trip} state={checkState} />
+      </CompactText>
       <DownloadNotice trip={trip} />
       <EstimateNotice trip={trip} />
       <BackupNotice tripId={trip.id} />

@@ -13,6 +13,7 @@ import type { Leg, LegGuide } from "../../../domain/schemas/leg";
 import { SPACING } from "../../constants/layout";
 import { SURFACE_LABELS } from "../../constants/surfaces";
 import { useTheme } from "../../contexts/ThemeContext";
+import { useIsNarrow } from "../../hooks/Common/useIsNarrow";
 import { AppText } from "../Common/AppText";
 import { SurfaceTag } from "../Common/SurfaceTag";
 import { Tag } from "../Common/Tag";
@@ -39,10 +40,11 @@ function formatPart({ kind, km }: LegPart): string {
 
 export function LegRow({ leg, guide, vehicleClass, tags, trailing }: LegRowProps) {
   const { colors } = useTheme();
+  const isNarrow = useIsNarrow();
   const parts = listLegParts(leg);
   const warning = getLegWarning(leg, vehicleClass);
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isNarrow && styles.narrowRow]}>
       <View style={styles.connector}>
         <Svg width="100%" height="100%">
           <Line
@@ -80,6 +82,7 @@ export function LegRow({ leg, guide, vehicleClass, tags, trailing }: LegRowProps
 
 const styles = StyleSheet.create({
   row: { paddingLeft: 2 * CONNECTOR_X },
+  narrowRow: { paddingLeft: CONNECTOR_X + 10 },
   columns: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
   warning: { paddingBottom: SPACING.sm },
   connector: { position: "absolute", top: 0, bottom: 0, left: 0, width: 2 * CONNECTOR_X },
