@@ -103,7 +103,9 @@ module.exports = defineConfig([
           paths: builtinModules,
           patterns: [
             {
-              regex: "^(node:|@?react|@?expo|@?firebase|@rnmapbox|@sentry|zustand)",
+              // react-native-uuid is plain JavaScript, despite its name.
+              regex:
+                "^(?!react-native-uuid$)(node:|@?react|@?expo|@?firebase|@rnmapbox|@sentry|zustand)",
               message: "domain/ imports no React, Expo, Firebase or Node module.",
             },
           ],
