@@ -25,6 +25,8 @@ interface SheetProps {
   subtitle?: string;
   /** Pinned below the scrolling content and above the keyboard. */
   footer?: ReactNode;
+  /** Wraps the content in a ScrollView. Set it to false around a virtualised list. */
+  scroll?: boolean;
   children: ReactNode;
   testID?: string;
 }
@@ -44,6 +46,7 @@ function SheetPanel({
   title,
   subtitle,
   footer,
+  scroll = true,
   children,
   testID,
 }: Omit<SheetProps, "visible">) {
@@ -97,13 +100,17 @@ function SheetPanel({
           </View>
         </View>
       </GestureDetector>
-      <ScrollView
-        alwaysBounceVertical={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      >
-        {children}
-      </ScrollView>
+      {scroll ? (
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        children
+      )}
       {footer ? (
         <View style={styles.content}>
           <CompactText>{footer}</CompactText>

@@ -1,29 +1,39 @@
-import { View } from "react-native";
+import type { ReactElement } from "react";
+import { FlatList, StyleSheet } from "react-native";
 import { formatKm } from "../../../domain/format/quantities";
 import { describeDay } from "../../../domain/itinerary/describeSchedule";
 import type { Schedule } from "../../../domain/schedule/buildSchedule";
 import type { ItineraryStop } from "../../../domain/schemas/itinerary";
+import { SCREEN_MARGIN, SPACING } from "../../constants/layout";
 import { ListRow } from "../Common/ListRow";
 
 export interface DayListProps {
   stops: readonly ItineraryStop[];
   schedule: Schedule;
+  header?: ReactElement;
   /** Receives the index of the first stop that is listed under the chosen day. */
   onSelect(stopIndex: number): void;
 }
 
-/** One row for each driving day. */
-export function DayList({ stops, schedule, onSelect }: DayListProps) {
+/** One row for each driving day, virtualised. */
+export function DayList({ stops, schedule, header, onSelect }: DayListProps) {
   return (
-    <View>
-      {schedule.days.map((day) => (
+    <FlatList
+      data={schedule.days}
+      keyExtractor={(day) => String(day.dayNumber)}
+      renderItem={({ item: day }) => (
         <ListRow
-          key={day.dayNumber}
           title={describeDay(day, schedule, stops).title}
           subtitle={`${stops[day.fromStopIndex].label} to ${stops[day.toStopIndex].label} · ${formatKm(day.distanceKm)}`}
           onPress={() => onSelect(day.fromStopIndex === 0 ? 0 : day.fromStopIndex + 1)}
         />
-      ))}
-    </View>
+      )}
+      ListHeaderComponent={header}
+      contentContainerStyle={styles.content}
+    />
   );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.sm },
+});

@@ -23,7 +23,7 @@ export function DayPicker({ stops, schedule, onSelect }: DayListProps) {
         icon="list"
         onPress={() => setIsOpen(true)}
       />
-      <Sheet visible={isOpen} title="Jump to a day" onClose={() => setIsOpen(false)}>
+      <Sheet visible={isOpen} scroll={false} title="Jump to a day" onClose={() => setIsOpen(false)}>
         <DayList stops={stops} schedule={schedule} onSelect={selectDay} />
       </Sheet>
     </>

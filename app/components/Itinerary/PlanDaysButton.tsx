@@ -41,6 +41,28 @@ export function PlanDaysButton({ trip, schedule, onJumpToStop }: PlanDaysButtonP
     runAfterModalDismissal(action);
   }
 
+  const header = (
+    <View>
+      <ListRow
+        title="Start date"
+        subtitle={`${startDate} · leaving at ${formatClockTime(trip.departureTime)}`}
+        icon="calendar-outline"
+        tone="primary"
+        onPress={() => runAfterClose(() => setSheet("dates"))}
+      />
+      <ListRow
+        title="Split into days"
+        subtitle="Add nights where a drive is too long"
+        accessibilityLabel="Split into days"
+        icon="bed-outline"
+        tone="primary"
+        divider={false}
+        onPress={() => runAfterClose(() => navigation.navigate("SplitDays", { tripId: trip.id }))}
+      />
+      <SectionHeader title="Jump to a day" size="small" />
+    </View>
+  );
+
   return (
     <>
       {isNarrow ? (
@@ -48,37 +70,19 @@ export function PlanDaysButton({ trip, schedule, onJumpToStop }: PlanDaysButtonP
       ) : (
         <Button {...buttonProps} size="small" style={styles.button} />
       )}
-      <Sheet visible={sheet === "days"} title={LABEL} subtitle={trip.title} onClose={closeSheet}>
-        <View>
-          <ListRow
-            title="Start date"
-            subtitle={`${startDate} · leaving at ${formatClockTime(trip.departureTime)}`}
-            icon="calendar-outline"
-            tone="primary"
-            onPress={() => runAfterClose(() => setSheet("dates"))}
-          />
-          <ListRow
-            title="Split into days"
-            subtitle="Add nights where a drive is too long"
-            accessibilityLabel="Split into days"
-            icon="bed-outline"
-            tone="primary"
-            divider={false}
-            onPress={() =>
-              runAfterClose(() => navigation.navigate("SplitDays", { tripId: trip.id }))
-            }
-          />
-        </View>
-        {schedule.days.length > 1 && (
-          <View>
-            <SectionHeader title="Jump to a day" size="small" />
-            <DayList
-              stops={trip.stops}
-              schedule={schedule}
-              onSelect={(stopIndex) => runAfterClose(() => onJumpToStop(stopIndex))}
-            />
-          </View>
-        )}
+      <Sheet
+        visible={sheet === "days"}
+        scroll={false}
+        title={LABEL}
+        subtitle={trip.title}
+        onClose={closeSheet}
+      >
+        <DayList
+          stops={trip.stops}
+          schedule={schedule}
+          header={header}
+          onSelect={(stopIndex) => runAfterClose(() => onJumpToStop(stopIndex))}
+        />
       </Sheet>
       {sheet === "dates" && <TripDatesSheet trip={trip} onClose={closeSheet} />}
     </>
