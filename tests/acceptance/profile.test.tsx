@@ -42,6 +42,15 @@ test("a name saved with no signal survives a relaunch and reaches the server", a
   expect(screen.getByText("Kim O'Neil")).toBeOnTheScreen();
 });
 
+test("closing the name sheet asks before discarding the name", async () => {
+  await renderProfile();
+  await pressButton("Edit name");
+  fireEvent.changeText(screen.getByLabelText("Your name"), "Kim");
+  await screen.findByDisplayValue("Kim");
+  await pressButton("Close");
+  expect(await screen.findByText("Discard what you typed?")).toBeOnTheScreen();
+});
+
 test("Share sends the referral code and a link that holds it", async () => {
   const { member, device, shareText } = await renderProfile();
   await pressButton("Share referral code");

@@ -19,7 +19,7 @@ import { Button } from "../Common/Button";
 import { Checkbox } from "../Common/Checkbox";
 import { EmptyState } from "../Common/EmptyState";
 import { IconButton } from "../Common/IconButton";
-import { TextEntrySheet } from "./TextEntrySheet";
+import { TextEntrySheet } from "../Common/TextEntrySheet";
 
 const INITIAL_ITEM_COUNT = 20;
 

@@ -8,7 +8,7 @@ import { useAppNavigation } from "../../navigation/useAppNavigation";
 import { ActionSheet } from "../Common/ActionSheet";
 import { ConfirmDialog } from "../Common/ConfirmDialog";
 import { IconButton } from "../Common/IconButton";
-import { TextEntrySheet } from "./TextEntrySheet";
+import { TextEntrySheet } from "../Common/TextEntrySheet";
 
 interface ChecklistMenuProps {
   checklist: Checklist;

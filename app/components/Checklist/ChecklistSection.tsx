@@ -7,8 +7,8 @@ import { Chip } from "../Common/Chip";
 import { ChipRow } from "../Common/ChipRow";
 import { Notice } from "../Common/Notice";
 import { SectionHeader } from "../Common/SectionHeader";
+import { TextEntrySheet } from "../Common/TextEntrySheet";
 import { ChecklistTile } from "./ChecklistTile";
-import { TextEntrySheet } from "./TextEntrySheet";
 
 export function ChecklistSection() {
   const { trips, tripId, selectTrip, tiles, hasUnreadable, startEmptyChecklist } =

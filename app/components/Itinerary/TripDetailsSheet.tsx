@@ -3,8 +3,7 @@ import { Controller, useForm } from "react-hook-form";
 import type { z } from "zod";
 import { itinerarySchema } from "../../../domain/schemas/itinerary";
 import { useSingleFlight } from "../../hooks/Common/useSingleFlight";
-import { Button } from "../Common/Button";
-import { Sheet } from "../Common/Sheet";
+import { FormSheet } from "../Common/FormSheet";
 import { TextField } from "../Common/TextField";
 import { VehicleClassControl } from "./VehicleClassControl";
 
@@ -35,11 +34,13 @@ export function TripDetailsSheet(props: TripDetailsSheetProps) {
   const submitForm = () => runSingleFlight(handleSubmit(saveDetails));
 
   return (
-    <Sheet
-      visible
+    <FormSheet
       title={title}
+      submitLabel={submitLabel}
+      hasUnsavedText={formState.dirtyFields.title === true}
+      isSubmitting={formState.isSubmitting}
+      onSubmit={submitForm}
       onClose={onClose}
-      footer={<Button label={submitLabel} loading={formState.isSubmitting} onPress={submitForm} />}
     >
       <Controller
         control={control}
@@ -64,6 +65,6 @@ export function TripDetailsSheet(props: TripDetailsSheetProps) {
           <VehicleClassControl value={field.value} onChange={field.onChange} />
         )}
       />
-    </Sheet>
+    </FormSheet>
   );
 }
