@@ -1,7 +1,8 @@
-import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
+import { QueryClientProvider } from "@tanstack/react-query";
 import { useEffect, useState, type ReactNode } from "react";
 import { AppState } from "react-native";
 import { createAccountRuntime } from "../runtime/createAccountRuntime";
+import { createQueryClient } from "../runtime/createQueryClient";
 import { useLifecycle } from "../runtime/useLifecycle";
 import { AccountContext, useRuntime } from "./RuntimeContext";
 
@@ -11,20 +12,10 @@ interface AccountProviderProps {
   children: ReactNode;
 }
 
-/** Queries run offline too: their functions fall back to what the phone has stored. */
-function createQueryClient() {
-  return new QueryClient({
-    defaultOptions: {
-      queries: { networkMode: "always", retry: 1 },
-      mutations: { networkMode: "always" },
-    },
-  });
-}
-
 export function AccountProvider({ accountId, children }: AccountProviderProps) {
   const runtime = useRuntime();
   const [account] = useState(() => createAccountRuntime(runtime, accountId));
-  const [queryClient] = useState(createQueryClient);
+  const [queryClient] = useState(() => createQueryClient(runtime.services.reportError));
   const isLoaded = useLifecycle(account);
 
   useEffect(() => () => queryClient.clear(), [queryClient]);
