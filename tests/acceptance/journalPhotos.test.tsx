@@ -76,6 +76,23 @@ test("the viewer removes the photo that it shows", async () => {
   expect(await screen.findByText("2 of 20")).toBeOnTheScreen();
 });
 
+test("removing a photo keeps one whose import ends meanwhile", async () => {
+  const { device } = await renderNewEntry();
+  await addPhotos(device, 2);
+  const { encodePhoto } = device.photoPicker;
+  let finishEncoding;
+  const encoding = new Promise((resolve) => (finishEncoding = resolve));
+  device.photoPicker.encodePhoto = (uri) => encoding.then(() => encodePhoto(uri));
+  device.photoPicker.picks.push(1);
+  await pressButton("Library");
+  await pressButton("Photo 1");
+  await pressButton("Remove photo");
+  await pressButton("Remove");
+  finishEncoding();
+  await waitFor(() => expect(screen.queryByLabelText("Close photo")).toBeNull());
+  expect(await screen.findByText("2 of 20")).toBeOnTheScreen();
+});
+
 test("a photo from another phone shows a placeholder", async () => {
   const account = await createAccount();
   const { id } = await storeTrip(account.userId);

@@ -41,7 +41,7 @@ interface EntryPhotosProps {
 
 export function EntryPhotos({ draft, photoImport }: EntryPhotosProps) {
   const { mediaStore, photoPicker, reportError } = useServices();
-  const { photoKeys, updateDraft } = draft;
+  const { photoKeys, getDraft, updateDraft } = draft;
   const { addPhotos, isImporting, failure, clearFailure } = photoImport;
   const buttonProps = { variant: "tinted", disabled: isImporting, style: styles.button } as const;
   const settingsAction = {
@@ -51,7 +51,7 @@ export function EntryPhotos({ draft, photoImport }: EntryPhotosProps) {
 
   function removePhoto(photoKey: string) {
     if (failure) clearFailure();
-    updateDraft({ photoKeys: photoKeys.filter((key) => key !== photoKey) });
+    updateDraft({ photoKeys: getDraft().photoKeys.filter((key) => key !== photoKey) });
   }
 
   return (
