@@ -5,5 +5,5 @@ import type { RootScreenProps } from "../navigation/routes";
 
 export function ItineraryEditorScreen({ route }: RootScreenProps<"ItineraryEditor">) {
   const trip = useTrip(route.params.tripId);
-  return trip ? <ItineraryEditor trip={trip} /> : <MissingTrip />;
+  return trip ? <ItineraryEditor key={trip.id} trip={trip} /> : <MissingTrip />;
 }

@@ -89,3 +89,26 @@ test("a confirmed deletion removes the trip from the phone and the server", asyn
   expect(await screen.findByText("No trips yet – start one")).toBeOnTheScreen();
   await waitUntil("the server has no trip", async () => !(await listStoredTitles(device)).length);
 });
+
+test("closing New trip asks before discarding its name", async () => {
+  await renderAppWithTrips();
+  await pressButton("New trip");
+  fireEvent.changeText(await screen.findByLabelText("Trip name"), "Lake Eyre");
+  await screen.findByDisplayValue("Lake Eyre");
+
+  await pressButton("Close");
+
+  expect(await screen.findByText("Discard what you typed?")).toBeOnTheScreen();
+});
+
+test("a duplicate made in the Editor does not inherit the original's screen state", async () => {
+  await renderAppWithTrips();
+  await openTrip();
+  await pressButton("Make the map bigger");
+  await pressButton(`More for ${TRIP_TITLE}`);
+
+  await pressButton("Duplicate");
+
+  await screen.findByRole("header", { name: `${TRIP_TITLE} (copy)` });
+  expect(screen.getByRole("button", { name: "Make the map bigger" })).toBeOnTheScreen();
+});
