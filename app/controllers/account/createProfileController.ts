@@ -77,7 +77,7 @@ export function createProfileController(dependencies: ProfileDependencies) {
     setDisplayName: (displayName: string) =>
       runWriteExclusively(async () => {
         await saveProfile(profileSchema.parse({ ...store.getState().profile, displayName }));
-        await syncQueue.enqueue(NAME_OPERATION, PROFILE_ID);
+        await syncQueue.enqueueOperation(NAME_OPERATION, PROFILE_ID);
       }),
     async load() {
       store.setState({ profile: await records.load(PROFILE_ID) });

@@ -52,7 +52,7 @@ function publishVersion(version) {
 }
 
 /** Starts a new controller on the same storage, and waits for its first refresh. */
-async function launch({ isOnline = true } = {}) {
+async function launchController({ isOnline = true } = {}) {
   stopCatalog?.();
   const connectivity = createConnectivity({ subscribeToNetwork: () => () => {} });
   connectivity.store.setState({ isOnline });
@@ -86,32 +86,32 @@ afterEach(() => stopCatalog());
 
 test("the places are failed, not absent, when the manifest cannot be fetched", async () => {
   source.fetchManifest.mockRejectedValue(new BackendError("deadline-exceeded"));
-  expect((await launch()).store.getState().placesStatus).toBe("failed");
+  expect((await launchController()).store.getState().placesStatus).toBe("failed");
 });
 
 test("the first start with signal downloads the places but not the roads", async () => {
-  const { store } = await launch();
+  const { store } = await launchController();
   expect(store.getState()).toMatchObject({ placesStatus: "ready", roadsStatus: "absent" });
 });
 
 test("a later start without signal has the places and the manifest", async () => {
-  await launch();
-  const catalog = await launch({ isOnline: false });
+  await launchController();
+  const catalog = await launchController({ isOnline: false });
   expect(await getPlaceName(catalog)).toBe("Version 1");
   expect(catalog.store.getState().manifest.attribution).toBe("Test data");
 });
 
 test("a start with an unchanged version reads no file and no chunk", async () => {
-  await launch();
+  await launchController();
   const readBytes = jest.spyOn(fileStore, "readBytes");
   source.fetchChunk.mockClear();
-  await launch();
+  await launchController();
   expect(readBytes).not.toHaveBeenCalled();
   expect(source.fetchChunk).not.toHaveBeenCalled();
 });
 
 test("a new version replaces the places and the downloaded roads", async () => {
-  const catalog = await launch();
+  const catalog = await launchController();
   await catalog.downloadRoads();
   publishVersion(2);
   await catalog.refresh();
@@ -124,27 +124,27 @@ test.each([
   ["a corrupt chunk", () => source.fetchChunk.mockResolvedValue(Uint8Array.of(1, 2, 3))],
   ["a full disk", () => jest.spyOn(fileStore, "write").mockRejectedValue(new Error("ENOSPC"))],
 ])("the old version stays usable after %s", async (_description, injectFault) => {
-  await launch();
+  await launchController();
   publishVersion(2);
   injectFault();
-  const catalog = await launch();
+  const catalog = await launchController();
   expect(await getPlaceName(catalog)).toBe("Version 1");
   expect(catalog.store.getState().manifest.version).toBe(1);
 });
 
 test("a failed first download is reported as failed", async () => {
   source.fetchChunk.mockRejectedValue(new BackendError("unavailable"));
-  expect((await launch()).store.getState().placesStatus).toBe("failed");
+  expect((await launchController()).store.getState().placesStatus).toBe("failed");
 });
 
 test.each([
   ["truncated", (bytes) => bytes.slice(0, 64)],
   ["corrupt", (bytes) => bytes.map((byte, index) => (index === bytes.length - 9 ? ~byte : byte))],
 ])("a %s file is detected and fetched again", async (_description, damage) => {
-  await launch();
+  await launchController();
   const key = fileKeys.places;
   await fileStore.write(key, damage(await fileStore.readBytes(key)));
-  const catalog = await launch();
+  const catalog = await launchController();
   expect(await catalog.getPlaceIndex()).toBeNull();
   expect(reportError).toHaveBeenCalledWith(expect.any(SnapshotError));
   await catalog.refresh();
@@ -153,23 +153,23 @@ test.each([
 
 test("downloadRoads reports progress and stores the roads", async () => {
   const onProgress = jest.fn();
-  await (await launch()).downloadRoads({ onProgress });
+  await (await launchController()).downloadRoads({ onProgress });
   expect(onProgress).toHaveBeenLastCalledWith(1);
-  expect(await (await launch({ isOnline: false })).getRoadGraph()).not.toBeNull();
+  expect(await (await launchController({ isOnline: false })).getRoadGraph()).not.toBeNull();
 });
 
 test("an aborted download stores nothing", async () => {
-  const catalog = await launch();
+  const catalog = await launchController();
   await expect(catalog.downloadRoads({ signal: AbortSignal.abort() })).rejects.toThrow("aborted");
   expect(catalog.store.getState().roadsStatus).toBe("absent");
   expect(await listFileKeys()).toEqual([fileKeys.places]);
 });
 
 test("removed roads are not downloaded again", async () => {
-  const catalog = await launch();
+  const catalog = await launchController();
   await catalog.downloadRoads();
   await catalog.removeRoads();
   publishVersion(2);
-  await launch();
+  await launchController();
   expect(await listFileKeys()).toEqual([fileKeys.places]);
 });

@@ -43,7 +43,7 @@ export function createCatalogController(dependencies: CatalogDependencies) {
     ...dependencies,
     onUnreadable(error: unknown) {
       reportError(error);
-      task.schedule();
+      task.scheduleRun();
     },
   };
   const places = createLocalPart(partDependencies, "places", openPlaceIndex, ({ status, value }) =>
@@ -76,7 +76,7 @@ export function createCatalogController(dependencies: CatalogDependencies) {
     });
     await downloadPlaces(manifest);
     if (roads.isInstalled()) await roads.download(manifest.parts.roads);
-    task.schedule(REFRESH_INTERVAL_MS);
+    task.scheduleRun(REFRESH_INTERVAL_MS);
   }
 
   return {

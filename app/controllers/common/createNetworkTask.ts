@@ -7,7 +7,7 @@ const MAX_RETRY_DELAY_MS = 120_000;
 
 export interface NetworkTask {
   /** Runs the task after `delayMs`, in place of a run that is already scheduled. */
-  schedule(delayMs?: number): void;
+  scheduleRun(delayMs?: number): void;
   /** Runs the task once the current run ends. Resolves to whether it ran and succeeded. */
   runNow(): Promise<boolean>;
   isStarted(): boolean;
@@ -31,7 +31,7 @@ export function createNetworkTask(
   let failureCount = 0;
   let isStarted = false;
 
-  function schedule(delayMs = 0) {
+  function scheduleRun(delayMs = 0) {
     clearTimeout(timer);
     if (isStarted) timer = setTimeout(runNow, delayMs);
   }
@@ -45,7 +45,7 @@ export function createNetworkTask(
       return true;
     } catch (error) {
       if (!(error instanceof BackendError)) reportError(error);
-      schedule(Math.min(MAX_RETRY_DELAY_MS, INITIAL_RETRY_DELAY_MS * 2 ** failureCount++));
+      scheduleRun(Math.min(MAX_RETRY_DELAY_MS, INITIAL_RETRY_DELAY_MS * 2 ** failureCount++));
       return false;
     }
   }
@@ -57,16 +57,16 @@ export function createNetworkTask(
   }
 
   return {
-    schedule,
+    scheduleRun,
     runNow,
     isStarted: () => isStarted,
     start() {
       isStarted = true;
       const unsubscribe = connectivity.subscribeToReconnect(() => {
         failureCount = 0;
-        schedule();
+        scheduleRun();
       });
-      schedule();
+      scheduleRun();
       return () => {
         isStarted = false;
         clearTimeout(timer);

@@ -84,7 +84,7 @@ export function createCuratedRouteController(services: AppServices, connectivity
     async open() {
       cacheRead ??= readCache();
       await cacheRead;
-      refreshTask.schedule();
+      refreshTask.scheduleRun();
     },
   };
 }

@@ -2,7 +2,7 @@ import { createStore } from "zustand/vanilla";
 import type { DownloadFailure, DownloadRecord } from "../../../domain/schemas/download";
 import type { FileStore } from "../../services/FileStore";
 import { DownloadError } from "../../services/OfflineMaps";
-import { BackendError } from "../../services/runRequest";
+import { BackendError } from "../../services/runDownload";
 import type { Connectivity } from "../common/createConnectivity";
 import { downloadTrip, type TripDownloadDependencies } from "./downloadTrip";
 import { runWithWatchdog } from "./runWithWatchdog";
@@ -57,7 +57,7 @@ export function createDownloadQueue(
     if (percent > progressStore.getState().percent) progressStore.setState({ percent });
   }
 
-  async function runRequest(record: DownloadRecord, controller: AbortController) {
+  async function runDownload(record: DownloadRecord, controller: AbortController) {
     const { signal } = controller;
     try {
       const region = await runWithWatchdog(controller, (resetTimeout) =>
@@ -84,7 +84,7 @@ export function createDownloadQueue(
     abortController = controller;
     progressStore.setState({ percent: 0 });
     store.setState({ runningId: record.id });
-    await registry.runExclusive(() => runRequest(record, controller)).catch(reportError);
+    await registry.runExclusive(() => runDownload(record, controller)).catch(reportError);
     abortController = null;
     store.setState({ runningId: null });
     updateQueue();

@@ -95,7 +95,7 @@ export function createLegController(dependencies: LegDependencies) {
         const changedTrips = Object.values(state.records).filter(
           (trip) => trip !== previous.records[trip.id],
         );
-        if (changedTrips.some(hasPendingLegs)) task.schedule();
+        if (changedTrips.some(hasPendingLegs)) task.scheduleRun();
       });
       return () => {
         unsubscribe();

@@ -108,7 +108,7 @@ export function createPhotoController(
   async function enqueuePhoto(photoKey: string, record: PhotoRecord, state: "queued" | "removed") {
     if (record.state === state && syncQueue.hasOperation(JOURNAL_PHOTOS, photoKey)) return;
     await saveRecord(photoKey, { ...record, state });
-    await syncQueue.enqueue(JOURNAL_PHOTOS, photoKey);
+    await syncQueue.enqueueOperation(JOURNAL_PHOTOS, photoKey);
   }
 
   async function removePhoto(photoKey: string, record: PhotoRecord) {

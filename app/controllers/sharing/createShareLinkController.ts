@@ -45,7 +45,7 @@ export function createShareLinkController(dependencies: ShareLinkDependencies) {
     const tokenByTripId = await dependencies.fetchTokens();
     // A link that was created or revoked during the request makes the response stale.
     if (store.getState() === stateAtStart) await setTokens(tokenByTripId);
-    else pullTask.schedule();
+    else pullTask.scheduleRun();
   }
 
   /** Rejects unless the server holds the trip as this phone shows it. */
@@ -55,7 +55,7 @@ export function createShareLinkController(dependencies: ShareLinkDependencies) {
     await dependencies.routePendingLegs();
     for (let attempt = 0; attempt < SYNC_ATTEMPT_COUNT && getOperation(); attempt++) {
       // Clears an earlier rejection, whose cause may have gone.
-      await syncQueue.enqueue(ITINERARIES, tripId);
+      await syncQueue.enqueueOperation(ITINERARIES, tripId);
       await syncQueue.flush();
     }
     const operation = getOperation();

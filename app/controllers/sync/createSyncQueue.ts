@@ -43,7 +43,7 @@ export function createSyncQueue(dependencies: NetworkTaskDependencies & { storag
   }
 
   async function runOperation(id: string, operation: SyncOperation, handler: SyncHandler) {
-    // `enqueue` replaces the object, so identity shows whether the record changed meanwhile.
+    // `enqueueOperation` replaces the object, so identity shows whether the record changed meanwhile.
     const isCurrent = () => task.isStarted() && store.getState().operations[id] === operation;
     try {
       await handler(operation.key);
@@ -68,20 +68,20 @@ export function createSyncQueue(dependencies: NetworkTaskDependencies & { storag
     if (errors.length > 0) throw errors[0];
   }
 
-  async function enqueue(kind: string, key: string) {
+  async function enqueueOperation(kind: string, key: string) {
     await saveOperation(getOperationId(kind, key), { kind, key, rejection: null });
-    task.schedule(DEBOUNCE_MS);
+    task.scheduleRun(DEBOUNCE_MS);
   }
 
   async function retryRejected() {
     for (const { kind, key, rejection } of Object.values(store.getState().operations)) {
-      if (rejection !== null) await enqueue(kind, key);
+      if (rejection !== null) await enqueueOperation(kind, key);
     }
   }
 
   return {
     store,
-    enqueue,
+    enqueueOperation,
     retryRejected,
     registerHandler(kind: string, handler: SyncHandler) {
       handlerByKind.set(kind, handler);

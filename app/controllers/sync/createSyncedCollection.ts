@@ -48,7 +48,7 @@ export function createSyncedCollection<Value extends { id: string }>(
       await replica.commit(changes);
     } finally {
       for (const [id] of changes) {
-        if (replica.getLocal(id)?.pendingEdit) await syncQueue.enqueue(name, id);
+        if (replica.getLocal(id)?.pendingEdit) await syncQueue.enqueueOperation(name, id);
       }
     }
   }
@@ -145,7 +145,7 @@ export function createSyncedCollection<Value extends { id: string }>(
       cursor = replica.store.getState().unreadableIds.length > 0 ? 0 : (storedCursor ?? 0);
       replica.store.setState({ hasPulled: storedCursor !== null });
       for (const id of replica.listPendingIds()) {
-        if (!syncQueue.hasOperation(name, id)) await syncQueue.enqueue(name, id);
+        if (!syncQueue.hasOperation(name, id)) await syncQueue.enqueueOperation(name, id);
       }
     },
     start: pullTask.start,

@@ -62,7 +62,7 @@ const stepArbitrary = fc.record({
   elapsedMs: fc.constantFrom(0, 400, 900, 1_200, 5_000),
 });
 
-async function synchronise(phones) {
+async function syncPhones(phones) {
   for (const phone of phones) {
     Object.assign(phone, { isDiskFull: false, lostReplyCount: 0 });
     await phone.relaunch();
@@ -80,7 +80,7 @@ async function runSequence(steps) {
   await phones[0].relaunch();
   ACTIONS.createTrip({ phone: phones[0], model, label: "first" });
   await jest.runAllTimersAsync();
-  await synchronise(phones);
+  await syncPhones(phones);
 
   for (const [index, { action, phoneIndex, value, elapsedMs }] of steps.entries()) {
     const phone = phones[phoneIndex];
@@ -88,7 +88,7 @@ async function runSequence(steps) {
     ACTIONS[action]({ phone, server, model, value, label: `stop ${index}` });
     await jest.advanceTimersByTimeAsync(elapsedMs);
   }
-  await synchronise(phones);
+  await syncPhones(phones);
   return { phones, model };
 }
 
