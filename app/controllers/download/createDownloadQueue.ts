@@ -2,7 +2,7 @@ import { createStore } from "zustand/vanilla";
 import type { DownloadFailure, DownloadRecord } from "../../../domain/schemas/download";
 import type { FileStore } from "../../services/FileStore";
 import { DownloadError } from "../../services/OfflineMaps";
-import { BackendError } from "../../services/runDownload";
+import { BackendError } from "../../services/runRequest";
 import type { Connectivity } from "../common/createConnectivity";
 import { downloadTrip, type TripDownloadDependencies } from "./downloadTrip";
 import { runWithWatchdog } from "./runWithWatchdog";
