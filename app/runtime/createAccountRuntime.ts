@@ -100,7 +100,6 @@ export function createAccountRuntime(runtime: AppRuntime, accountId: string | nu
 
   return {
     accountId,
-    storage,
     syncQueue,
     premium,
     profile,
@@ -116,6 +115,12 @@ export function createAccountRuntime(runtime: AppRuntime, accountId: string | nu
     weather,
     downloads,
     routeDetailCache: storage.openRecords("routeDetails", curatedRouteDetailSchema),
+    /** Includes its journal and checklists. The trip goes last, so an interruption can be retried. */
+    async deleteTrip(tripId: string) {
+      await journal.deleteJournal(tripId);
+      await checklists.deleteTripChecklists(tripId);
+      await itineraries.deleteTrip(tripId);
+    },
     /** Sends pending writes, then fetches what changed elsewhere. Never rejects. */
     async refresh() {
       void premium.refreshStatus();

@@ -35,7 +35,6 @@ export function createAppRuntime(services: AppServices) {
   return {
     services,
     backend,
-    storage,
     connectivity,
     settings,
     session,

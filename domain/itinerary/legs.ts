@@ -102,6 +102,10 @@ export function isAwaitingRoute(leg: Leg | null): boolean {
   return leg !== null && leg.isEstimate && leg.problem === null;
 }
 
+export function hasPendingLeg({ stops }: Itinerary): boolean {
+  return stops.some((stop) => isAwaitingRoute(stop.leg));
+}
+
 export function listPendingLegRequests({ stops }: Itinerary): LegRequest[] {
   return stops.flatMap((stop, index) =>
     index > 0 && isAwaitingRoute(stop.leg) ? [createLegRequest(stops[index - 1], stop)] : [],

@@ -13,7 +13,7 @@ interface DeleteTripDialogProps {
 
 /** Mount it to open it. */
 export function DeleteTripDialog({ trip, onClose, onDeleted }: DeleteTripDialogProps) {
-  const { itineraries, journal, checklists } = useAccount();
+  const { journal, checklists, deleteTrip } = useAccount();
   const attemptSave = useSaveAttempt();
   const entries = [...journal.listEntries(trip.id), ...journal.listDrafts(trip.id)];
   const checklistCount = checklists.listTripChecklists(trip.id).length;
@@ -24,16 +24,9 @@ export function DeleteTripDialog({ trip, onClose, onDeleted }: DeleteTripDialogP
     checklistCount > 0 && `That includes its ${formatCount(checklistCount, "checklist")}.`,
   ];
 
-  /** The trip goes last, so that an interrupted deletion can be repeated. */
-  async function deleteTrip() {
-    await journal.deleteJournal(trip.id);
-    await checklists.deleteTripChecklists(trip.id);
-    await itineraries.deleteTrip(trip.id);
-  }
-
   async function handleConfirm() {
     onClose();
-    if (await attemptSave(deleteTrip())) onDeleted?.();
+    if (await attemptSave(deleteTrip(trip.id))) onDeleted?.();
   }
 
   return (

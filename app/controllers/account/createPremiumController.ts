@@ -1,5 +1,6 @@
 import { createStore } from "zustand/vanilla";
 import { hasPremium } from "../../../domain/entitlements/entitlements";
+import { MS_PER_DAY } from "../../../domain/schedule/calendar";
 import { entitlementSchema, type Entitlement } from "../../../domain/schemas/entitlement";
 import type { Billing } from "../../services/Billing";
 import type { Storage } from "../../stores/recordStorage";
@@ -7,7 +8,7 @@ import { createNetworkTask, type NetworkTaskDependencies } from "../common/creat
 
 const STATUS_ID = "current";
 /** Timers overflow after 24 days, so a distant expiry is rechecked at this interval. */
-const MAX_EXPIRY_DELAY_MS = 24 * 3_600_000;
+const MAX_EXPIRY_DELAY_MS = MS_PER_DAY;
 
 interface PremiumDependencies extends NetworkTaskDependencies {
   accountId: string | null;

@@ -1,5 +1,6 @@
 import { createStore } from "zustand/vanilla";
 import { openRoadGraph, type RoadGraph } from "../../../domain/routing/roadGraph";
+import { MS_PER_HOUR } from "../../../domain/schedule/calendar";
 import { catalogManifestSchema, type CatalogManifest } from "../../../domain/schemas/catalog";
 import { openPlaceIndex, type PlaceIndex } from "../../../domain/search/placeIndex";
 import { BackendError } from "../../services/runRequest";
@@ -11,7 +12,7 @@ import {
   type PartStatus,
 } from "./createLocalPart";
 
-const REFRESH_INTERVAL_MS = 60 * 60 * 1000;
+const REFRESH_INTERVAL_MS = MS_PER_HOUR;
 const MANIFEST_RECORD_ID = "current";
 
 export interface CatalogState {

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { createStore } from "zustand/vanilla";
 
+import { MS_PER_MINUTE } from "../../../domain/schedule/calendar";
 import { curatedRouteDetailSchema, curatedRouteSchema } from "../../../domain/schemas/curatedRoute";
 import type { AppServices } from "../../services/AppServices";
 import { fetchPublicRoutes } from "../../services/fetchCuratedRoutes";
@@ -8,7 +9,7 @@ import type { Connectivity } from "../common/createConnectivity";
 import { createNetworkTask } from "../common/createNetworkTask";
 
 const CACHE_FILE_KEY = "curatedRoutes/public.json";
-const REFRESH_INTERVAL_MS = 15 * 60_000;
+const REFRESH_INTERVAL_MS = 15 * MS_PER_MINUTE;
 
 const publicRoutesSchema = z.object({
   routes: z.array(curatedRouteSchema),

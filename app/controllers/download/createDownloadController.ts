@@ -126,5 +126,3 @@ export function createDownloadController(dependencies: DownloadDependencies) {
     },
   };
 }
-
-export type DownloadController = ReturnType<typeof createDownloadController>;

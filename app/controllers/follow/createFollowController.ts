@@ -139,5 +139,3 @@ export function createFollowController(dependencies: FollowDependencies) {
     },
   };
 }
-
-export type FollowController = ReturnType<typeof createFollowController>;

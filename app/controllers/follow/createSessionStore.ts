@@ -3,6 +3,7 @@ import { getNextStopIndex } from "../../../domain/follow/progress";
 import { followSessionSchema, type FollowSession } from "../../../domain/schemas/followSession";
 import type { Storage } from "../../stores/recordStorage";
 import { createMutex } from "../common/createMutex";
+import { omitKey } from "../common/omitKey";
 
 /** A fix that only moves the traveller is stored once per this distance. */
 const CHECKPOINT_KM = 1;
@@ -59,9 +60,7 @@ export function createSessionStore(storage: Storage, reportError: (error: unknow
       }
     },
     removeSession(tripId: string) {
-      const sessions = { ...store.getState().sessions };
-      delete sessions[tripId];
-      store.setState({ sessions });
+      store.setState(({ sessions }) => ({ sessions: omitKey(sessions, tripId) }));
       queueWrite(() => records.remove(tripId));
     },
     async load() {

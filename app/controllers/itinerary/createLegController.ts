@@ -2,7 +2,7 @@ import { createStore } from "zustand/vanilla";
 import {
   applyRoutedLegs,
   getLegKey,
-  isAwaitingRoute,
+  hasPendingLeg,
   listPendingLegRequests,
 } from "../../../domain/itinerary/legs";
 import { MAX_LEGS_PER_REQUEST } from "../../../domain/limits";
@@ -13,6 +13,8 @@ import type { Itinerary } from "../../../domain/schemas/itinerary";
 import { computeLegsContract, type LegRequest, type RoutedLeg } from "../../../domain/schemas/leg";
 import type { Backend } from "../../services/Backend";
 import { createNetworkTask, type NetworkTaskDependencies } from "../common/createNetworkTask";
+import { waitForAll } from "../common/waitForAll";
+import { yieldToUi } from "../common/yieldToUi";
 import type { ItineraryController } from "./createItineraryController";
 
 type LegRouter = (requests: LegRequest[], vehicleClass: VehicleClass) => Promise<RoutedLeg[]>;
@@ -26,16 +28,11 @@ export interface LegDependencies extends NetworkTaskDependencies {
   getRoadGraph(): Promise<RoadGraph | null>;
 }
 
-function hasPendingLegs(trip: Itinerary): boolean {
-  return trip.stops.some((stop) => isAwaitingRoute(stop.leg));
-}
-
 function createPhoneRouter(graph: RoadGraph): LegRouter {
   return async (requests, vehicleClass) => {
     const routedLegs: RoutedLeg[] = [];
     for (const request of requests) {
-      // Lets the screen respond between legs.
-      await new Promise((resolve) => setTimeout(resolve));
+      await yieldToUi();
       routedLegs.push(routeLeg(graph, request, vehicleClass));
     }
     return routedLegs;
@@ -69,16 +66,19 @@ export function createLegController(dependencies: LegDependencies) {
   }
 
   function listPendingTrips() {
-    return Object.values(itineraries.store.getState().records).filter(hasPendingLegs);
+    return Object.values(itineraries.store.getState().records).filter(hasPendingLeg);
   }
 
   async function routeAllTrips() {
-    const results = await Promise.allSettled(
-      listPendingTrips().map((trip) => routeTrip(trip, routeOnServer, itineraries)),
-    );
-    const failure = results.find((result) => result.status === "rejected");
-    store.setState({ hasServerFailed: failure !== undefined });
-    if (failure) throw failure.reason;
+    try {
+      await waitForAll(
+        listPendingTrips().map((trip) => routeTrip(trip, routeOnServer, itineraries)),
+      );
+      store.setState({ hasServerFailed: false });
+    } catch (error) {
+      store.setState({ hasServerFailed: true });
+      throw error;
+    }
   }
 
   return {
@@ -95,7 +95,7 @@ export function createLegController(dependencies: LegDependencies) {
         const changedTrips = Object.values(state.records).filter(
           (trip) => trip !== previous.records[trip.id],
         );
-        if (changedTrips.some(hasPendingLegs)) task.scheduleRun();
+        if (changedTrips.some(hasPendingLeg)) task.scheduleRun();
       });
       return () => {
         unsubscribe();

@@ -2,6 +2,7 @@ import { createStore } from "zustand/vanilla";
 import { journalDraftSchema, type JournalDraft } from "../../../domain/schemas/journal";
 import type { Storage } from "../../stores/recordStorage";
 import { createMutex } from "../common/createMutex";
+import { omitKey } from "../common/omitKey";
 
 /** Half-written entries. Memory changes first, so that typing never waits for the disk. */
 export function createDraftStore(storage: Storage) {
@@ -26,9 +27,7 @@ export function createDraftStore(storage: Storage) {
     },
     async removeDraft(id: string) {
       if (!getDraft(id)) return;
-      const records = { ...store.getState().records };
-      delete records[id];
-      store.setState({ records });
+      store.setState(({ records }) => ({ records: omitKey(records, id) }));
       await runExclusive(() => storedDrafts.remove(id));
     },
     async load() {

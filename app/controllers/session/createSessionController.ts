@@ -68,8 +68,6 @@ export function createSessionController(services: AppServices, storage: Storage)
   };
 }
 
-export type SessionController = ReturnType<typeof createSessionController>;
-
 export function isSignedIn({ accountId, isExpired }: Session): boolean {
   return accountId !== null && !isExpired;
 }

@@ -2,6 +2,7 @@ import { OAuthProvider, signInWithCredential, signInWithCustomToken } from "fire
 import { z } from "zod";
 import { createStore } from "zustand/vanilla";
 import { SIGN_IN_CODE_LIFETIME_MINUTES } from "../../../domain/limits";
+import { MS_PER_MINUTE } from "../../../domain/schedule/calendar";
 import {
   finishProviderSignInContract,
   requestSignInCodeContract,
@@ -126,10 +127,9 @@ export function createSignInController(services: AppServices, backend: Backend, 
       store.setState({ announcement }),
     async load() {
       const draft = (await records.load(DRAFT_ID)) ?? EMPTY_DRAFT;
-      const isCodeExpired = Date.now() - draft.sentAt > SIGN_IN_CODE_LIFETIME_MINUTES * 60_000;
+      const isCodeExpired =
+        Date.now() - draft.sentAt > SIGN_IN_CODE_LIFETIME_MINUTES * MS_PER_MINUTE;
       store.setState({ ...draft, email: isCodeExpired ? null : draft.email });
     },
   };
 }
-
-export type SignInController = ReturnType<typeof createSignInController>;

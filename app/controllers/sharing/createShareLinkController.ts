@@ -8,6 +8,7 @@ import {
 import type { Backend } from "../../services/Backend";
 import { BackendError, runRequest } from "../../services/runRequest";
 import { createNetworkTask } from "../common/createNetworkTask";
+import { omitKey } from "../common/omitKey";
 import { ITINERARIES } from "../itinerary/createItineraryController";
 import type { SyncDependencies } from "../sync/createSyncedCollection";
 import { getOperationId } from "../sync/createSyncQueue";
@@ -76,9 +77,7 @@ export function createShareLinkController(dependencies: ShareLinkDependencies) {
     /** Never queued: once it resolves, the link has ended. Rejects with a `BackendError`. */
     async revokeToken(tripId: string) {
       await backend.call(revokeShareTokenContract, { itineraryId: tripId });
-      const tokenByTripId = { ...store.getState().tokenByTripId };
-      delete tokenByTripId[tripId];
-      await setTokens(tokenByTripId);
+      await setTokens(omitKey(store.getState().tokenByTripId, tripId));
     },
     pull: pullTask.runNow,
     async load() {

@@ -11,6 +11,8 @@ import { openItineraryStorage } from "../../stores/itineraryStorage";
 import type { Storage } from "../../stores/recordStorage";
 import { createMutex } from "../common/createMutex";
 import { createNetworkTask, type NetworkTaskDependencies } from "../common/createNetworkTask";
+import { omitKey } from "../common/omitKey";
+import { waitForAll } from "../common/waitForAll";
 import { createLocalReplica } from "../sync/createLocalReplica";
 
 export interface SharedTripDependencies extends NetworkTaskDependencies {
@@ -22,10 +24,6 @@ export interface SharedTripDependencies extends NetworkTaskDependencies {
 export interface SubscriptionState {
   /** By trip id. */
   subscriptions: Record<string, TripSubscription>;
-}
-
-export function findSubscribedTripId({ subscriptions }: SubscriptionState, token: string) {
-  return Object.keys(subscriptions).find((tripId) => subscriptions[tripId].token === token);
 }
 
 /** Other travellers' trips that this phone keeps. Nothing is ever sent back to their owners. */
@@ -40,6 +38,11 @@ export function createSharedTripController(dependencies: SharedTripDependencies)
 
   function getSubscription(tripId: string): TripSubscription | undefined {
     return subscriptionStore.getState().subscriptions[tripId];
+  }
+
+  function findSubscribedTripId(token: string) {
+    const { subscriptions } = subscriptionStore.getState();
+    return Object.keys(subscriptions).find((tripId) => subscriptions[tripId].token === token);
   }
 
   async function saveSubscription(tripId: string, subscription: TripSubscription) {
@@ -78,7 +81,7 @@ export function createSharedTripController(dependencies: SharedTripDependencies)
       if (getSubscription(trip.id) && !isStale) await saveTrip(token, trip, revision);
       return;
     }
-    const tripId = findSubscribedTripId(subscriptionStore.getState(), token);
+    const tripId = findSubscribedTripId(token);
     if (tripId === undefined) return;
     const changes = response.status === "ended" ? { isRevoked: true } : { checkedAt: Date.now() };
     await updateSubscription(tripId, changes);
@@ -86,7 +89,7 @@ export function createSharedTripController(dependencies: SharedTripDependencies)
 
   /** Null when the trip or its geometry file is missing, so that the server sends it again. */
   function findKnownRevision(token: string): number | null {
-    const tripId = findSubscribedTripId(subscriptionStore.getState(), token);
+    const tripId = findSubscribedTripId(token);
     const local = tripId === undefined ? undefined : replica.getLocal(tripId);
     return local?.record?.geometry ? local.revision : null;
   }
@@ -98,13 +101,11 @@ export function createSharedTripController(dependencies: SharedTripDependencies)
   }
 
   async function refreshAllTrips() {
-    const results = await Promise.allSettled(
+    await waitForAll(
       Object.values(subscriptionStore.getState().subscriptions)
         .filter((subscription) => !subscription.isRevoked)
         .map((subscription) => refreshTrip(subscription.token)),
     );
-    const failure = results.find((result) => result.status === "rejected");
-    if (failure) throw failure.reason;
   }
 
   return {
@@ -118,9 +119,9 @@ export function createSharedTripController(dependencies: SharedTripDependencies)
       runExclusive(async () => {
         await replica.commit([[tripId, { record: null, revision: 0, pendingEdit: null }]]);
         await subscriptionRecords.remove(tripId);
-        const subscriptions = { ...subscriptionStore.getState().subscriptions };
-        delete subscriptions[tripId];
-        subscriptionStore.setState({ subscriptions });
+        subscriptionStore.setState(({ subscriptions }) => ({
+          subscriptions: omitKey(subscriptions, tripId),
+        }));
       }),
     /** Stores recomputed data, such as routed legs, until the owner's next revision replaces it. */
     applyDerivedEdit: (tripId: string, edit: (trip: Itinerary) => Itinerary) =>

@@ -3,6 +3,7 @@ import { createStore } from "zustand/vanilla";
 import { BackendError } from "../../services/runRequest";
 import type { Storage } from "../../stores/recordStorage";
 import { createNetworkTask, type NetworkTaskDependencies } from "../common/createNetworkTask";
+import { omitKey } from "../common/omitKey";
 
 /** Successive edits within this interval are sent as one write. */
 const DEBOUNCE_MS = 800;
@@ -36,9 +37,7 @@ export function createSyncQueue(dependencies: NetworkTaskDependencies & { storag
   }
 
   async function removeOperation(id: string) {
-    const operations = { ...store.getState().operations };
-    delete operations[id];
-    store.setState({ operations });
+    store.setState(({ operations }) => ({ operations: omitKey(operations, id) }));
     await records.remove(id);
   }
 

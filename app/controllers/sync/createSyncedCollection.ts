@@ -151,7 +151,3 @@ export function createSyncedCollection<Value extends { id: string }>(
     start: pullTask.start,
   };
 }
-
-export type SyncedCollection<Value extends { id: string }> = ReturnType<
-  typeof createSyncedCollection<Value>
->;

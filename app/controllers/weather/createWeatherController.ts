@@ -1,5 +1,5 @@
 import { createStore } from "zustand/vanilla";
-import { MS_PER_DAY, MS_PER_MINUTE } from "../../../domain/schedule/calendar";
+import { MS_PER_DAY, MS_PER_HOUR } from "../../../domain/schedule/calendar";
 import type { Itinerary } from "../../../domain/schemas/itinerary";
 import { cachedForecastSchema, type CachedForecast } from "../../../domain/schemas/weather";
 import {
@@ -13,7 +13,7 @@ import type { WeatherProvider } from "../../services/WeatherProvider";
 import type { Storage } from "../../stores/recordStorage";
 import { createMutex } from "../common/createMutex";
 
-const FRESH_DURATION_MS = 60 * MS_PER_MINUTE;
+const FRESH_DURATION_MS = MS_PER_HOUR;
 /** A forecast of this age covers no remaining day. */
 const EXPIRY_DURATION_MS = 10 * MS_PER_DAY;
 

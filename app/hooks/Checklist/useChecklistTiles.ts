@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useStore } from "zustand";
 import { countDoneItems, type ChecklistDraft } from "../../../domain/checklist/editChecklist";
 import { CHECKLIST_TEMPLATES, TEMPLATE_CATEGORIES } from "../../../domain/checklist/templates";
+import { sortByLastEdit } from "../../../domain/itinerary/sortByLastEdit";
 import { checklistCategorySchema, type Checklist } from "../../../domain/schemas/checklist";
 import { useAccount } from "../../contexts/RuntimeContext";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
@@ -55,7 +56,7 @@ export function useChecklistTiles() {
   });
 
   return {
-    trips: Object.values(tripById).sort((first, second) => second.updatedAt - first.updatedAt),
+    trips: sortByLastEdit(tripById),
     tripId,
     selectTrip,
     tiles: checklistCategorySchema.options.flatMap((category) =>

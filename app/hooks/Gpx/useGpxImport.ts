@@ -7,6 +7,7 @@ import { MAX_GPX_BYTES, MAX_STOP_COUNT } from "../../../domain/limits";
 import { describePosition } from "../../../domain/search/describePosition";
 import { useAccount, useRuntime } from "../../contexts/RuntimeContext";
 import { useToast } from "../../contexts/ToastContext";
+import { yieldToUi } from "../../controllers/common/yieldToUi";
 import type { PickedFile } from "../../services/Sharing";
 import { useTripCreation } from "../Itinerary/useTripCreation";
 
@@ -38,7 +39,7 @@ export function useGpxImport() {
       showToast({
         message: `Reading ${formatBytes(file.sizeBytes)}. This can take a little while.`,
       });
-      await new Promise((resolve) => setTimeout(resolve, TOAST_ENTRANCE_MS));
+      await yieldToUi(TOAST_ENTRANCE_MS);
     }
     const [xml, placeIndex] = await Promise.all([file.readText(), catalog.getPlaceIndex()]);
     const { title, stops } = parseGpx(xml, {

@@ -1,15 +1,9 @@
 import { useMemo } from "react";
+import { roundDegrees } from "../../../domain/geo/roundDegrees";
 import type { ServiceQuery } from "../../../domain/safety/nearestServices";
 import type { LatLng } from "../../../domain/schemas/common";
 import { usePlaceIndex } from "../Catalog/usePlaceIndex";
 import { useRoadGraph } from "../Catalog/useRoadGraph";
-
-/** A grid of about 100 m, the finest distance that is shown. */
-const STEPS_PER_DEGREE = 1_000;
-
-function roundDegrees(degrees: number): number {
-  return Math.round(degrees * STEPS_PER_DEGREE) / STEPS_PER_DEGREE;
-}
 
 /** Null without a position or places. Keeps its identity while the position only jitters. */
 export function useServiceQuery(position: LatLng | null): ServiceQuery | null {

@@ -1,10 +1,6 @@
 import { useState } from "react";
-import { isAwaitingRoute } from "../../../domain/itinerary/legs";
+import { hasPendingLeg } from "../../../domain/itinerary/legs";
 import type { Itinerary } from "../../../domain/schemas/itinerary";
-
-function isRouted({ stops }: Itinerary): boolean {
-  return !stops.some(({ leg }) => isAwaitingRoute(leg));
-}
 
 /**
  * `trip`, or its last routed version while its legs await the router. Adding a stop turns a leg
@@ -12,7 +8,8 @@ function isRouted({ stops }: Itinerary): boolean {
  */
 export function useLastRoutedTrip(trip: Itinerary | undefined): Itinerary | undefined {
   const [keptTrip, setKeptTrip] = useState(trip);
-  const isKept = trip && keptTrip?.id === trip.id && isRouted(keptTrip) && !isRouted(trip);
+  const isKept =
+    trip && keptTrip?.id === trip.id && !hasPendingLeg(keptTrip) && hasPendingLeg(trip);
   if (!isKept && keptTrip !== trip) setKeptTrip(trip);
   return isKept ? keptTrip : trip;
 }

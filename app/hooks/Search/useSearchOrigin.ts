@@ -1,20 +1,16 @@
 import { useMemo, useState } from "react";
+import { roundDegrees } from "../../../domain/geo/roundDegrees";
+import { MS_PER_MINUTE } from "../../../domain/schedule/calendar";
 import type { LatLng } from "../../../domain/schemas/common";
 import type { ItineraryStop } from "../../../domain/schemas/itinerary";
 import { usePosition } from "../Location/usePosition";
 
-const MAX_FIX_AGE_MS = 2 * 60 * 1000;
-/** About 100 m: enough to rank by, and the server learns no more than that. */
-const STEPS_PER_DEGREE = 1000;
+const MAX_FIX_AGE_MS = 2 * MS_PER_MINUTE;
 
 export interface SearchOrigin {
   point: LatLng;
   /** Completes "Near …". */
   name: string;
-}
-
-function roundDegrees(degrees: number): number {
-  return Math.round(degrees * STEPS_PER_DEGREE) / STEPS_PER_DEGREE;
 }
 
 /** Stops at the first recent fix, so that results do not reorder while they are being read. */
@@ -32,6 +28,7 @@ export function useSearchOrigin(stop: ItineraryStop | undefined) {
   const [isPositionRequested, setIsPositionRequested] = useState(false);
   const source = position && (isPositionRequested || !stop) ? position : stop;
   const name = source === stop ? stop?.label : "you";
+  // Rounded, so that the server learns no exact position.
   const lat = source && roundDegrees(source.lat);
   const lng = source && roundDegrees(source.lng);
   const origin = useMemo<SearchOrigin | null>(

@@ -1,6 +1,7 @@
 import { useMemo } from "react";
 import { useStore } from "zustand";
 import { rebuildIfNeeded } from "../../../domain/itinerary/legs";
+import { sortByLastEdit } from "../../../domain/itinerary/sortByLastEdit";
 import type { Itinerary } from "../../../domain/schemas/itinerary";
 import type { TripSubscription } from "../../../domain/schemas/sharing";
 import { describeChanges } from "../../../domain/sharing/describeChanges";
@@ -20,9 +21,9 @@ export function useKeptTrips(): KeptTrip[] {
   const subscriptions = useStore(sharedTrips.subscriptionStore, (state) => state.subscriptions);
   return useMemo(
     () =>
-      Object.values(records)
+      sortByLastEdit(records)
         .filter((trip) => trip.id in subscriptions)
-        .sort((first, second) => second.updatedAt - first.updatedAt)
+
         .map((trip) => {
           const subscription = subscriptions[trip.id];
           const { previousPlan } = subscription;
