@@ -1,5 +1,4 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
-import * as Haptics from "expo-haptics";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "../components/Common/AppText";
@@ -9,6 +8,7 @@ import { PressableScale } from "../components/Common/PressableScale";
 import { RADIUS, SPACING } from "../constants/layout";
 import { MAX_FONT_SCALE } from "../constants/typography";
 import { useTheme } from "../contexts/ThemeContext";
+import { playSelectionHaptic } from "../services/haptics";
 
 const TAB_ICONS: Record<string, { active: IconName; inactive: IconName } | undefined> = {
   Explore: { active: "compass", inactive: "compass-outline" },
@@ -44,7 +44,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             canPreventDefault: true,
           });
           if (isActive || event.defaultPrevented) return;
-          void Haptics.selectionAsync();
+          playSelectionHaptic();
           navigation.navigate(route.name, route.params);
         }
 

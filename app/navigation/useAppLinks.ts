@@ -3,7 +3,7 @@ import { useEffect } from "react";
 import { useStore } from "zustand";
 import { useRuntime } from "../contexts/RuntimeContext";
 import { useToast } from "../contexts/ToastContext";
-import { isSignedIn } from "../controllers/session/createSessionController";
+import { useIsSignedIn } from "../hooks/SignIn/useIsSignedIn";
 import type { RootStackParams } from "./routes";
 
 const ANNOUNCEMENTS = {
@@ -17,29 +17,29 @@ const SIGNED_IN_MESSAGES = {
 
 /** Opens deep links, and a shared trip that waited for a sign-in. `navigation` is null until ready. */
 export function useAppLinks(navigation: NavigationContainerRef<RootStackParams> | null): void {
-  const { links, session, signIn } = useRuntime();
+  const { links, signIn } = useRuntime();
   const { showToast } = useToast();
   const { incomingLink, pendingShareToken } = useStore(links.store);
-  const hasCredentials = useStore(session.store, isSignedIn);
+  const isSignedIn = useIsSignedIn();
   const announcement = useStore(signIn.store, (state) => state.announcement);
 
   useEffect(() => {
     if (!navigation || !incomingLink) return;
     const { kind, value } = incomingLink;
     links.clearIncomingLink();
-    if (!hasCredentials) navigation.navigate("SignIn");
+    if (!isSignedIn) navigation.navigate("SignIn");
 
     if (kind === "sharedTrip") links.setPendingShareToken(value);
-    else if (hasCredentials) showToast({ message: SIGNED_IN_MESSAGES[kind] });
+    else if (isSignedIn) showToast({ message: SIGNED_IN_MESSAGES[kind] });
     else if (kind === "referral") void signIn.setReferralCode(value);
     else void signIn.openSignInLink(value);
-  }, [navigation, incomingLink, hasCredentials, links, signIn, showToast]);
+  }, [navigation, incomingLink, isSignedIn, links, signIn, showToast]);
 
   useEffect(() => {
-    if (!navigation || !pendingShareToken || !hasCredentials) return;
+    if (!navigation || !pendingShareToken || !isSignedIn) return;
     links.setPendingShareToken(null);
     navigation.navigate("SharedTrip", { token: pendingShareToken });
-  }, [navigation, pendingShareToken, hasCredentials, links]);
+  }, [navigation, pendingShareToken, isSignedIn, links]);
 
   useEffect(() => {
     if (!announcement) return;

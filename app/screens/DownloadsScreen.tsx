@@ -1,7 +1,8 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { formatBytes } from "../../domain/format/quantities";
-import { LOW_STORAGE_BYTES } from "../../domain/limits";
+import { FREE_OFFLINE_REGION_LIMIT, LOW_STORAGE_BYTES } from "../../domain/limits";
+import { sumBy } from "../../domain/numbers";
 import { EmptyState } from "../components/Common/EmptyState";
 import { GradientCard } from "../components/Common/GradientCard";
 import { Header } from "../components/Common/Header";
@@ -26,7 +27,7 @@ export function DownloadsScreen() {
   const isPremium = useIsPremium();
   const [openTripId, setOpenTripId] = useState<string>();
   const openTrip = useTrip(openTripId);
-  const mapBytes = items.reduce((sum, { status }) => sum + (status.region?.sizeBytes ?? 0), 0);
+  const mapBytes = sumBy(items, ({ status }) => status.region?.sizeBytes ?? 0);
 
   return (
     <Screen
@@ -64,7 +65,10 @@ export function DownloadsScreen() {
         />
       ) : (
         <View>
-          <SectionHeader title="Trips" detail={isPremium ? undefined : "Free plan: 1 at a time"} />
+          <SectionHeader
+            title="Trips"
+            detail={isPremium ? undefined : `Free plan: ${FREE_OFFLINE_REGION_LIMIT} at a time`}
+          />
           {items.map((item) => (
             <DownloadRow key={item.tripId} item={item} onOpen={setOpenTripId} />
           ))}

@@ -12,10 +12,10 @@ import { ResultList } from "../components/Search/ResultList";
 import { createPassItem } from "../components/Search/resultSections";
 import { SPACING } from "../constants/layout";
 import { usePlaceIndex } from "../hooks/Catalog/usePlaceIndex";
+import { useIsOwnTrip } from "../hooks/Itinerary/useIsOwnTrip";
 import { useTrip, useTripLine } from "../hooks/Itinerary/useTrip";
 import { countHighlights } from "../hooks/Search/useAlongTheWay";
 import { useLastRoutedTrip } from "../hooks/Search/useLastRoutedTrip";
-import { useTargetTrip } from "../hooks/Search/useTargetTrip";
 import type { RootScreenProps } from "../navigation/routes";
 
 /** The fuel, free camps and sights between two stops. Adding one keeps the same two ends. */
@@ -24,7 +24,7 @@ export function LegPlacesScreen({ navigation, route }: RootScreenProps<"LegPlace
   const index = usePlaceIndex();
   const currentTrip = useTrip(tripId);
   const trip = useLastRoutedTrip(currentTrip);
-  const isOwnTrip = useTargetTrip(tripId)?.id === tripId;
+  const isOwnTrip = useIsOwnTrip(tripId);
   const line = useTripLine(trip);
   const [selectedKind, setSelectedKind] = useState<HighlightKind | null>(null);
   const from = trip?.stops.find((stop) => stop.id === fromStopId);

@@ -15,22 +15,22 @@ import { TextButton } from "../components/SignIn/TextButton";
 import { OVERLAY_COLORS } from "../constants/colors";
 import { RADIUS } from "../constants/layout";
 import { useRuntime } from "../contexts/RuntimeContext";
-import { isSignedIn } from "../controllers/session/createSessionController";
+import { useIsSignedIn } from "../hooks/SignIn/useIsSignedIn";
 import { useSignIn } from "../hooks/SignIn/useSignIn";
 import type { RootScreenProps } from "../navigation/routes";
 
 export function SignInScreen({ navigation }: RootScreenProps<"SignIn">) {
   const { session, links } = useRuntime();
   const { email, referralCode, returnToEmailStep } = useSignIn();
-  const hasCredentials = useStore(session.store, isSignedIn);
+  const isSignedIn = useIsSignedIn();
   const hasPendingTrip = useStore(links.store, (state) => state.pendingShareToken !== null);
   const [defaultEmail, setDefaultEmail] = useState(session.store.getState().email ?? "");
   const [isEditingReferral, setIsEditingReferral] = useState(false);
 
   // Renewing an expired session keeps the account, so the navigator is not rebuilt.
   useEffect(() => {
-    if (hasCredentials && navigation.canGoBack()) navigation.goBack();
-  }, [hasCredentials, navigation]);
+    if (isSignedIn && navigation.canGoBack()) navigation.goBack();
+  }, [isSignedIn, navigation]);
 
   function skipSignIn() {
     if (navigation.canGoBack()) return navigation.goBack();

@@ -1,6 +1,6 @@
 import { formatDuration, formatKm } from "../format/quantities";
 import { type Surface, surfaceSchema, type VehicleClass } from "../schemas/common";
-import type { Leg, LegProblem, SpanKind } from "../schemas/leg";
+import type { Leg, LegGuide, LegProblem, SpanKind } from "../schemas/leg";
 
 /** The pin of a town or landmark often lies this far from the nearest mapped road. */
 export const MIN_OFF_ROAD_KM = 2;
@@ -50,4 +50,9 @@ export function getLegWarning(leg: Leg, vehicleClass: VehicleClass): string | nu
   if (vehicleClass === "4wd" || leg.surfaceKm["4wd_only"] === 0) return null;
   const vehicleName = vehicleClass === "caravan" ? "caravan" : "2WD";
   return `The way here includes 4WD-only road. It won't suit a ${vehicleName}.`;
+}
+
+/** The condition note and the tyre tip of a curated leg. Empty without either. */
+export function formatRoadNotes(guide: LegGuide | null): string {
+  return [guide?.conditionNote, guide?.tyrePsiTip].filter(Boolean).join(" ");
 }

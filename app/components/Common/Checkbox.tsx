@@ -1,9 +1,9 @@
-import * as Haptics from "expo-haptics";
 import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 
 import { DURATION_MS, PRESSED_OPACITY, SPACING, TOUCH_TARGET } from "../../constants/layout";
 import { useTheme } from "../../contexts/ThemeContext";
+import { playSelectionHaptic } from "../../services/haptics";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 
@@ -21,7 +21,7 @@ export function Checkbox({ label, checked, onChange, style }: CheckboxProps) {
   }));
 
   function toggleChecked() {
-    void Haptics.selectionAsync();
+    playSelectionHaptic();
     onChange(!checked);
   }
 

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 
+import { clampNumber } from "../../../domain/numbers";
 import { DURATION_MS, RADIUS } from "../../constants/layout";
 import { useTheme } from "../../contexts/ThemeContext";
 import { getToneColor, type TextTone } from "./AppText";
@@ -15,7 +16,7 @@ interface ProgressBarProps {
 
 export function ProgressBar({ progress, label, tone = "primary" }: ProgressBarProps) {
   const { colors } = useTheme();
-  const percent = Math.round(Math.min(1, Math.max(0, progress)) * 100);
+  const percent = Math.round(clampNumber(progress, 0, 1) * 100);
   const widthStyle = useAnimatedStyle(() => ({
     width: withTiming(`${percent}%` as const, { duration: DURATION_MS.transition }),
   }));

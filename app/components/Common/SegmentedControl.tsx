@@ -1,8 +1,8 @@
-import * as Haptics from "expo-haptics";
 import { StyleSheet, View } from "react-native";
 
 import { RADIUS, SPACING, TOUCH_TARGET } from "../../constants/layout";
 import { useTheme } from "../../contexts/ThemeContext";
+import { playSelectionHaptic } from "../../services/haptics";
 import { AppText } from "./AppText";
 import { PressableScale } from "./PressableScale";
 
@@ -36,7 +36,7 @@ export function SegmentedControl<Value>({
             accessibilityLabel={option.label}
             aria-checked={isSelected}
             onPress={() => {
-              void Haptics.selectionAsync();
+              playSelectionHaptic();
               onChange(option.value);
             }}
             style={[styles.segment, isSelected && { backgroundColor: colors.primary }]}

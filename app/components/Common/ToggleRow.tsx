@@ -1,4 +1,3 @@
-import * as Haptics from "expo-haptics";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 
@@ -6,6 +5,7 @@ import { OVERLAY_COLORS } from "../../constants/colors";
 import { DISABLED_OPACITY, DURATION_MS, RADIUS, SPACING } from "../../constants/layout";
 import { MAX_FONT_SCALE } from "../../constants/typography";
 import { useTheme } from "../../contexts/ThemeContext";
+import { playSelectionHaptic } from "../../services/haptics";
 import { AppText } from "./AppText";
 import { PressableScale } from "./PressableScale";
 
@@ -37,7 +37,7 @@ export function ToggleRow({ title, subtitle, value, onValueChange, disabled }: T
       disabled={disabled}
       dimmed={false}
       onPress={() => {
-        void Haptics.selectionAsync();
+        playSelectionHaptic();
         onValueChange(!value);
       }}
       style={[styles.row, { backgroundColor: colors.surface }]}

@@ -1,3 +1,5 @@
+import { formatCount } from "../../../domain/format/quantities";
+import { FREE_OFFLINE_REGION_LIMIT } from "../../../domain/limits";
 import { useAccount } from "../../contexts/RuntimeContext";
 import { useIsOnline } from "../../hooks/Common/useIsOnline";
 import { useSaveAttempt } from "../../hooks/Common/useSaveAttempt";
@@ -28,7 +30,7 @@ export function FreeLimitActions({ tripId, onLeave }: FreeLimitActionsProps) {
   return (
     <>
       <Notice
-        title="The free plan keeps 1 trip offline"
+        title={`The free plan keeps ${formatCount(FREE_OFFLINE_REGION_LIMIT, "trip")} offline`}
         message={
           isOnline
             ? "Swapping removes the other trip's maps from this phone. Both trips stay."

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
 import { formatBytes, formatCount } from "../../../domain/format/quantities";
+import { sumBy } from "../../../domain/numbers";
 import { useAccount, useRuntime } from "../../contexts/RuntimeContext";
 import { useSaveAttempt } from "../../hooks/Common/useSaveAttempt";
 import { useCatalogBytes } from "../../hooks/Downloads/useCatalogBytes";
@@ -19,7 +20,7 @@ export function SharedDataRows() {
   const attemptSave = useSaveAttempt();
   const [confirmation, setConfirmation] = useState<"roads" | "otherAccounts" | null>(null);
   const otherRecords = records.filter((record) => record.accountId !== accountId);
-  const otherBytes = otherRecords.reduce((sum, { region }) => sum + (region?.sizeBytes ?? 0), 0);
+  const otherBytes = sumBy(otherRecords, ({ region }) => region?.sizeBytes ?? 0);
 
   function handleConfirm() {
     setConfirmation(null);

@@ -1,4 +1,3 @@
-import * as Linking from "expo-linking";
 import { useState } from "react";
 import { Platform } from "react-native";
 import {
@@ -9,7 +8,7 @@ import {
   splitIntoSections,
 } from "../../../domain/carNavigation/handoff";
 import type { Itinerary, ItineraryStop } from "../../../domain/schemas/itinerary";
-import { useToast } from "../../contexts/ToastContext";
+import { useExternalLink } from "../../hooks/Common/useExternalLink";
 import { ActionSheet } from "../Common/ActionSheet";
 import { Button } from "../Common/Button";
 
@@ -36,7 +35,7 @@ export function CarNavigationButton({
   firstStopIndex = 0,
   size = "small",
 }: CarNavigationButtonProps) {
-  const { showToast } = useToast();
+  const { openApp } = useExternalLink();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const stops = trip.stops.slice(firstStopIndex);
   if (stops.length === 0) return null;
@@ -50,15 +49,9 @@ export function CarNavigationButton({
     mayIncludeUnsealedRoad(stops) && `${appName} picks its own roads.`,
   ].filter(Boolean);
 
-  function openUrl(url: string) {
-    Linking.openURL(url).catch(() =>
-      showToast({ message: `Couldn't open ${appName}. Check that it is installed.` }),
-    );
-  }
-
   function sendTrip() {
-    if (isIos) openUrl(buildAppleMapsUrl(destination));
-    else if (sections.length === 1) openUrl(buildGoogleMapsUrl(stops));
+    if (isIos) openApp(buildAppleMapsUrl(destination), appName);
+    else if (sections.length === 1) openApp(buildGoogleMapsUrl(stops), appName);
     else setIsSheetVisible(true);
   }
 
@@ -80,7 +73,7 @@ export function CarNavigationButton({
         actions={sections.map((section) => ({
           ...describeSection(section),
           icon: "navigate",
-          onPress: () => openUrl(buildGoogleMapsUrl(section)),
+          onPress: () => openApp(buildGoogleMapsUrl(section), appName),
         }))}
       />
     </>

@@ -3,8 +3,8 @@ import { getNextStopIndex, isTripComplete } from "../../../domain/follow/progres
 import { formatDuration, formatKm } from "../../../domain/format/quantities";
 import { MS_PER_MINUTE } from "../../../domain/schedule/calendar";
 import type { FollowSession } from "../../../domain/schemas/followSession";
-import { useAccount } from "../../contexts/RuntimeContext";
 import { useSuccessHaptic } from "../../hooks/Common/useSuccessHaptic";
+import { useIsOwnTrip } from "../../hooks/Itinerary/useIsOwnTrip";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
 import { Button } from "../Common/Button";
 import { GradientCard } from "../Common/GradientCard";
@@ -21,7 +21,7 @@ export function FinishPanel({ route, session }: FinishPanelProps) {
   useSuccessHaptic();
   const { trip, line } = route;
   const { progress, odometer, startedAt, endedAt } = session;
-  const isOwnTrip = useAccount().itineraries.getTrip(trip.id) !== undefined;
+  const isOwnTrip = useIsOwnTrip(trip.id);
   const isComplete = isTripComplete(line, progress);
   const durationMin = Math.max(0, (endedAt ?? startedAt) - startedAt) / MS_PER_MINUTE;
 

@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 import type { FollowRoute } from "../../../domain/follow/followRoute";
 import type { FollowSummary } from "../../../domain/follow/summary";
 import { formatCount, formatKm } from "../../../domain/format/quantities";
+import { formatRoadNotes } from "../../../domain/itinerary/describeLeg";
 import { SPACING } from "../../constants/layout";
 import { AppText } from "../Common/AppText";
 import { FadeInView } from "../Common/FadeInView";
@@ -21,7 +22,7 @@ export function UpcomingStops({ route, summary }: UpcomingStopsProps) {
   const { stopKms } = route.line;
   const { guide, order: nextOrder } = summary.nextStop;
   const laterStops = route.trip.stops.slice(nextOrder + 1);
-  const roadNotes = [guide?.conditionNote, guide?.tyrePsiTip].filter(Boolean).join(" ");
+  const roadNotes = formatRoadNotes(guide);
   return (
     <FadeInView offsetY={-SPACING.sm} style={styles.list}>
       {roadNotes ? <Notice tone="neutral" icon="road-variant" message={roadNotes} /> : null}

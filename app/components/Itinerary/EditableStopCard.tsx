@@ -1,4 +1,3 @@
-import * as Haptics from "expo-haptics";
 import { memo, useRef } from "react";
 import { Pressable, StyleSheet, View, type AccessibilityActionEvent } from "react-native";
 import ReanimatedSwipeable, {
@@ -10,6 +9,7 @@ import { PRESSED_OPACITY, RADIUS, SPACING } from "../../constants/layout";
 import { useTheme } from "../../contexts/ThemeContext";
 import { useIsLargeText } from "../../hooks/Common/useIsLargeText";
 import type { StopActions } from "../../hooks/Itinerary/useStopActions";
+import { playImpactHaptic } from "../../services/haptics";
 import { AppText } from "../Common/AppText";
 import { Icon } from "../Common/Icon";
 import { StopCard } from "./StopCard";
@@ -46,7 +46,7 @@ export const EditableStopCard = memo(function EditableStopCard({
 
   function handleLongPress() {
     if (isSwiping.current) return;
-    void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium);
+    playImpactHaptic("Medium");
     startDrag();
   }
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { formatDuration, formatKm } from "../../../domain/format/quantities";
+import { hasEstimatedLeg } from "../../../domain/itinerary/legs";
 import type { Itinerary } from "../../../domain/schemas/itinerary";
 import { SPACING } from "../../constants/layout";
 import { useIsLargeText } from "../../hooks/Common/useIsLargeText";
@@ -21,7 +22,7 @@ interface EditorFooterProps {
 export function EditorFooter({ trip, children, primaryButton }: EditorFooterProps) {
   const navigation = useAppNavigation();
   const isNarrow = useIsNarrow();
-  const hasEstimates = trip.stops.some((stop) => stop.leg?.isEstimate);
+  const hasEstimates = hasEstimatedLeg(trip);
   const isLargeText = useIsLargeText();
   const followProps = {
     label: "Follow",

@@ -1,4 +1,3 @@
-import * as Haptics from "expo-haptics";
 import {
   useCallback,
   useImperativeHandle,
@@ -18,6 +17,7 @@ import type { StopDescription } from "../../../domain/itinerary/describeSchedule
 import { SCREEN_MARGIN, SPACING } from "../../constants/layout";
 import { useScrollToIndex } from "../../hooks/Common/useScrollToIndex";
 import type { StopActions } from "../../hooks/Itinerary/useStopActions";
+import { playSelectionHaptic, playImpactHaptic } from "../../services/haptics";
 import { DRAG_DELAY_MS } from "./EditableStopCard";
 
 export interface StopListHandle {
@@ -33,10 +33,6 @@ interface StopListProps {
   ref: Ref<StopListHandle>;
 }
 
-function playSelectionHaptic() {
-  void Haptics.selectionAsync();
-}
-
 export function StopList({ rows, actions, renderRow, header, footer, ref }: StopListProps) {
   // Holds a dropped stop at its new index until the reorder is on disk.
   const [droppedRows, setDroppedRows] = useState<StopDescription[] | null>(null);
@@ -50,7 +46,7 @@ export function StopList({ rows, actions, renderRow, header, footer, ref }: Stop
   useImperativeHandle(ref, () => ({ scrollToStop: scrollToIndex }));
 
   async function handleReorder({ from, to }: ReorderableListReorderEvent) {
-    void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
+    playImpactHaptic("Light");
     setDroppedRows(reorderItems(rows, from, to));
     await actions.moveStop(rows[from].stop.id, to);
     setDroppedRows(null);

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { formatRoadNotes } from "../../../domain/itinerary/describeLeg";
 import { MAX_LABEL_LENGTH, MAX_NIGHTS_PER_STOP } from "../../../domain/limits";
 import type { ItineraryStop } from "../../../domain/schemas/itinerary";
 import { SPACING } from "../../constants/layout";
@@ -20,7 +21,7 @@ interface StopSheetProps {
 /** Mount it to open it. Each change is saved as it is made; the name, when editing ends. */
 export function StopSheet({ stop, stopCount, actions, onClose }: StopSheetProps) {
   const [draftLabel, setDraftLabel] = useState<string | null>(null);
-  const roadNotes = [stop.guide?.conditionNote, stop.guide?.tyrePsiTip].filter(Boolean).join(" ");
+  const roadNotes = formatRoadNotes(stop.guide);
 
   async function saveLabel(): Promise<boolean> {
     const label = draftLabel?.trim();

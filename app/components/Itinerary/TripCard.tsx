@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { formatDate } from "../../../domain/format/dates";
 import { formatCount, formatKm } from "../../../domain/format/quantities";
+import { hasEstimatedLeg } from "../../../domain/itinerary/legs";
 import type { LandscapeKind } from "../../../domain/schemas/curatedRoute";
 import type { Itinerary } from "../../../domain/schemas/itinerary";
 import { DOWNLOAD_STATES } from "../../constants/downloads";
@@ -36,10 +37,11 @@ function describeEnds({ stops }: Itinerary): string {
   return first === last ? `A loop from ${first}` : `${first} to ${last}`;
 }
 
-function listPills({ stops, totalKm, startDate }: Itinerary): PicturePill[] {
+function listPills(trip: Itinerary): PicturePill[] {
+  const { stops, totalKm, startDate } = trip;
   const pills: PicturePill[] = [];
   if (stops.length > 1) {
-    const prefix = stops.some((stop) => stop.leg?.isEstimate) ? "About " : "";
+    const prefix = hasEstimatedLeg(trip) ? "About " : "";
     pills.push({ label: prefix + formatKm(totalKm) }, { label: formatCount(stops.length, "stop") });
   }
   if (startDate) pills.push({ label: formatDate(startDate), icon: "calendar-outline" });

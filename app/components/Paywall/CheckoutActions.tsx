@@ -1,9 +1,7 @@
-import { useStore } from "zustand";
 import type { Tone } from "../../constants/colors";
-import { useRuntime } from "../../contexts/RuntimeContext";
-import { isSignedIn } from "../../controllers/session/createSessionController";
 import { useIsOnline } from "../../hooks/Common/useIsOnline";
 import type { Checkout, CheckoutOutcome } from "../../hooks/Paywall/useCheckout";
+import { useIsSignedIn } from "../../hooks/SignIn/useIsSignedIn";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
 import type { BillingPlan } from "../../services/Billing";
 import { Button } from "../Common/Button";
@@ -25,11 +23,11 @@ interface CheckoutActionsProps {
 export function CheckoutActions({ checkout, selectedPlan }: CheckoutActionsProps) {
   const { outcome, isPurchasing, isRestoring } = checkout;
   const navigation = useAppNavigation();
-  const hasCredentials = useStore(useRuntime().session.store, isSignedIn);
+  const isSignedIn = useIsSignedIn();
   const isOnline = useIsOnline();
   const notice = outcome && OUTCOME_NOTICES[outcome];
 
-  if (!hasCredentials) {
+  if (!isSignedIn) {
     return <Button label="Sign in to get Premium" onPress={() => navigation.navigate("SignIn")} />;
   }
   if (!isOnline) {

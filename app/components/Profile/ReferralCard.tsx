@@ -8,7 +8,7 @@ import { buildWebLink } from "../../../domain/account/links";
 import type { Profile } from "../../../domain/schemas/profile";
 import { SPACING } from "../../constants/layout";
 import { useServices } from "../../contexts/RuntimeContext";
-import { useToast } from "../../contexts/ToastContext";
+import { useTextSharing } from "../../hooks/Common/useTextSharing";
 import { AppText } from "../Common/AppText";
 import { Button } from "../Common/Button";
 import { Card } from "../Common/Card";
@@ -20,16 +20,16 @@ interface ReferralCardProps {
 }
 
 export function ReferralCard({ profile: { referralCode, referrals, badges } }: ReferralCardProps) {
-  const { shareText, linkOrigin } = useServices();
-  const { showToast } = useToast();
+  const { linkOrigin } = useServices();
+  const shareText = useTextSharing();
   const { referredCount, qualifiedCount, leadingActiveDays } = referrals;
   const progressLabel = `Next friend: ${leadingActiveDays} of ${QUALIFYING_ACTIVE_DAY_COUNT} active days`;
 
   function shareCode() {
     const link = buildWebLink(linkOrigin, { kind: "referral", value: referralCode });
-    shareText(
+    void shareText(
       `I plan my outback trips with Saltbush. Use my code ${referralCode} when you sign up: ${link}`,
-    ).catch(() => showToast({ message: "Couldn't open the share sheet. Try again." }));
+    );
   }
 
   return (

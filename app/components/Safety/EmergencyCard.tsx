@@ -11,11 +11,10 @@ import type { PositionFix } from "../../../domain/schemas/position";
 import { GRADIENTS, OVERLAY_COLORS } from "../../constants/colors";
 import { SPACING } from "../../constants/layout";
 import { EMERGENCY_NUMBER } from "../../constants/safety";
-import { useServices } from "../../contexts/RuntimeContext";
-import { useToast } from "../../contexts/ToastContext";
 import { usePlaceIndex } from "../../hooks/Catalog/usePlaceIndex";
 import { useExternalLink } from "../../hooks/Common/useExternalLink";
 import { useNow } from "../../hooks/Common/useNow";
+import { useTextSharing } from "../../hooks/Common/useTextSharing";
 import { useLocationAccess } from "../../hooks/Location/useLocationAccess";
 import { canReceiveFixes } from "../../services/LocationService";
 import { AppText } from "../Common/AppText";
@@ -44,8 +43,7 @@ interface EmergencyCardProps {
 }
 
 export function EmergencyCard({ fix }: EmergencyCardProps) {
-  const { shareText } = useServices();
-  const { showToast } = useToast();
+  const shareText = useTextSharing("Couldn't share your position. Read it out instead.");
   const { callPhone } = useExternalLink();
   const hasAccess = canReceiveFixes(useLocationAccess());
   const placeIndex = usePlaceIndex();
@@ -58,12 +56,6 @@ export function EmergencyCard({ fix }: EmergencyCardProps) {
     title: formatWrappableCoordinates(fix),
     message: locality ?? undefined,
   };
-
-  function sharePosition(position: PositionFix) {
-    shareText(buildPositionMessage(position, locality)).catch(() =>
-      showToast({ message: "Couldn't share your position. Read it out instead." }),
-    );
-  }
 
   return (
     <GradientCard
@@ -100,7 +92,7 @@ export function EmergencyCard({ fix }: EmergencyCardProps) {
             variant="plain"
             size="small"
             color={OVERLAY_COLORS.text}
-            onPress={() => sharePosition(fix)}
+            onPress={() => shareText(buildPositionMessage(fix, locality))}
             style={styles.share}
           />
         </View>

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
-import { vehicleClassSchema, type VehicleClass } from "../../../domain/schemas/common";
-import { VEHICLE_CLASS_LABELS } from "../../../domain/vehicle/describeVehicle";
+import type { VehicleClass } from "../../../domain/schemas/common";
+import { VEHICLE_CLASS_OPTIONS } from "../../../domain/vehicle/describeVehicle";
 import { SPACING } from "../../constants/layout";
 import { FACILITIES, FILTER_FACILITIES } from "../../constants/searchChips";
 import {
@@ -16,10 +16,7 @@ import { SegmentedControl } from "../Common/SegmentedControl";
 import { Sheet } from "../Common/Sheet";
 import { ToggleRow } from "../Common/ToggleRow";
 
-const VEHICLE_OPTIONS = [
-  { value: null, label: "Any" },
-  ...vehicleClassSchema.options.map((value) => ({ value, label: VEHICLE_CLASS_LABELS[value] })),
-];
+const VEHICLE_OPTIONS = [{ value: null, label: "Any" }, ...VEHICLE_CLASS_OPTIONS];
 
 const VEHICLE_HINTS: Record<VehicleClass, string> = {
   "4wd": "Hides camps listed as walk-in.",

@@ -5,6 +5,7 @@ import { findMatchingStop, isLoop } from "../../../domain/itinerary/findInsertio
 import type { Itinerary } from "../../../domain/schemas/itinerary";
 import type { SearchResult } from "../../../domain/schemas/search";
 import { SCREEN_MARGIN, SPACING } from "../../constants/layout";
+import { useSingleFlight } from "../../hooks/Common/useSingleFlight";
 import { createStopDraft, useStopAddition } from "../../hooks/Search/useStopAddition";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
 import { AppText } from "../Common/AppText";
@@ -38,7 +39,7 @@ export function ResultList({ sections, trip, scrollKey, header, placeholder }: R
   const { bottom } = useSafeAreaInsets();
   const addStop = useStopAddition();
   const [pickerResult, setPickerResult] = useState<SearchResult | null>(null);
-  const isAdding = useRef(false);
+  const runSingleFlight = useSingleFlight();
   const list = useRef<SectionList<ResultItem, ResultSection>>(null);
   const tripId = trip?.id;
 
@@ -56,12 +57,9 @@ export function ResultList({ sections, trip, scrollKey, header, placeholder }: R
       // The keyboard would cover the toast or the sheet.
       Keyboard.dismiss();
       if (!tripId) return setPickerResult(result);
-      if (isAdding.current) return;
-      isAdding.current = true;
-      await addStop(tripId, result, { range });
-      isAdding.current = false;
+      await runSingleFlight(() => addStop(tripId, result, { range }));
     },
-    [addStop, tripId],
+    [addStop, runSingleFlight, tripId],
   );
 
   return (

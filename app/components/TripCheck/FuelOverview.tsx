@@ -1,13 +1,12 @@
-import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { getDeviceDate } from "../../../domain/schedule/calendar";
 import type { Itinerary } from "../../../domain/schemas/itinerary";
 import type { TripCheck } from "../../../domain/tripCheck/checkTrip";
 import { describeFuelDataAge } from "../../../domain/tripCheck/describeFuel";
 import { SPACING } from "../../constants/layout";
 import { SEVERITY_TONES } from "../../constants/tripCheck";
 import { useCatalogManifest } from "../../hooks/Catalog/useCatalogManifest";
+import { useDeviceDate } from "../../hooks/Common/useDeviceDate";
 import { AppText } from "../Common/AppText";
 import { FuelStrip } from "../Common/FuelStrip";
 
@@ -19,7 +18,7 @@ interface FuelOverviewProps {
 /** Renders nothing when no gap could be measured. */
 export function FuelOverview({ trip, check }: FuelOverviewProps) {
   const manifest = useCatalogManifest();
-  const [today] = useState(() => getDeviceDate(Date.now()));
+  const today = useDeviceDate();
   const { line, fuelStops, worstGap, findings } = check;
   if (!worstGap || !manifest) return null;
   const severity = findings.find(({ topic }) => topic === "fuel")?.severity ?? "unknown";

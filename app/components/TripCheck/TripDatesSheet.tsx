@@ -1,8 +1,7 @@
-import { useState } from "react";
 import { Controller, useForm } from "react-hook-form";
 
-import { getDeviceDate } from "../../../domain/schedule/calendar";
 import type { Itinerary } from "../../../domain/schemas/itinerary";
+import { useDeviceDate } from "../../hooks/Common/useDeviceDate";
 import { useTripEditor } from "../../hooks/Itinerary/useTripEditor";
 import { AppText } from "../Common/AppText";
 import { Button } from "../Common/Button";
@@ -22,7 +21,7 @@ const FIELDS = [
 /** Mount it to open it. */
 export function TripDatesSheet({ trip, onClose }: TripDatesSheetProps) {
   const editTrip = useTripEditor();
-  const [today] = useState(() => getDeviceDate(Date.now()));
+  const today = useDeviceDate();
   const { control, handleSubmit, formState } = useForm({
     defaultValues: { startDate: trip.startDate ?? today, departureTime: trip.departureTime },
   });

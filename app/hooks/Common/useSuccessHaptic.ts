@@ -1,9 +1,7 @@
-import * as Haptics from "expo-haptics";
 import { useEffect } from "react";
+import { playSuccessHaptic } from "../../services/haptics";
 
 /** Plays the system's success haptic once, on mount. */
 export function useSuccessHaptic(): void {
-  useEffect(() => {
-    void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
-  }, []);
+  useEffect(() => playSuccessHaptic(), []);
 }

@@ -4,17 +4,17 @@ import { useStore } from "zustand";
 import { isAwaitingRoute } from "../../../domain/itinerary/legs";
 import type { Itinerary } from "../../../domain/schemas/itinerary";
 import { useAccount, useRuntime } from "../../contexts/RuntimeContext";
-import { isSignedIn } from "../../controllers/session/createSessionController";
 import { useIsOnline } from "../Common/useIsOnline";
 import { useSaveAttempt } from "../Common/useSaveAttempt";
+import { useIsSignedIn } from "../SignIn/useIsSignedIn";
 
 export type RoutingStatus = "idle" | "routing" | "offline" | "guest" | "failed";
 
 export function useLegRouting(trip: Itinerary) {
-  const { catalog, session } = useRuntime();
+  const { catalog } = useRuntime();
   const { legs } = useAccount();
   const isOnline = useIsOnline();
-  const hasSession = useStore(session.store, isSignedIn);
+  const isSignedIn = useIsSignedIn();
   const attemptSave = useSaveAttempt();
   const hasServerFailed = useStore(legs.store, (state) => state.hasServerFailed);
   const hasRoads = useStore(catalog.store, (state) => state.roadsStatus === "ready");
@@ -27,7 +27,7 @@ export function useLegRouting(trip: Itinerary) {
   function getStatus(): RoutingStatus {
     if (pendingLegCount === 0) return "idle";
     if (!isOnline) return "offline";
-    if (!hasSession) return "guest";
+    if (!isSignedIn) return "guest";
     return hasServerFailed ? "failed" : "routing";
   }
 

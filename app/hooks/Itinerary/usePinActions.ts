@@ -1,4 +1,3 @@
-import * as Haptics from "expo-haptics";
 import { useMemo } from "react";
 import { formatCoordinates } from "../../../domain/format/coordinates";
 import { createStop } from "../../../domain/itinerary/createItinerary";
@@ -14,6 +13,7 @@ import type { LatLng } from "../../../domain/schemas/common";
 import type { Itinerary } from "../../../domain/schemas/itinerary";
 import { useAccount } from "../../contexts/RuntimeContext";
 import { useToast } from "../../contexts/ToastContext";
+import { playImpactHaptic } from "../../services/haptics";
 import { useDescribePosition } from "../Search/useDescribePosition";
 import { useTripEditor } from "./useTripEditor";
 
@@ -43,7 +43,7 @@ export function usePinActions(tripId: string) {
 
     return {
       async dropPin(point: LatLng) {
-        void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium);
+        playImpactHaptic("Medium");
         const stop = createStop({ ...point, label: formatCoordinates(point) });
         const previous = itineraries.getTrip(tripId);
         if (!previous || !(await editTrip(tripId, (trip) => insertStop(trip, stop)))) return;

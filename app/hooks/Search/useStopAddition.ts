@@ -1,4 +1,3 @@
-import * as Haptics from "expo-haptics";
 import { useCallback } from "react";
 import { createStop, type StopDraft } from "../../../domain/itinerary/createItinerary";
 import { insertStop } from "../../../domain/itinerary/editItinerary";
@@ -7,6 +6,7 @@ import { undoInsertion } from "../../../domain/itinerary/undoInsertion";
 import type { Itinerary } from "../../../domain/schemas/itinerary";
 import type { SearchResult } from "../../../domain/schemas/search";
 import { useToast } from "../../contexts/ToastContext";
+import { playSuccessHaptic } from "../../services/haptics";
 import { useTripEditor } from "../Itinerary/useTripEditor";
 
 export interface Placement {
@@ -44,7 +44,7 @@ export function useStopAddition() {
 
       const { previous, index } = insertion;
       const undoAddition = () => editTrip(tripId, (trip) => undoInsertion(trip, previous, stop.id));
-      void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
+      playSuccessHaptic();
       showToast({
         message: `Added ${stop.label} ${describeInsertion(previous, index)}`,
         action: { label: "Undo", onPress: undoAddition },

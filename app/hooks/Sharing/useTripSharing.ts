@@ -7,6 +7,7 @@ import { useToast } from "../../contexts/ToastContext";
 import { isSignedIn } from "../../controllers/session/createSessionController";
 import { BackendError } from "../../services/runRequest";
 import { useIsOnline } from "../Common/useIsOnline";
+import { useTextSharing } from "../Common/useTextSharing";
 
 export type ShareFailure = "guest" | "unreachable" | "over_limit" | "rejected";
 
@@ -16,7 +17,8 @@ function classifyError(error: Error): ShareFailure {
 }
 
 export function useTripSharing(trip: Itinerary) {
-  const { shareText, linkOrigin, reportError } = useServices();
+  const { linkOrigin } = useServices();
+  const shareText = useTextSharing();
   const { session } = useRuntime();
   const { shareLinks } = useAccount();
   const { showToast } = useToast();
@@ -26,12 +28,7 @@ export function useTripSharing(trip: Itinerary) {
 
   async function openShareSheet(token: string) {
     const link = buildWebLink(linkOrigin, { kind: "sharedTrip", value: token });
-    try {
-      await shareText(`Here's the plan for ${trip.title}. Follow along in Saltbush: ${link}`);
-    } catch (error) {
-      reportError(error);
-      showToast({ message: "Couldn't open the share sheet. Try again." });
-    }
+    await shareText(`Here's the plan for ${trip.title}. Follow along in Saltbush: ${link}`);
   }
 
   function shareTrip() {
