@@ -4,8 +4,8 @@ import { countCalendarDays } from "../../domain/schedule/calendar";
 import { Button } from "../components/Common/Button";
 import { EmptyState } from "../components/Common/EmptyState";
 import { Header } from "../components/Common/Header";
-import { Notice } from "../components/Common/Notice";
 import { Screen } from "../components/Common/Screen";
+import { UnreadableNotice } from "../components/Common/UnreadableNotice";
 import { DraftNotices } from "../components/Journal/DraftNotices";
 import { JournalSummary } from "../components/Journal/JournalSummary";
 import { OrphanedJournalActions } from "../components/Journal/OrphanedJournalActions";
@@ -52,13 +52,7 @@ export function JournalScreen({ navigation, route }: RootScreenProps<"Journal">)
           <View style={styles.header}>
             <OrphanedJournalActions tripId={tripId} />
             {entries.length > 0 && <JournalSummary entries={entries} />}
-            {hasUnreadable && (
-              <Notice
-                tone="warning"
-                title="An entry on this phone couldn't be opened"
-                message="Nothing has been deleted. If it was backed up, it comes back when you have signal."
-              />
-            )}
+            {hasUnreadable && <UnreadableNotice subject="An entry" />}
             <DraftNotices tripId={tripId} />
             <UploadNotice entries={entries} />
           </View>

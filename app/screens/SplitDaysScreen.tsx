@@ -1,5 +1,5 @@
 import { MissingTrip } from "../components/Itinerary/MissingTrip";
-import { NoRouteScreen } from "../components/TripCheck/NoRouteScreen";
+import { NoRouteScreen } from "../components/Itinerary/NoRouteScreen";
 import { SplitDaysContent } from "../components/TripCheck/SplitDaysContent";
 import { useTrip } from "../hooks/Itinerary/useTrip";
 import type { RootScreenProps } from "../navigation/routes";

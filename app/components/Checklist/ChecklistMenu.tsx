@@ -5,9 +5,8 @@ import { useAccount } from "../../contexts/RuntimeContext";
 import { useChecklistEditor } from "../../hooks/Checklist/useChecklistEditor";
 import { useSaveAttempt } from "../../hooks/Common/useSaveAttempt";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
-import { ActionSheet } from "../Common/ActionSheet";
 import { ConfirmDialog } from "../Common/ConfirmDialog";
-import { IconButton } from "../Common/IconButton";
+import { MenuButton } from "../Common/MenuButton";
 import { TextEntrySheet } from "../Common/TextEntrySheet";
 
 interface ChecklistMenuProps {
@@ -19,7 +18,7 @@ export function ChecklistMenu({ checklist }: ChecklistMenuProps) {
   const { checklists } = useAccount();
   const attemptSave = useSaveAttempt();
   const editChecklist = useChecklistEditor(checklist.id);
-  const [overlay, setOverlay] = useState<"menu" | "rename" | "reset" | "delete" | null>(null);
+  const [overlay, setOverlay] = useState<"rename" | "reset" | "delete" | null>(null);
   const closeOverlay = () => setOverlay(null);
 
   function confirmReset() {
@@ -35,15 +34,9 @@ export function ChecklistMenu({ checklist }: ChecklistMenuProps) {
 
   return (
     <>
-      <IconButton
-        icon="ellipsis-horizontal"
+      <MenuButton
         label="Checklist options"
-        onPress={() => setOverlay("menu")}
-      />
-      <ActionSheet
-        visible={overlay === "menu"}
         title={checklist.title}
-        onClose={closeOverlay}
         actions={[
           {
             label: "Reset",

@@ -5,9 +5,9 @@ import { SCREEN_MARGIN, SPACING } from "../../constants/layout";
 import { useChecklistTiles } from "../../hooks/Checklist/useChecklistTiles";
 import { Chip } from "../Common/Chip";
 import { ChipRow } from "../Common/ChipRow";
-import { Notice } from "../Common/Notice";
 import { SectionHeader } from "../Common/SectionHeader";
 import { TextEntrySheet } from "../Common/TextEntrySheet";
+import { UnreadableNotice } from "../Common/UnreadableNotice";
 import { ChecklistTile } from "./ChecklistTile";
 
 export function ChecklistSection() {
@@ -38,13 +38,7 @@ export function ChecklistSection() {
           </ChipRow>
         </View>
       )}
-      {hasUnreadable && (
-        <Notice
-          tone="warning"
-          title="A checklist on this phone couldn't be opened"
-          message="Nothing has been deleted. If it was backed up, it comes back when you have signal."
-        />
-      )}
+      {hasUnreadable && <UnreadableNotice subject="A checklist" />}
       <View style={styles.grid}>
         {tiles.map(({ id, ...tileProps }) => (
           <ChecklistTile key={id} {...tileProps} />

@@ -1,11 +1,7 @@
-import { StyleSheet, View } from "react-native";
-
-import { RADIUS, SPACING } from "../../constants/layout";
 import type { RouteLoadStatus } from "../../hooks/Explore/useCuratedRoutes";
 import { EmptyState } from "../Common/EmptyState";
 import { ErrorState } from "../Common/ErrorState";
-import { PICTURE_CARD_HEIGHT } from "../Common/PictureCard";
-import { Skeleton } from "../Common/Skeleton";
+import { PictureCardSkeletons } from "../Common/PictureCardSkeletons";
 
 interface RoutePlaceholderProps {
   status: Exclude<RouteLoadStatus, "ready">;
@@ -16,12 +12,7 @@ interface RoutePlaceholderProps {
 export function RoutePlaceholder({ status, onRetry }: RoutePlaceholderProps) {
   switch (status) {
     case "loading":
-      return (
-        <View accessible accessibilityLabel="Loading routes" style={styles.skeletons}>
-          <Skeleton height={PICTURE_CARD_HEIGHT} radius={RADIUS.picture} />
-          <Skeleton height={PICTURE_CARD_HEIGHT} radius={RADIUS.picture} />
-        </View>
-      );
+      return <PictureCardSkeletons label="Loading routes" />;
     case "offline":
       return (
         <EmptyState
@@ -42,7 +33,3 @@ export function RoutePlaceholder({ status, onRetry }: RoutePlaceholderProps) {
       );
   }
 }
-
-const styles = StyleSheet.create({
-  skeletons: { gap: SPACING.md },
-});

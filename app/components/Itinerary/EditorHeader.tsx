@@ -2,7 +2,7 @@ import { formatDate } from "../../../domain/format/dates";
 import { formatCount } from "../../../domain/format/quantities";
 import { reverseItinerary } from "../../../domain/itinerary/reverseItinerary";
 import type { Itinerary } from "../../../domain/schemas/itinerary";
-import { useGpxExport } from "../../hooks/Gpx/useGpxExport";
+import { useGpxExportAction } from "../../hooks/Gpx/useGpxExportAction";
 import { useTripEditor } from "../../hooks/Itinerary/useTripEditor";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
 import type { SheetAction } from "../Common/ActionSheet";
@@ -18,7 +18,7 @@ interface EditorHeaderProps {
 export function EditorHeader({ trip }: EditorHeaderProps) {
   const navigation = useAppNavigation();
   const editTrip = useTripEditor();
-  const exportGpx = useGpxExport();
+  const exportAction = useGpxExportAction(trip);
 
   const routeActions: SheetAction[] = [
     {
@@ -26,7 +26,7 @@ export function EditorHeader({ trip }: EditorHeaderProps) {
       icon: "swap-vertical",
       onPress: () => editTrip(trip.id, reverseItinerary),
     },
-    { label: "Export as GPX", icon: "document-outline", onPress: () => exportGpx(trip) },
+    exportAction,
   ];
 
   return (

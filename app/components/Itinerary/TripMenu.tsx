@@ -4,9 +4,9 @@ import { VEHICLE_CLASS_LABELS } from "../../../domain/vehicle/describeVehicle";
 import { useTripCreation } from "../../hooks/Itinerary/useTripCreation";
 import { useShareToken } from "../../hooks/Sharing/useShareToken";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
-import { ActionSheet, type SheetAction } from "../Common/ActionSheet";
+import type { SheetAction } from "../Common/ActionSheet";
 import type { ButtonVariant } from "../Common/buttonColors";
-import { IconButton } from "../Common/IconButton";
+import { MenuButton } from "../Common/MenuButton";
 import { StopSharingDialog } from "../Sharing/StopSharingDialog";
 import { DeleteTripDialog } from "./DeleteTripDialog";
 import { EditTripSheet } from "./EditTripSheet";
@@ -22,7 +22,7 @@ interface TripMenuProps {
 /** The "more" button of a trip, with its sheet and the dialogs that the sheet opens. */
 export function TripMenu({ trip, variant, extraActions = [], onDeleted }: TripMenuProps) {
   const navigation = useAppNavigation();
-  const [overlay, setOverlay] = useState<"menu" | "edit" | "stop_sharing" | "delete" | null>(null);
+  const [overlay, setOverlay] = useState<"edit" | "stop_sharing" | "delete" | null>(null);
   const { duplicateTrip } = useTripCreation();
   const isShared = useShareToken(trip.id) !== undefined;
   const closeOverlay = () => setOverlay(null);
@@ -59,17 +59,11 @@ export function TripMenu({ trip, variant, extraActions = [], onDeleted }: TripMe
 
   return (
     <>
-      <IconButton
-        icon="ellipsis-horizontal"
+      <MenuButton
         label={`More for ${trip.title}`}
         variant={variant}
-        onPress={() => setOverlay("menu")}
-      />
-      <ActionSheet
-        visible={overlay === "menu"}
         title={trip.title}
         actions={actions}
-        onClose={closeOverlay}
       />
       {overlay === "edit" && <EditTripSheet trip={trip} onClose={closeOverlay} />}
       {overlay === "stop_sharing" && <StopSharingDialog trip={trip} onClose={closeOverlay} />}

@@ -1,14 +1,11 @@
 import { useQuery } from "@tanstack/react-query";
-import { View } from "react-native";
 import { useStore } from "zustand";
-import { RADIUS, SPACING } from "../../constants/layout";
 import { useAccount } from "../../contexts/RuntimeContext";
 import { useIsOnline } from "../../hooks/Common/useIsOnline";
 import { runRequest } from "../../services/runRequest";
 import { EmptyState } from "../Common/EmptyState";
 import { Notice } from "../Common/Notice";
-import { PICTURE_CARD_HEIGHT } from "../Common/PictureCard";
-import { Skeleton } from "../Common/Skeleton";
+import { PictureCardSkeletons } from "../Common/PictureCardSkeletons";
 
 /** The pull continues after this; only the skeleton ends. */
 const SKELETON_TIMEOUT_MS = 8_000;
@@ -32,12 +29,7 @@ export function TripsEmptyState({ onNewTrip, onImport }: TripsEmptyStateProps) {
   });
 
   if (isUnconfirmed && firstPull.isFetching) {
-    return (
-      <View accessible accessibilityLabel="Loading your trips" style={{ gap: SPACING.lg }}>
-        <Skeleton height={PICTURE_CARD_HEIGHT} radius={RADIUS.picture} />
-        <Skeleton height={PICTURE_CARD_HEIGHT} radius={RADIUS.picture} />
-      </View>
-    );
+    return <PictureCardSkeletons label="Loading your trips" />;
   }
   return (
     <>

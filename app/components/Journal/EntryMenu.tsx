@@ -3,9 +3,9 @@ import { useStore } from "zustand";
 import { useAccount } from "../../contexts/RuntimeContext";
 import { useSaveAttempt } from "../../hooks/Common/useSaveAttempt";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
-import { ActionSheet, type SheetAction } from "../Common/ActionSheet";
+import type { SheetAction } from "../Common/ActionSheet";
 import { ConfirmDialog } from "../Common/ConfirmDialog";
-import { IconButton } from "../Common/IconButton";
+import { MenuButton } from "../Common/MenuButton";
 
 interface EntryMenuProps {
   entryId: string;
@@ -19,7 +19,7 @@ export function EntryMenu({ entryId, disabled }: EntryMenuProps) {
   const attemptSave = useSaveAttempt();
   const hasEntry = useStore(journal.store, (state) => entryId in state.records);
   const hasDraft = useStore(journal.draftStore, (state) => entryId in state.records);
-  const [overlay, setOverlay] = useState<"menu" | "discard" | "delete" | null>(null);
+  const [overlay, setOverlay] = useState<"discard" | "delete" | null>(null);
   const closeOverlay = () => setOverlay(null);
   if (!hasEntry && !hasDraft) return null;
 
@@ -42,17 +42,11 @@ export function EntryMenu({ entryId, disabled }: EntryMenuProps) {
 
   return (
     <>
-      <IconButton
-        icon="ellipsis-horizontal"
+      <MenuButton
         label="Entry options"
         disabled={disabled}
-        onPress={() => setOverlay("menu")}
-      />
-      <ActionSheet
-        visible={overlay === "menu"}
         title="This entry"
         actions={[...(hasDraft ? [discardAction] : []), ...(hasEntry ? [deleteAction] : [])]}
-        onClose={closeOverlay}
       />
       <ConfirmDialog
         visible={overlay === "discard"}

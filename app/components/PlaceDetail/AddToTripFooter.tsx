@@ -12,10 +12,9 @@ import {
   type Placement,
 } from "../../hooks/Search/useStopAddition";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
-import { ActionSheet } from "../Common/ActionSheet";
 import { AppText } from "../Common/AppText";
 import { Button } from "../Common/Button";
-import { IconButton } from "../Common/IconButton";
+import { MenuButton } from "../Common/MenuButton";
 import { TripPickerSheet } from "../Search/TripPickerSheet";
 
 interface AddToTripFooterProps {
@@ -32,9 +31,10 @@ export function AddToTripFooter(props: AddToTripFooterProps) {
   const navigation = useAppNavigation();
   const addStop = useStopAddition();
   const runSingleFlight = useSingleFlight();
-  const [sheet, setSheet] = useState<"options" | "trips" | null>(null);
+  const [isPickingTrip, setIsPickingTrip] = useState(false);
   const [isAdding, setIsAdding] = useState(false);
 
+  const openTripPicker = () => setIsPickingTrip(true);
   const addAndReturn = (tripId: string, placement?: Placement) =>
     runSingleFlight(async () => {
       setIsAdding(true);
@@ -60,38 +60,30 @@ export function AddToTripFooter(props: AddToTripFooterProps) {
           label={isInTrip ? "Add again" : "Add to trip"}
           icon="add"
           loading={isAdding}
-          onPress={() => (trip ? addAndReturn(trip.id, { range }) : setSheet("trips"))}
+          onPress={() => (trip ? addAndReturn(trip.id, { range }) : openTripPicker())}
           style={styles.mainAction}
         />
         {trip && (
-          <IconButton
-            icon="ellipsis-horizontal"
+          <MenuButton
             label="More ways to add"
+            title={`Add ${result.name}`}
             disabled={isAdding}
-            onPress={() => setSheet("options")}
+            actions={[
+              {
+                label: "Add to the end",
+                subtitle: `As the last stop of ${trip.title}`,
+                icon: "flag",
+                onPress: () => addAndReturn(trip.id, { isAtEnd: true }),
+              },
+              { label: "Choose another trip", icon: "map-outline", onPress: openTripPicker },
+            ]}
           />
         )}
       </View>
-      {trip && (
-        <ActionSheet
-          visible={sheet === "options"}
-          onClose={() => setSheet(null)}
-          title={`Add ${result.name}`}
-          actions={[
-            {
-              label: "Add to the end",
-              subtitle: `As the last stop of ${trip.title}`,
-              icon: "flag",
-              onPress: () => addAndReturn(trip.id, { isAtEnd: true }),
-            },
-            { label: "Choose another trip", icon: "map-outline", onPress: () => setSheet("trips") },
-          ]}
-        />
-      )}
       <TripPickerSheet
-        result={sheet === "trips" ? result : null}
+        result={isPickingTrip ? result : null}
         onSelect={(tripId) => addAndReturn(tripId)}
-        onClose={() => setSheet(null)}
+        onClose={() => setIsPickingTrip(false)}
       />
     </View>
   );

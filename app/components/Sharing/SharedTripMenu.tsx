@@ -1,12 +1,12 @@
 import { useState } from "react";
 import { useAccount } from "../../contexts/RuntimeContext";
 import { useSaveAttempt } from "../../hooks/Common/useSaveAttempt";
-import { useGpxExport } from "../../hooks/Gpx/useGpxExport";
+import { useGpxExportAction } from "../../hooks/Gpx/useGpxExportAction";
 import type { KeptTrip } from "../../hooks/Sharing/useKeptTrips";
-import { ActionSheet, type SheetAction } from "../Common/ActionSheet";
+import type { SheetAction } from "../Common/ActionSheet";
 import type { ButtonVariant } from "../Common/buttonColors";
 import { ConfirmDialog } from "../Common/ConfirmDialog";
-import { IconButton } from "../Common/IconButton";
+import { MenuButton } from "../Common/MenuButton";
 
 interface SharedTripMenuProps {
   keptTrip: KeptTrip;
@@ -18,43 +18,31 @@ export function SharedTripMenu({ keptTrip, variant, onLeft }: SharedTripMenuProp
   const { trip, subscription } = keptTrip;
   const { sharedTrips } = useAccount();
   const attemptSave = useSaveAttempt();
-  const exportGpx = useGpxExport();
-  const [overlay, setOverlay] = useState<"menu" | "leave" | null>(null);
-  const closeOverlay = () => setOverlay(null);
+  const exportAction = useGpxExportAction(trip);
+  const [isConfirming, setIsConfirming] = useState(false);
 
-  const exportAction: SheetAction = {
-    label: "Export as GPX",
-    icon: "document-outline",
-    onPress: () => exportGpx(trip),
-  };
   const leaveAction: SheetAction = {
     label: "Leave this trip",
     icon: "exit-outline",
     destructive: true,
-    onPress: () => setOverlay("leave"),
+    onPress: () => setIsConfirming(true),
   };
 
   async function leaveTrip() {
-    closeOverlay();
+    setIsConfirming(false);
     if (await attemptSave(sharedTrips.leaveTrip(trip.id))) onLeft?.();
   }
 
   return (
     <>
-      <IconButton
-        icon="ellipsis-horizontal"
+      <MenuButton
         label={`More for ${trip.title}`}
         variant={variant}
-        onPress={() => setOverlay("menu")}
-      />
-      <ActionSheet
-        visible={overlay === "menu"}
         title={trip.title}
         actions={trip.stops.length > 1 ? [exportAction, leaveAction] : [leaveAction]}
-        onClose={closeOverlay}
       />
       <ConfirmDialog
-        visible={overlay === "leave"}
+        visible={isConfirming}
         destructive
         title={`Leave ${trip.title}?`}
         message={
@@ -65,7 +53,7 @@ export function SharedTripMenu({ keptTrip, variant, onLeft }: SharedTripMenuProp
         confirmLabel="Leave trip"
         cancelLabel="Keep it"
         onConfirm={leaveTrip}
-        onCancel={closeOverlay}
+        onCancel={() => setIsConfirming(false)}
       />
     </>
   );

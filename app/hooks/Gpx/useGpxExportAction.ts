@@ -3,12 +3,11 @@ import type { Itinerary } from "../../../domain/schemas/itinerary";
 import { useServices } from "../../contexts/RuntimeContext";
 import { useToast } from "../../contexts/ToastContext";
 
-/** Returns a function that sends a trip to the share sheet as a GPX file. It never rejects. */
-export function useGpxExport(): (trip: Itinerary) => Promise<void> {
+/** The menu action that sends `trip`, which needs a stop, to the share sheet as a GPX file. */
+export function useGpxExportAction(trip: Itinerary) {
   const { shareFile, reportError } = useServices();
   const { showToast } = useToast();
-  return async (trip) => {
-    if (trip.stops.length === 0) return showToast({ message: "Add a stop before you export." });
+  async function exportGpx() {
     try {
       await shareFile({
         name: buildGpxFileName(trip.title),
@@ -20,5 +19,7 @@ export function useGpxExport(): (trip: Itinerary) => Promise<void> {
       reportError(error);
       showToast({ message: "Couldn't export the trip. Free some space and try again." });
     }
-  };
+  }
+
+  return { label: "Export as GPX", icon: "document-outline", onPress: exportGpx } as const;
 }
