@@ -37,7 +37,7 @@ export function FollowView({ trip }: FollowViewProps) {
   const { MapView } = useServices();
   const { follow } = useAccount();
   const safeArea = useSafeAreaInsets();
-  const { isLandscape, panelWidth } = useFollowLayout();
+  const { isLandscape, isShort, panelWidth } = useFollowLayout();
   const { lines, stops, bounds } = useTripMapContent(trip);
   const route = useFollowRoute(trip);
   const session = useFollowSession(route);
@@ -59,13 +59,14 @@ export function FollowView({ trip }: FollowViewProps) {
   function getMapInsets(): MapInsets {
     if (activeSession) {
       // The whole trip, shown until the first fix, also stays clear of the map buttons.
-      const right = safeArea.right + (activeSession.progress.fix ? 0 : TOUCH_TARGET.driving);
+      const buttonInset = activeSession.progress.fix ? 0 : TOUCH_TARGET.driving;
+      const right = safeArea.right + buttonInset;
       return isLandscape
         ? { ...safeArea, right, left: safeArea.left + panelWidth }
         : {
-            right,
+            right: isShort ? safeArea.right : right,
             top: safeArea.top + cardHeights.top,
-            bottom: safeArea.bottom + cardHeights.bottom,
+            bottom: safeArea.bottom + cardHeights.bottom + (isShort ? buttonInset : 0),
           };
     }
     const top = safeArea.top + TOUCH_TARGET.driving + SPACING.sm;
