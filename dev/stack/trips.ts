@@ -6,8 +6,6 @@ import { TOWNS } from "../fakes/towns";
 import { getEmulatorAdmin } from "./admin";
 import { createSyncedDocument } from "./createSyncedDocument";
 
-export { TOWNS };
-
 export interface TripOptions extends Partial<Omit<Itinerary, "stops">> {
   stops?: StopDraft[];
 }

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { listStoredTrips, TOWNS } from "../../dev/stack/trips";
+import { TOWNS } from "../../dev/fakes/towns";
+import { listStoredTrips } from "../../dev/stack/trips";
 import { waitUntil } from "../../dev/stack/waitUntil";
 import { loadMap, longPressMap } from "../support/map";
 import { renderApp } from "../support/renderApp";
