@@ -7,7 +7,7 @@ import type { ItineraryStop } from "../../../domain/schemas/itinerary";
 import { SCREEN_MARGIN, SPACING } from "../../constants/layout";
 import { ListRow } from "../Common/ListRow";
 
-export interface DayListProps {
+interface DayListProps {
   stops: readonly ItineraryStop[];
   schedule: Schedule;
   header?: ReactElement;
@@ -15,7 +15,7 @@ export interface DayListProps {
   onSelect(stopIndex: number): void;
 }
 
-/** One row for each driving day, virtualised. */
+/** One row for each driving day, virtualised. Mount its sheet outside any other list. */
 export function DayList({ stops, schedule, header, onSelect }: DayListProps) {
   return (
     <FlatList

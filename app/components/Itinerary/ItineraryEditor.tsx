@@ -16,6 +16,7 @@ import { EditorLeg } from "./EditorLeg";
 import { EditorMap } from "./EditorMap";
 import { EditorTools } from "./EditorTools";
 import { PlanDaysButton } from "./PlanDaysButton";
+import { PlanDaysSheet } from "./PlanDaysSheet";
 import { StopList, type StopListHandle } from "./StopList";
 import { StopRow } from "./StopRow";
 import { StopSheet } from "./StopSheet";
@@ -33,6 +34,7 @@ export function ItineraryEditor({ trip }: ItineraryEditorProps) {
   const rows = useMemo(() => describeStops(trip.stops, schedule), [trip.stops, schedule]);
   const stopList = useRef<StopListHandle>(null);
   const [openStopId, setOpenStopId] = useState<string | null>(null);
+  const [isPlanningDays, setIsPlanningDays] = useState(false);
   const openStop = trip.stops.find((stop) => stop.id === openStopId);
   const openSearch = () => navigation.navigate("StopSearch", { tripId: trip.id });
 
@@ -43,13 +45,7 @@ export function ItineraryEditor({ trip }: ItineraryEditorProps) {
         {...row}
         actions={actions}
         dayAction={
-          row.stop.order === 0 && (
-            <PlanDaysButton
-              trip={trip}
-              schedule={schedule}
-              onJumpToStop={(stopIndex) => stopList.current?.scrollToStop(stopIndex)}
-            />
-          )
+          row.stop.order === 0 && <PlanDaysButton onPress={() => setIsPlanningDays(true)} />
         }
         legRow={
           row.stop.leg && (
@@ -94,6 +90,13 @@ export function ItineraryEditor({ trip }: ItineraryEditorProps) {
         renderRow={renderRow}
         header={<EditorTools trip={trip} checkState={checkState} />}
         footer={<AddStopPrompt stopCount={trip.stops.length} onPress={openSearch} />}
+      />
+      <PlanDaysSheet
+        visible={isPlanningDays}
+        trip={trip}
+        schedule={schedule}
+        onJumpToStop={(stopIndex) => stopList.current?.scrollToStop(stopIndex)}
+        onClose={() => setIsPlanningDays(false)}
       />
       {openStop && (
         <StopSheet

@@ -1,5 +1,6 @@
 import { useMemo, useState, type ReactNode } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
+import { formatCount } from "../../../domain/format/quantities";
 import { describeStops, type StopDescription } from "../../../domain/itinerary/describeSchedule";
 import { hasEstimatedLeg } from "../../../domain/itinerary/legs";
 import type { Itinerary } from "../../../domain/schemas/itinerary";
@@ -8,16 +9,20 @@ import { VEHICLE_CLASS_LABELS } from "../../../domain/vehicle/describeVehicle";
 import { SCREEN_MARGIN, SPACING } from "../../constants/layout";
 import { useScrollToIndex } from "../../hooks/Common/useScrollToIndex";
 import { useSchedule } from "../../hooks/Itinerary/useSchedule";
+import { Chip } from "../Common/Chip";
 import { EmptyState } from "../Common/EmptyState";
 import { Notice } from "../Common/Notice";
+import { Sheet } from "../Common/Sheet";
 import { Tag } from "../Common/Tag";
 import { TagRow } from "../Common/TagRow";
 import { DayHeading } from "../Itinerary/DayHeading";
-import { DayPicker, MIN_DAY_COUNT_FOR_PICKER } from "../Itinerary/DayPicker";
+import { DayList } from "../Itinerary/DayList";
 import { LegRow } from "../Itinerary/LegRow";
 import { StopCard } from "../Itinerary/StopCard";
 import { TripMap } from "../Itinerary/TripMap";
 import { LegTags } from "../TripCheck/LegTags";
+
+const MIN_DAY_COUNT_FOR_PICKER = 4;
 
 interface SharedPlanProps {
   trip: Itinerary;
@@ -34,6 +39,12 @@ export function SharedPlan({ trip, check, children }: SharedPlanProps) {
     rows.length,
   );
   const [selectedStopId, setSelectedStopId] = useState<string | null>(null);
+  const [isPickingDay, setIsPickingDay] = useState(false);
+
+  function selectDay(stopIndex: number) {
+    setIsPickingDay(false);
+    scrollToIndex(stopIndex);
+  }
 
   function selectStop(stopId: string) {
     setSelectedStopId(stopId);
@@ -82,7 +93,12 @@ export function SharedPlan({ trip, check, children }: SharedPlanProps) {
             )}
             <TagRow>
               {schedule.days.length >= MIN_DAY_COUNT_FOR_PICKER && (
-                <DayPicker stops={trip.stops} schedule={schedule} onSelect={scrollToIndex} />
+                <Chip
+                  label={formatCount(schedule.dayCount, "day")}
+                  accessibilityLabel="Jump to a day"
+                  icon="list"
+                  onPress={() => setIsPickingDay(true)}
+                />
               )}
               <Tag icon="lock-closed-outline" label="Read-only" />
               <Tag icon="car-outline" label={VEHICLE_CLASS_LABELS[trip.vehicleClass]} />
@@ -93,6 +109,14 @@ export function SharedPlan({ trip, check, children }: SharedPlanProps) {
           <EmptyState compact title="No stops yet" message="They'll show here as they're added." />
         }
       />
+      <Sheet
+        visible={isPickingDay}
+        scroll={false}
+        title="Jump to a day"
+        onClose={() => setIsPickingDay(false)}
+      >
+        <DayList stops={trip.stops} schedule={schedule} onSelect={selectDay} />
+      </Sheet>
     </>
   );
 }
