@@ -10,7 +10,7 @@ const appConfigSchema = z.object({
   MAPBOX_ACCESS_TOKEN: requiredSetting,
 });
 
-export type AppConfig = z.infer<typeof appConfigSchema>;
+type AppConfig = z.infer<typeof appConfigSchema>;
 
 /** Validates `extra` of app.config.ts. Throws an error that names each unusable setting. */
 export function parseAppConfig(extra: Record<string, unknown> = {}): AppConfig {

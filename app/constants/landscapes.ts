@@ -1,7 +1,7 @@
 import type { LandscapeKind as RouteLandscapeKind } from "../../domain/schemas/curatedRoute";
 import { LANDSCAPE_SHAPES } from "./landscapeShapes";
 
-export interface LandscapeLayer {
+interface LandscapeLayer {
   path: string;
   /** One colour, or the top and bottom colours of a vertical gradient. */
   fill: string | [string, string];
@@ -9,7 +9,7 @@ export interface LandscapeLayer {
   transform?: string;
 }
 
-export interface LandscapeScene {
+interface LandscapeScene {
   width: number;
   height: number;
   /** Evenly spaced gradient stops, from the top of the picture to `horizonY`. */

@@ -5,7 +5,7 @@ import { DARK_COLORS, LIGHT_COLORS, type ThemeColors } from "../constants/colors
 
 export type Appearance = "system" | "light" | "dark";
 
-export interface Theme {
+interface Theme {
   colors: ThemeColors;
   isDark: boolean;
 }

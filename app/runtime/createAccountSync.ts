@@ -12,7 +12,7 @@ import type { AppRuntime } from "./createAppRuntime";
 
 const GUEST_NAMESPACE = "guest";
 
-export interface OwnerCollectionOptions<Value> {
+interface OwnerCollectionOptions<Value> {
   /** The subcollection of `users/{accountId}`. */
   name: RecordName;
   schema: z.ZodType<Value>;

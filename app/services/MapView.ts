@@ -26,7 +26,7 @@ export interface MapPlace extends LatLng {
   category: PlaceCategory;
 }
 
-export interface MapPosition extends LatLng {
+interface MapPosition extends LatLng {
   /** Degrees clockwise from north; null when stationary or unknown. */
   heading: number | null;
 }

@@ -1,4 +1,4 @@
-export type AuthorizationResult =
+type AuthorizationResult =
   { type: "success"; code: string; codeVerifier: string } | { type: "cancel" | "error" };
 
 /** Shows the Apple or Google sign-in page at the URL that `fetchAuthorizationUrl` returns. */

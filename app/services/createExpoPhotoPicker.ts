@@ -14,7 +14,7 @@ const MAX_PIXEL_COUNT = 5_000_000;
 const JPEG_QUALITY = 0.8;
 
 /** The files that the picker and the encoder write. */
-export interface TemporaryFiles {
+interface TemporaryFiles {
   getSizeBytes(uri: string): Promise<number>;
   remove(uri: string): Promise<void>;
 }

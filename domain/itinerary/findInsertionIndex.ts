@@ -41,9 +41,16 @@ export function findMatchingStop(
   );
 }
 
-export function isLoop({ stops }: Itinerary): boolean {
+function isLoop({ stops }: Itinerary): boolean {
   const isNearStart = (stop: LatLng) => computeDistanceKm(stops[0], stop) < LOOP_GAP_KM;
   return isNearStart(stops[stops.length - 1]) && !stops.every(isNearStart);
+}
+
+/** The start of a one-way trip counts as absent, so that it can be appended for the return. */
+export function isInTrip(trip: Itinerary, candidate: StopCandidate, range?: StopRange): boolean {
+  const stop = findMatchingStop(trip, candidate, range);
+  const isReturnStop = stop?.order === 0 && !range && trip.stops.length > 1 && !isLoop(trip);
+  return stop !== undefined && !isReturnStop;
 }
 
 /**

@@ -1,5 +1,5 @@
 import type { LatLng } from "../schemas/common";
-import type { PlaceCategory } from "../schemas/place";
+import type { Place, PlaceCategory } from "../schemas/place";
 import type { SearchResult } from "../schemas/search";
 import { CAMP_CATEGORIES, findAccessRestriction, type AccessRestriction } from "./placeAccess";
 
@@ -36,6 +36,14 @@ export function isInCrocodileRange({ lat, lng }: LatLng): boolean {
   return lat > (lng <= 121 ? -22.5 : -19.5);
 }
 
+/** Null for a hospital with a confirmed emergency department, and for any other place. */
+export function findHospitalCaution({ category, emergencyDepartment }: Place) {
+  if (category !== "hospital" || emergencyDepartment) return null;
+  return emergencyDepartment === null
+    ? "unconfirmed_emergency_department"
+    : "no_emergency_department";
+}
+
 /** What a traveller should know before relying on a result, most serious first. */
 export function listCautions(result: SearchResult): Caution[] {
   if (result.type === "coordinates") return [];
@@ -54,10 +62,8 @@ export function listCautions(result: SearchResult): Caution[] {
 
   const restriction = findAccessRestriction(result);
   if (restriction) cautions.push(restriction);
-  if (category === "hospital" && result.emergencyDepartment !== true) {
-    const isUnknown = result.emergencyDepartment === null;
-    cautions.push(isUnknown ? "unconfirmed_emergency_department" : "no_emergency_department");
-  }
+  const hospitalCaution = findHospitalCaution(result);
+  if (hospitalCaution) cautions.push(hospitalCaution);
   if (category === "remote_clinic") cautions.push("clinic");
   if (category === "rest_area" && !/overnight|camping/i.test(result.notes)) {
     cautions.push("overnight_unknown");

@@ -2,7 +2,7 @@ import type { SearchResult } from "../../../domain/schemas/search";
 import { listCautions, type Caution } from "../../../domain/search/placeCautions";
 import type { Tone } from "../../constants/colors";
 import { Notice } from "../Common/Notice";
-import { RESTRICTION_LABELS } from "../Search/describeResult";
+import { HOSPITAL_CAUTION_LABELS, RESTRICTION_LABELS } from "../Search/describeResult";
 
 const CAUTIONS: Record<Caution, { tone: Tone; title: string; message: string }> = {
   crocodiles: {
@@ -32,12 +32,12 @@ const CAUTIONS: Record<Caution, { tone: Tone; title: string; message: string }> 
   },
   no_emergency_department: {
     tone: "danger",
-    title: "No emergency department",
+    title: HOSPITAL_CAUTION_LABELS.no_emergency_department,
     message: "In an emergency, call 000.",
   },
   unconfirmed_emergency_department: {
     tone: "warning",
-    title: "Emergency care not confirmed",
+    title: HOSPITAL_CAUTION_LABELS.unconfirmed_emergency_department,
     message: "It may have no emergency department. Ring ahead, or call 000 in an emergency.",
   },
   clinic: {

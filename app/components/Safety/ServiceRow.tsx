@@ -2,6 +2,7 @@ import { Pressable, StyleSheet, View } from "react-native";
 import { formatCompassPoint, formatDirection } from "../../../domain/format/compass";
 import { formatKm } from "../../../domain/format/quantities";
 import type { NearbyService } from "../../../domain/safety/nearestServices";
+import { findHospitalCaution } from "../../../domain/search/placeCautions";
 import { PRESSED_OPACITY, SPACING, TOUCH_TARGET } from "../../constants/layout";
 import { PLACE_CATEGORIES } from "../../constants/placeCategories";
 import { useTheme } from "../../contexts/ThemeContext";
@@ -17,10 +18,11 @@ const WALKING_DISTANCE_KM = 1;
 
 function describeCaution({ category, place }: NearbyService): string | null {
   if (category === "remote_clinic") return "Not a hospital, and may be closed";
-  if (category !== "hospital" || place.emergencyDepartment) return null;
-  return place.emergencyDepartment === null
-    ? "Emergency department not confirmed"
-    : "No emergency department";
+  const caution = findHospitalCaution(place);
+  if (caution === null) return null;
+  return caution === "no_emergency_department"
+    ? "No emergency department"
+    : "Emergency department not confirmed";
 }
 
 interface ServiceRowProps {

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useRef, useState, type ReactElement } from "react";
 import { Keyboard, SectionList, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { findMatchingStop, isLoop } from "../../../domain/itinerary/findInsertionIndex";
+import { isInTrip } from "../../../domain/itinerary/findInsertionIndex";
 import type { Itinerary } from "../../../domain/schemas/itinerary";
 import type { SearchResult } from "../../../domain/schemas/search";
 import { SCREEN_MARGIN, SPACING } from "../../constants/layout";
@@ -25,13 +25,6 @@ interface ResultListProps {
   header: ReactElement;
   /** Shown when there are no sections. */
   placeholder: ReactElement;
-}
-
-/** The start of a one-way trip counts as absent, so that it can be appended for the return. */
-function isInTrip(trip: Itinerary, { result, range }: ResultItem): boolean {
-  const stop = findMatchingStop(trip, createStopDraft(result), range);
-  const isReturnStop = stop?.order === 0 && !range && trip.stops.length > 1 && !isLoop(trip);
-  return stop !== undefined && !isReturnStop;
 }
 
 export function ResultList({ sections, trip, scrollKey, header, placeholder }: ResultListProps) {
@@ -95,7 +88,9 @@ export function ResultList({ sections, trip, scrollKey, header, placeholder }: R
           <View style={styles.row}>
             <ResultRow
               item={item}
-              isInTrip={trip !== undefined && isInTrip(trip, item)}
+              isInTrip={
+                trip !== undefined && isInTrip(trip, createStopDraft(item.result), item.range)
+              }
               onOpen={openItem}
               onAdd={addItem}
             />

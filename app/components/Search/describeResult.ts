@@ -45,6 +45,11 @@ export const RESTRICTION_LABELS: Record<AccessRestriction, string> = {
   no_caravans: "No caravans",
 };
 
+export const HOSPITAL_CAUTION_LABELS = {
+  no_emergency_department: "No emergency department",
+  unconfirmed_emergency_department: "Emergency care not confirmed",
+};
+
 export function getResultStyle(result: SearchResult): {
   label: string;
   icon: IconName;

@@ -25,8 +25,7 @@ export interface CatalogState {
   roadGraph: RoadGraph | null;
 }
 
-export type CatalogDependencies = NetworkTaskDependencies &
-  Omit<LocalPartDependencies, "onUnreadable">;
+type CatalogDependencies = NetworkTaskDependencies & Omit<LocalPartDependencies, "onUnreadable">;
 
 /** Keeps the places, and the roads once requested, on the phone and up to date. */
 export function createCatalogController(dependencies: CatalogDependencies) {

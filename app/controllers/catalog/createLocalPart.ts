@@ -16,7 +16,7 @@ import { createMutex } from "../common/createMutex";
 /** A part stays "ready" while a newer version downloads. */
 export type PartStatus = "absent" | "downloading" | "ready" | "failed";
 
-export interface PartState<Value> {
+interface PartState<Value> {
   status: PartStatus;
   /** Null until something asks for the part. */
   value: Value | null;

@@ -5,7 +5,7 @@ import { createMutex } from "./createMutex";
 const INITIAL_RETRY_DELAY_MS = 2_000;
 const MAX_RETRY_DELAY_MS = 120_000;
 
-export interface NetworkTask {
+interface NetworkTask {
   /** Runs the task after `delayMs`, in place of a run that is already scheduled. */
   scheduleRun(delayMs?: number): void;
   /** Runs the task once the current run ends. Resolves to whether it ran and succeeded. */

@@ -7,7 +7,7 @@ import { canCreateOfflineRegion } from "../../../domain/entitlements/entitlement
 import type { DownloadRecord } from "../../../domain/schemas/download";
 import { createDownloadQueue, type QueueDependencies } from "./createDownloadQueue";
 
-export interface DownloadDependencies extends QueueDependencies {
+interface DownloadDependencies extends QueueDependencies {
   accountId: string | null;
   isPremium(): boolean;
   /** True for a trip that is absent from `trips` only because its record failed validation. */

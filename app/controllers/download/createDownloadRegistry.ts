@@ -6,13 +6,13 @@ import type { OfflineMaps } from "../../services/OfflineMaps";
 import type { Storage } from "../../stores/recordStorage";
 import { createMutex } from "../common/createMutex";
 
-export interface RegistryState {
+interface RegistryState {
   records: DownloadRecord[];
   /** The regions of finished downloads that the map provider no longer holds in full. */
   missingRegionNames: ReadonlySet<string>;
 }
 
-export interface RegistryDependencies {
+interface RegistryDependencies {
   storage: Storage;
   offlineMaps: OfflineMaps;
   reportError(error: unknown): void;

@@ -25,7 +25,7 @@ export interface TripDownloadDependencies {
   prefetchForecast(trip: Itinerary): void;
 }
 
-export interface TripDownloadOptions {
+interface TripDownloadOptions {
   signal: AbortSignal;
   /** `progress` is from 0 to 1. */
   onProgress(progress: number): void;

@@ -26,7 +26,7 @@ import type { TripDirectory } from "../itinerary/createTripDirectory";
 import { createLocationTracker, type TrackerServices } from "./createLocationTracker";
 import { createSessionStore, findActiveSession } from "./createSessionStore";
 
-export interface FollowDependencies {
+interface FollowDependencies {
   services: TrackerServices;
   storage: Storage;
   trips: TripDirectory;

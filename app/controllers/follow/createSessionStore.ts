@@ -8,7 +8,7 @@ import { omitKey } from "../common/omitKey";
 /** A fix that only moves the traveller is stored once per this distance. */
 const CHECKPOINT_KM = 1;
 
-export interface SessionState {
+interface SessionState {
   /** The latest session of each trip, by trip id. At most one is not finished. */
   sessions: Record<string, FollowSession>;
   hasSaveFailed: boolean;

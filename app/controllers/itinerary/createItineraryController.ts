@@ -15,7 +15,7 @@ import { createSyncedCollection, type SyncDependencies } from "../sync/createSyn
 /** The collection's name in storage and the kind of its queue operations. */
 export const ITINERARIES = "itineraries";
 
-export interface ItineraryDependencies extends SyncDependencies {
+interface ItineraryDependencies extends SyncDependencies {
   fileStore: FileStore;
   remote: RemoteCollection<Itinerary>;
 }

@@ -22,7 +22,7 @@ type LegRouter = (requests: LegRequest[], vehicleClass: VehicleClass) => Promise
 /** The controller that stores a trip. */
 type TripHolder = Pick<ItineraryController, "applyDerivedEdit">;
 
-export interface LegDependencies extends NetworkTaskDependencies {
+interface LegDependencies extends NetworkTaskDependencies {
   backend: Backend;
   itineraries: ItineraryController;
   getRoadGraph(): Promise<RoadGraph | null>;

@@ -33,7 +33,7 @@ export interface PhotoReferences {
   isComplete: boolean;
 }
 
-export type PhotoDependencies = SyncDependencies & Pick<AppServices, "fileStore" | "mediaStore">;
+type PhotoDependencies = SyncDependencies & Pick<AppServices, "fileStore" | "mediaStore">;
 
 const getMediaKey = (photoKey: string) => `journal/${photoKey}.jpg`;
 const getStagingKey = (photoKey: string) => `uploads/${photoKey}.jpg`;

@@ -12,7 +12,7 @@ const MIN_FREE_BYTES = 2 * MAX_PHOTO_BYTES;
 
 export type ImportFailure = "denied" | "unavailable" | "over_limit" | "disk_full" | "unreadable";
 
-export interface PhotoImporterDependencies extends Pick<
+interface PhotoImporterDependencies extends Pick<
   AppServices,
   "photoPicker" | "fileStore" | "reportError"
 > {

@@ -20,7 +20,7 @@ const sessionSchema = z.object({
   /** An account that has signed out of the app but not yet of the Auth SDK. */
   signingOutAccountId: z.string().nullable().default(null),
 });
-export type Session = z.infer<typeof sessionSchema>;
+type Session = z.infer<typeof sessionSchema>;
 
 /**
  * Stores the account id on the phone. The Auth SDK makes a request before it reports or changes

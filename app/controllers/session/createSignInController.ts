@@ -31,7 +31,7 @@ type Draft = z.infer<typeof draftSchema>;
 export type SignInFailure = SignInRefusal | "unreachable";
 type SignInActivity = "sending" | "verifying" | IdentityProvider;
 
-export interface SignInState extends Draft {
+interface SignInState extends Draft {
   /** The code of a sign-in link that this phone did not request. It still needs its address. */
   linkCode: string | null;
   activity: SignInActivity | null;

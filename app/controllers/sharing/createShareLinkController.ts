@@ -18,7 +18,7 @@ const SYNC_TIMEOUT_MS = 20_000;
 /** A second attempt sends an edit that was made during the first, such as a pin's new name. */
 const SYNC_ATTEMPT_COUNT = 2;
 
-export interface ShareLinkDependencies extends SyncDependencies {
+interface ShareLinkDependencies extends SyncDependencies {
   backend: Backend;
   fetchTokens(): Promise<Record<string, string>>;
   routePendingLegs(): Promise<unknown>;

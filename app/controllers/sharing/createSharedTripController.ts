@@ -15,13 +15,13 @@ import { omitKey } from "../common/omitKey";
 import { waitForAll } from "../common/waitForAll";
 import { createLocalReplica } from "../sync/createLocalReplica";
 
-export interface SharedTripDependencies extends NetworkTaskDependencies {
+interface SharedTripDependencies extends NetworkTaskDependencies {
   storage: Storage;
   fileStore: FileStore;
   fetchTrip(token: string, knownRevision: number | null): Promise<SharedTripResponse>;
 }
 
-export interface SubscriptionState {
+interface SubscriptionState {
   /** By trip id. */
   subscriptions: Record<string, TripSubscription>;
 }

@@ -3,7 +3,7 @@ import { createId } from "../../../domain/createId";
 import type { LocalRecord } from "../../stores/localRecord";
 import type { RecordStorage } from "../../stores/recordStorage";
 
-export interface ReplicaState<Value> {
+interface ReplicaState<Value> {
   records: Record<string, Value>;
   /** Stored records that failed validation and that the server has not restored. */
   unreadableIds: string[];

@@ -15,10 +15,10 @@ const operationSchema = z.object({
   /** The server's reason or code. A rejected operation waits for an edit, a retry or a restart. */
   rejection: z.string().nullable(),
 });
-export type SyncOperation = z.infer<typeof operationSchema>;
+type SyncOperation = z.infer<typeof operationSchema>;
 
 /** Must be idempotent. A `BackendError` with `isRejection` parks the operation; others retry. */
-export type SyncHandler = (key: string) => Promise<void>;
+type SyncHandler = (key: string) => Promise<void>;
 
 export function getOperationId(kind: string, key: string): string {
   return `${kind}:${key}`;

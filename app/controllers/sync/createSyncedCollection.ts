@@ -23,7 +23,7 @@ export interface SyncDependencies extends NetworkTaskDependencies {
   syncQueue: SyncQueue;
 }
 
-export interface SyncedCollectionOptions<Value> {
+interface SyncedCollectionOptions<Value> {
   /** The kind of its queue operations. */
   name: string;
   replicaStorage: ReplicaStorage<Value>;

@@ -26,7 +26,7 @@ export interface TripForecast {
   forecast: CachedForecast | null;
 }
 
-export interface WeatherDependencies {
+interface WeatherDependencies {
   weather: WeatherProvider;
   storage: Storage;
   isOnline(): boolean;

@@ -4,7 +4,7 @@ import { useAccount } from "../../contexts/RuntimeContext";
 import { ITINERARIES } from "../../controllers/itinerary/createItineraryController";
 import { getOperationId } from "../../controllers/sync/createSyncQueue";
 
-export type BackupStatus = "synced" | "pending" | "over_limit" | "rejected";
+type BackupStatus = "synced" | "pending" | "over_limit" | "rejected";
 
 export function useBackupStatus(tripId: string): BackupStatus {
   return useStore(useAccount().syncQueue.store, ({ operations }) => {

@@ -3,7 +3,7 @@ import { useStore } from "zustand";
 import { useAccount, useServices } from "../../contexts/RuntimeContext";
 import type { PhotoStoreState } from "../../controllers/journal/createPhotoController";
 
-export type UploadState = "waiting" | "uploading" | "failed" | "uploaded";
+type UploadState = "waiting" | "uploading" | "failed" | "uploaded";
 
 /** Null for a photo that only a draft has, and for one that another phone added. */
 export function selectUploadState(state: PhotoStoreState, photoKey: string): UploadState | null {

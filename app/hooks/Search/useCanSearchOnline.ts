@@ -1,8 +1,8 @@
-import { useAccount } from "../../contexts/RuntimeContext";
 import { useIsOnline } from "../Common/useIsOnline";
+import { useIsSignedIn } from "../SignIn/useIsSignedIn";
 
 /** `searchPlaces` needs a connection and an ID token. */
 export function useCanSearchOnline(): boolean {
-  const isSignedIn = useAccount().accountId !== null;
+  const isSignedIn = useIsSignedIn();
   return useIsOnline() && isSignedIn;
 }

@@ -8,7 +8,7 @@ import { useKeptTrips, type KeptTrip } from "./useKeptTrips";
 
 const POLL_INTERVAL_MS = 60_000;
 
-export type SharedTripState =
+type SharedTripState =
   | { status: "loading" | "offline" | "failed" | "ended" }
   | { status: "own"; tripId: string }
   | { status: "preview"; trip: Itinerary; revision: number }
