@@ -19,6 +19,7 @@ import { TagRow } from "../Common/TagRow";
 import { DownloadStatus } from "../Downloads/DownloadStatus";
 import { LocationPrompt } from "../Location/LocationPrompt";
 import { CarNavigationButton } from "./CarNavigationButton";
+import { ClosureNotices } from "./ClosureNotices";
 import { FollowPanel } from "./FollowPanel";
 import { createArrivalStat, createDistanceStat, createFuelStat } from "./followStats";
 import { RouteDataNotices } from "./RouteDataNotices";
@@ -89,6 +90,7 @@ export function StartPanel({ route, progress, isContinuation, onStart }: StartPa
           <Tag tone="info" icon="waves" label={formatCount(crossingCount, "river warning")} />
         )}
       </TagRow>
+      {!isContinuation && <ClosureNotices trip={trip} />}
       <RouteDataNotices route={route} hasEstimate={summary.isRemainingEstimate} />
       {activeTrip && (
         <Notice message={`Starting this trip finishes today's drive on ${activeTrip.title}.`} />
