@@ -15,11 +15,11 @@ const LEAF_PATHS = [
 
 interface BrandMarkProps {
   size: number;
-  color?: string;
 }
 
 /** A sprig of old man saltbush. */
-export function BrandMark({ size, color = OVERLAY_COLORS.leaf }: BrandMarkProps) {
+export function BrandMark({ size }: BrandMarkProps) {
+  const color = OVERLAY_COLORS.leaf;
   return (
     <Svg width={size} height={size} viewBox="0 0 100 100" aria-hidden>
       <Path d={STEM_PATH} fill="none" stroke={color} strokeWidth={3.2} strokeLinecap="round" />

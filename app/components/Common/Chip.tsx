@@ -12,7 +12,6 @@ interface ChipProps {
   selected?: boolean;
   icon?: IconName;
   trailingIcon?: IconName;
-  disabled?: boolean;
   accessibilityLabel?: string;
 }
 
@@ -22,7 +21,6 @@ export function Chip({
   selected = false,
   icon,
   trailingIcon,
-  disabled,
   accessibilityLabel = label,
 }: ChipProps) {
   const { colors } = useTheme();
@@ -31,7 +29,6 @@ export function Chip({
     <PressableScale
       accessibilityLabel={accessibilityLabel}
       aria-selected={selected}
-      disabled={disabled}
       onPress={() => onPress()}
       style={[
         styles.chip,

@@ -5,21 +5,28 @@ import { RADIUS } from "../../constants/layout";
 import { useTheme } from "../../contexts/ThemeContext";
 import { Icon, type IconName } from "./Icon";
 
+const TILE_SIZE = 44;
+
 interface IconTileProps {
   icon: IconName;
   tone?: Tone;
-  size?: number;
 }
 
-export function IconTile({ icon, tone = "primary", size = 44 }: IconTileProps) {
+export function IconTile({ icon, tone = "primary" }: IconTileProps) {
   const { foreground, background } = useTheme().colors.tones[tone];
   return (
-    <View style={[styles.tile, { width: size, height: size, backgroundColor: background }]}>
-      <Icon name={icon} size={size / 2} color={foreground} />
+    <View style={[styles.tile, { backgroundColor: background }]}>
+      <Icon name={icon} size={TILE_SIZE / 2} color={foreground} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { alignItems: "center", justifyContent: "center", borderRadius: RADIUS.control },
+  tile: {
+    width: TILE_SIZE,
+    height: TILE_SIZE,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: RADIUS.control,
+  },
 });

@@ -16,8 +16,6 @@ interface ListRowProps {
   /** Tone of the icon tile. */
   tone?: Tone;
   titleTone?: TextTone;
-  /** Replaces the icon tile. */
-  leading?: ReactNode;
   /** Replaces the chevron. It is outside the row's press target, so it can be a button. */
   trailing?: ReactNode;
   /** Rendered below the subtitle. */
@@ -34,7 +32,6 @@ export function ListRow({
   icon,
   tone,
   titleTone,
-  leading,
   trailing,
   children,
   onPress,
@@ -47,7 +44,7 @@ export function ListRow({
   const hasRoomForTile = !(useIsLargeText() && trailing);
   const content = (
     <>
-      {leading ?? (icon && hasRoomForTile && <IconTile icon={icon} tone={tone} />)}
+      {icon && hasRoomForTile && <IconTile icon={icon} tone={tone} />}
       <View style={styles.text}>
         <AppText variant="bodyStrong" tone={titleTone}>
           {title}

@@ -38,10 +38,6 @@ interface PictureCardProps {
   accessory?: ReactNode;
   selected?: boolean;
   onPress: () => void;
-  onLongPress?: () => void;
-  /** Defaults to the card's text. */
-  accessibilityLabel?: string;
-  testID?: string;
 }
 
 function renderPill(pill: PicturePill) {
@@ -58,8 +54,6 @@ export function PictureCard({
   accessory,
   selected = false,
   onPress,
-  accessibilityLabel,
-  ...pressableProps
 }: PictureCardProps) {
   const { colors } = useTheme();
   const isNarrow = useIsNarrow();
@@ -67,11 +61,10 @@ export function PictureCard({
   return (
     <FadeInView>
       <PressableScale
-        accessibilityLabel={accessibilityLabel ?? spokenParts.filter(Boolean).join(", ")}
+        accessibilityLabel={spokenParts.filter(Boolean).join(", ")}
         aria-selected={selected}
         onPress={() => onPress()}
         style={styles.card}
-        {...pressableProps}
       >
         <Landscape kind={landscape} />
         <CompactText>

@@ -17,10 +17,8 @@ interface ScreenProps {
   header?: ReactNode;
   /** Pinned below the content and above the keyboard. */
   footer?: ReactNode;
-  /** Wraps the content in a ScrollView. Leave it false around a virtualised list. */
+  /** Wraps the content in a padded ScrollView. Leave it false around a virtualised list. */
   scroll?: boolean;
-  /** Applies the screen margin and a 16 pt gap between children. Defaults to `scroll`. */
-  padded?: boolean;
   /** Safe-area edges to inset, besides the sides. A tab screen omits "bottom"; a full-screen map omits "top". */
   edges?: ("top" | "bottom")[];
   contentStyle?: StyleProp<ViewStyle>;
@@ -32,7 +30,6 @@ export function Screen({
   header,
   footer,
   scroll = false,
-  padded = scroll,
   edges = ["top", "bottom"],
   contentStyle,
   children,
@@ -42,8 +39,8 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const bottomInset = edges.includes("bottom") && !footer ? insets.bottom : 0;
   const contentStyles = [
-    padded && styles.padded,
-    { paddingBottom: bottomInset + (padded ? SPACING.xxl : 0) },
+    scroll && styles.padded,
+    { paddingBottom: bottomInset + (scroll ? SPACING.xxl : 0) },
     contentStyle,
   ];
 

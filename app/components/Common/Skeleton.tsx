@@ -1,5 +1,5 @@
 import { useEffect } from "react";
-import type { DimensionValue, StyleProp, ViewStyle } from "react-native";
+import type { DimensionValue } from "react-native";
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -16,15 +16,9 @@ interface SkeletonProps {
   width?: DimensionValue;
   height?: number;
   radius?: number;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function Skeleton({
-  width = "100%",
-  height = 16,
-  radius = RADIUS.control,
-  style,
-}: SkeletonProps) {
+export function Skeleton({ width = "100%", height = 16, radius = RADIUS.control }: SkeletonProps) {
   const { colors } = useTheme();
   const opacity = useSharedValue(1);
   useEffect(() => {
@@ -35,11 +29,7 @@ export function Skeleton({
   return (
     <Animated.View
       aria-hidden
-      style={[
-        { width, height, borderRadius: radius, backgroundColor: colors.border },
-        style,
-        pulseStyle,
-      ]}
+      style={[{ width, height, borderRadius: radius, backgroundColor: colors.border }, pulseStyle]}
     />
   );
 }

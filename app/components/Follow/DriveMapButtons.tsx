@@ -9,10 +9,10 @@ import { FloatingSafetyButton } from "./FloatingSafetyButton";
 interface DriveMapButtonsProps {
   /** The traveller has moved the map, which no longer tracks the position. */
   isCameraSuspended: boolean;
-  onRecentre: () => void;
+  onRecenter: () => void;
 }
 
-export function DriveMapButtons({ isCameraSuspended, onRecentre }: DriveMapButtonsProps) {
+export function DriveMapButtons({ isCameraSuspended, onRecenter }: DriveMapButtonsProps) {
   const { colors } = useTheme();
   const { isMuted, toggleMuted } = useVoice();
   const { isShort, isLandscape } = useFollowLayout();
@@ -36,7 +36,7 @@ export function DriveMapButtons({ isCameraSuspended, onRecentre }: DriveMapButto
         variant={isCameraSuspended ? "primary" : "floating"}
         size="large"
         color={isCameraSuspended ? undefined : colors.text}
-        onPress={onRecentre}
+        onPress={onRecenter}
       />
       <FloatingSafetyButton />
     </View>

@@ -77,7 +77,7 @@ export function FollowView({ trip }: FollowViewProps) {
 
   function startFollowing() {
     follow.startFollowing(trip.id);
-    mapCamera.recentre();
+    mapCamera.recenter();
   }
 
   const floatingArea = {
@@ -117,7 +117,7 @@ export function FollowView({ trip }: FollowViewProps) {
           mapButtons={
             <DriveMapButtons
               isCameraSuspended={mapCamera.isSuspended}
-              onRecentre={mapCamera.recentre}
+              onRecenter={mapCamera.recenter}
             />
           }
           onCardsLayout={(edge, height) =>

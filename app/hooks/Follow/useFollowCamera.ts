@@ -6,7 +6,7 @@ import type { MapCamera } from "../../services/MapView";
 /** Shows about 20 km ahead, and is within the zoom range that every download holds. */
 const DRIVING_ZOOM = 9.5;
 
-/** Tracks `center`, or fits `bounds` without one. A gesture suspends tracking until `recentre`. */
+/** Tracks `center`, or fits `bounds` without one. A gesture suspends tracking until `recenter`. */
 export function useFollowCamera(bounds: Bounds, center: LatLng | null) {
   const [{ requestId, isSuspended }, setState] = useState({ requestId: 0, isSuspended: false });
   const camera: MapCamera = center
@@ -16,6 +16,6 @@ export function useFollowCamera(bounds: Bounds, center: LatLng | null) {
     camera: isSuspended ? undefined : camera,
     isSuspended,
     suspendTracking: () => setState({ requestId, isSuspended: true }),
-    recentre: () => setState({ requestId: requestId + 1, isSuspended: false }),
+    recenter: () => setState({ requestId: requestId + 1, isSuspended: false }),
   };
 }
