@@ -77,6 +77,20 @@ test("starting a shared trip finishes the session of another trip", async () => 
   expect(location.isTracking()).toBe(true);
 });
 
+test("only the newer session stays active when a guest's joins the account's", async () => {
+  const account = await launchController();
+  await account.startTrip(OWN_TRIP);
+  const guest = await launchController();
+  const clock = jest.spyOn(Date, "now").mockReturnValue(account.getSession().startedAt + 1);
+  await guest.startTrip(SHARED_TRIP);
+  clock.mockRestore();
+  const [[key, text]] = await guest.keyValueStore.multiGet(await guest.keyValueStore.getAllKeys());
+  await account.keyValueStore.setItem(key, text);
+  const { getSession } = await launchController(account.keyValueStore);
+  expect(getSession(OWN_TRIP).state).toBe("finished");
+  expect(getSession(SHARED_TRIP).state).toBe("following");
+});
+
 test("removing the followed trip ends its session and the location updates", async () => {
   const { startTrip, getSession, sharedTrips, location, keyValueStore } = await launchController();
   await startTrip(SHARED_TRIP);

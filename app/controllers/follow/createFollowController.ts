@@ -86,6 +86,14 @@ export function createFollowController(dependencies: FollowDependencies) {
     updateActiveSession((session, route) => alignSession(route, session, Date.now()));
   }
 
+  /** A sign-in can add the guest's active session to an account that has one. */
+  function finishSupersededSessions() {
+    const activeSessions = Object.values(store.getState().sessions)
+      .filter((session) => session.state !== "finished")
+      .sort((first, second) => second.startedAt - first.startedAt);
+    for (const session of activeSessions.slice(1)) setSession(finishSession(session, Date.now()));
+  }
+
   function updateTracking() {
     tracker.setEnabled(findActiveSession(store.getState())?.state === "following");
   }
@@ -126,6 +134,7 @@ export function createFollowController(dependencies: FollowDependencies) {
     load,
     /** Every source of `trips` must be loaded first, or its sessions are removed. */
     start() {
+      finishSupersededSessions();
       handleTripChange();
       if (findActiveSession(store.getState())) openCatalog();
       const unsubscribeFromTrips = trips.store.subscribe(handleTripChange);
