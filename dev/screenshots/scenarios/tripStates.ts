@@ -32,7 +32,7 @@ export const scenarios: Scenario[] = [
     async run({ page, capture }) {
       await page.getByText("No trips yet").waitFor();
       await page.route(/:runQuery/, () => {});
-      await page.evaluate(() =>
+      await page.addInitScript(() =>
         Object.keys(localStorage)
           .filter((key) => key.includes("/syncCursors/"))
           .forEach((key) => localStorage.removeItem(key)),
