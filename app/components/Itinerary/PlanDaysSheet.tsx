@@ -40,7 +40,7 @@ export function PlanDaysSheet({
     <View>
       <ListRow
         title="Start date"
-        subtitle={`${startDate} · leaving at ${formatClockTime(trip.departureTime)}`}
+        subtitle={`${startDate} · ${formatClockTime(trip.departureTime)}`}
         icon="calendar-outline"
         tone="primary"
         onPress={() => runAfterClose(() => setIsEditingDates(true))}
