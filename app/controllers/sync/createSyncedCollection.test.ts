@@ -88,6 +88,22 @@ test("a lost reply followed by another edit makes no copy", async () => {
   expect(listServerTitles()).toEqual(["Gibb in May"]);
 });
 
+test("a change that waited for a pending edit is fetched once that edit is sent", async () => {
+  const { id } = await createTrip("Gibb");
+  const secondPhone = await launchSecondPhone();
+  phone.setOnline(false);
+  await phone.itineraries.applyDerivedEdit(id, (trip) => ({ ...trip, totalKm: 700 }));
+  await secondPhone.itineraries.deleteTrip(id);
+  await jest.runAllTimersAsync();
+
+  // The push loses its reply, so the pull finds the edit still pending.
+  phone.lostReplyCount = 1;
+  phone.setOnline(true);
+  await jest.runAllTimersAsync();
+
+  expect(listTitles(phone)).toEqual([]);
+});
+
 test("a rejected operation does not block the next", async () => {
   jest.spyOn(server, "write").mockImplementationOnce(() => {
     throw new BackendError("failed-precondition", "itinerary_limit");

@@ -41,6 +41,8 @@ export function createSyncedCollection<Value extends { id: string }>(
   const cursors = storage.openRecords("syncCursors", z.number());
   const pullTask = createNetworkTask(dependencies, pullChanges);
   const runExclusive = createMutex();
+  /** Records whose change on the server was skipped because they had a pending edit. */
+  const deferredIds = new Set<string>();
   let cursor = 0;
 
   async function commitAndEnqueue(changes: [string, LocalRecord<Value>][]) {
@@ -86,6 +88,7 @@ export function createSyncedCollection<Value extends { id: string }>(
       if (replica.getLocal(id) !== sent) return;
       await replica.commit([[id, { ...sent, revision: result.revision, pendingEdit: null }]]);
     });
+    if (deferredIds.delete(id)) pullTask.scheduleRun();
     // A deletion can free the quota that another record was refused for.
     if (sent.record === null) await syncQueue.retryRejected();
   }
@@ -98,6 +101,7 @@ export function createSyncedCollection<Value extends { id: string }>(
       nextCursor = Math.max(nextCursor, syncedAt + 1);
       const local = replica.getLocal(id);
       if (!isUnreadable && local && local.revision >= revision) continue;
+      if (local?.pendingEdit) deferredIds.add(id);
       // The cursor stays, so that the change comes again after an app update or the pending push.
       if (isUnreadable || local?.pendingEdit) firstDeferredAt = Math.min(firstDeferredAt, syncedAt);
       else accepted.push([id, { record, revision, pendingEdit: null }]);
