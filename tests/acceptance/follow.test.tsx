@@ -105,6 +105,21 @@ test("the journal entry after a drive has the km driven", async () => {
   expect(await screen.findByDisplayValue("120")).toBeOnTheScreen();
 });
 
+test("starting over forgets the progress only after a confirmation", async () => {
+  const device = await renderDrive();
+  await sendFixAtKm(device, 0);
+  await sendFixAtKm(device, 120);
+  await pressButton("Pause");
+  await pressButton("Finish");
+  await pressButton("Done");
+  await pressButton("Follow");
+
+  await pressButton("Forget progress and start over");
+  await pressButton("Start over");
+
+  await waitFor(() => expect(screen.queryByText("Forget progress and start over")).toBeNull());
+});
+
 test("a map gesture suspends tracking until Recentre", async () => {
   const device = await renderDrive();
   await sendFixAtKm(device, 100);

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import type { FollowRoute } from "../../../domain/follow/followRoute";
@@ -12,6 +13,7 @@ import { useNow } from "../../hooks/Common/useNow";
 import { useLocationAccess } from "../../hooks/Location/useLocationAccess";
 import { AppText } from "../Common/AppText";
 import { Button } from "../Common/Button";
+import { ConfirmDialog } from "../Common/ConfirmDialog";
 import { Notice } from "../Common/Notice";
 import { StatRow } from "../Common/StatRow";
 import { Tag } from "../Common/Tag";
@@ -38,6 +40,7 @@ export function StartPanel({ route, progress, isContinuation, onStart }: StartPa
   const { location, reportError } = useServices();
   const access = useLocationAccess();
   const now = useNow();
+  const [isConfirmingReset, setIsConfirmingReset] = useState(false);
   const activeTripId = useStore(follow.store, (state) => findActiveSession(state)?.itineraryId);
   const activeTrip = activeTripId ? trips.getTrip(activeTripId) : undefined;
   const summary = summarizeProgress(route, progress, now);
@@ -50,6 +53,11 @@ export function StartPanel({ route, progress, isContinuation, onStart }: StartPa
   async function startTrip() {
     if (access === "undetermined") await location.requestAccess().catch(reportError);
     onStart();
+  }
+
+  function resetProgress() {
+    setIsConfirmingReset(false);
+    void follow.resetProgress(trip.id);
   }
 
   return (
@@ -101,10 +109,19 @@ export function StartPanel({ route, progress, isContinuation, onStart }: StartPa
           icon="refresh"
           variant="plain"
           size="large"
-          onPress={() => follow.resetProgress(trip.id)}
+          onPress={() => setIsConfirmingReset(true)}
           style={styles.reset}
         />
       )}
+      <ConfirmDialog
+        visible={isConfirmingReset}
+        destructive
+        title="Start this trip over?"
+        message="The stops you've passed come back, and you start again from the first."
+        confirmLabel="Start over"
+        onConfirm={resetProgress}
+        onCancel={() => setIsConfirmingReset(false)}
+      />
     </FollowPanel>
   );
 }
