@@ -16,7 +16,8 @@ import { ITINERARY_LIMIT_REASON } from "../../domain/schemas/itinerary";
 import { recordActiveDayContract } from "../../domain/schemas/profile";
 import { createUserDocument } from "../../functions/src/accounts/createUserDocument";
 import { createMember, readDocument } from "../support/signIn";
-import { createEdit, retryRequest, Traveller, updateRecord } from "../support/simulation/Traveller";
+import { createEdit, Traveller, updateRecord } from "../support/simulation/Traveller";
+import { retryRequest } from "../support/retryRequest";
 
 const TRAVELLER_COUNT = Number(process.env.CONCURRENCY_TRAVELLER_COUNT ?? 10);
 const REFERRER_COUNT = Math.ceil(TRAVELLER_COUNT / 5);

@@ -2,6 +2,7 @@ import { createAccount, setEntitlement } from "../../dev/stack/accounts";
 import { saveItineraryContract } from "../../domain/schemas/itinerary";
 import { callFunction } from "../support/callFunction";
 import { createEdit, createEmptyTrip, deleteTrip, saveTrip } from "../support/itineraryCalls";
+import { retryRequest } from "../support/retryRequest";
 
 async function createAccountWithTrips(tripCount, options = {}) {
   const account = await createAccount(options);
@@ -20,7 +21,10 @@ test("a free account's third trip is refused", async () => {
 
 test("concurrent creations store two trips on a free account", async () => {
   const account = await createAccount();
-  const results = await Promise.allSettled(Array.from({ length: 5 }, () => saveTrip(account)));
+  const writes = Array.from({ length: 5 }, () => ({ trip: createEmptyTrip(), edit: createEdit() }));
+  const results = await Promise.allSettled(
+    writes.map(({ trip, edit }) => retryRequest(() => saveTrip(account, trip, edit))),
+  );
   expect(results.filter(({ status }) => status === "fulfilled")).toHaveLength(2);
 });
 

@@ -15,6 +15,7 @@ import {
   STATION,
   TURNOFF,
 } from "../support/syntheticCatalog";
+import { retryRequest } from "../support/retryRequest";
 
 // Each test has a project of its own, where no trigger runs, so it calls the triggers' handlers.
 
@@ -162,7 +163,7 @@ describe("a console edit", () => {
     await Promise.all(
       ["A", "B", "C"].map(async (name) => {
         await firestore.doc(`places/${name}`).set({ ...NEW_PLACE, name });
-        await rebuildCatalog(firestore);
+        await retryRequest(() => rebuildCatalog(firestore));
       }),
     );
     expect(await listPlaceNames()).toEqual(["A", "B", "C", "One", "Two"]);

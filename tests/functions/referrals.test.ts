@@ -11,6 +11,7 @@ import {
   signInByEmail,
   verifyCode,
 } from "../support/signIn";
+import { retryRequest } from "../support/retryRequest";
 
 async function createReferral() {
   const referrer = await createMember();
@@ -63,7 +64,9 @@ test("a new day starts at midnight in Brisbane", async () => {
 
 test("concurrent calls count one day", async () => {
   const { referee } = await createReferral();
-  await Promise.all([1, 2, 3].map(() => recordActiveDays(referee.userId, 1, 1)));
+  await Promise.all(
+    [1, 2, 3].map(() => retryRequest(() => recordActiveDays(referee.userId, 1, 1))),
+  );
   expect(await readActiveDays(referee.userId)).toBe(1);
 });
 

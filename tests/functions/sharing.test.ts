@@ -12,6 +12,7 @@ import {
 import { writeTombstone } from "../../functions/src/accounts/deletedAccounts";
 import { callFunction, getFunctionUrl } from "../support/callFunction";
 import { createEdit, deleteTrip, saveTrip } from "../support/itineraryCalls";
+import { retryRequest } from "../support/retryRequest";
 
 const LINK_ENDED = { httpStatus: 404, details: { reason: "link_ended" } };
 const UNKNOWN_TOKEN = "a".repeat(43);
@@ -45,7 +46,9 @@ describe("createShareToken", () => {
   test("returns one token to concurrent calls", async () => {
     const owner = await createAccount();
     const trip = await storeTrip(owner.userId);
-    const tokens = await Promise.all([createToken(owner, trip), createToken(owner, trip)]);
+    const tokens = await Promise.all(
+      [1, 2].map(() => retryRequest(() => createToken(owner, trip))),
+    );
     expect(tokens[0]).toBe(tokens[1]);
   });
 

@@ -2,7 +2,6 @@ import { deleteApp } from "firebase/app";
 import { inMemoryPersistence, signInWithCustomToken } from "firebase/auth";
 import { createItineraryRemoteCollection } from "../../../app/services/createItineraryRemoteCollection";
 import { createOwnerRemoteCollection } from "../../../app/services/RemoteCollection";
-import { BackendError, runRequest } from "../../../app/services/runRequest";
 import { connectEmulators } from "../../../dev/connectEmulators";
 import { LOOPBACK_HOST } from "../../../dev/ports";
 import type { TestAccount } from "../../../dev/stack/accounts";
@@ -10,22 +9,10 @@ import { PORTS } from "../../../dev/stack/settings";
 import { createId } from "../../../domain/createId";
 import { journalEntrySchema } from "../../../domain/schemas/journal";
 import * as deployedFunctions from "../../../functions/src/index";
-
-const MAX_ATTEMPT_COUNT = 10;
+import { retryRequest } from "../retryRequest";
 
 export function createEdit(baseRevision = 0) {
   return { branchId: createId(), sequence: 1, baseRevision };
-}
-
-/** Repeats a request after a transient error, as the sync queue does. */
-export async function retryRequest(sendRequest, attemptCount = 1) {
-  try {
-    return await runRequest(sendRequest);
-  } catch (error) {
-    const isTransient = error instanceof BackendError && !error.isRejection;
-    if (!isTransient || attemptCount === MAX_ATTEMPT_COUNT) throw error;
-    return retryRequest(sendRequest, attemptCount + 1);
-  }
 }
 
 /** Applies `update` to `base`, and again to the stored record after each conflict. */
