@@ -2,7 +2,7 @@ import type { Preview, PreviewOptions } from "../browser/openPreview";
 
 export interface ScenarioContext extends Preview {
   /** Saves the screen as `<scenario name>-<state>-<width>-<theme>.png`. */
-  capture(state: string): Promise<void>;
+  captureScreen(state: string): Promise<void>;
 }
 
 /** One visit to the app. Each file in scenarios/ exports `scenarios: Scenario[]`. */

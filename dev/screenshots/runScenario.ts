@@ -39,7 +39,7 @@ export async function runScenario(
     console.log(`screenshots/${fileName}`);
   }
 
-  async function capture(state: string) {
+  async function captureScreen(state: string) {
     await page.waitForTimeout(ANIMATION_DURATION_MS);
     await page.locator('[data-map-idle="false"]:visible').first().waitFor({ state: "hidden" });
     await saveScreen(state);
@@ -49,7 +49,7 @@ export async function runScenario(
     // A reload before the token is exchanged would open the app signed out.
     if (preview.account)
       await page.waitForFunction(() => document.querySelector("#root [role=button]"));
-    await scenario.run({ ...preview, capture });
+    await scenario.run({ ...preview, captureScreen });
     if (pageErrors.length > 0) throw pageErrors[0];
     return true;
   } catch (error) {

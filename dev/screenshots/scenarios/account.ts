@@ -35,38 +35,38 @@ export const scenarios: Scenario[] = [
   {
     name: "account-sign-in",
     account: null,
-    async run({ page, capture }) {
+    async run({ page, captureScreen }) {
       await page.getByLabel("Your e-mail").waitFor();
-      await capture("start");
+      await captureScreen("start");
       await pressButton(page, "Have a referral code?");
       await page.getByLabel("Referral code", { exact: true }).fill("ACDE FGHJ");
-      await capture("referral");
+      await captureScreen("referral");
       await pressButton(page, "Use this code");
       const email = createUniqueEmail();
       await page.getByLabel("Your e-mail").fill(email);
       await pressButton(page, "E-mail me a sign-in link");
       await page.getByText("We don't know that referral code").waitFor();
-      await capture("refused");
+      await captureScreen("refused");
       await pressButton(page, /^Referral code/);
       await pressButton(page, "Remove code");
       const { link } = await requestSignInMail(page, email);
       await page.getByLabel("Sign-in code").fill("0000 0000");
       await pressButton(page, "Sign in");
       await page.getByText("That code isn't right").waitFor();
-      await capture("wrong-code");
+      await captureScreen("wrong-code");
       await page.goto(link);
-      await capture("web-landing");
+      await captureScreen("web-landing");
       await page.goto(`${getFunctionUrl("links")}/privacy`);
-      await capture("web-privacy");
+      await captureScreen("web-privacy");
       await page.goto("about:blank");
       await page.setContent((await waitForMail(email)).html ?? "");
-      await capture("mail");
+      await captureScreen("mail");
     },
   },
   {
     name: "account-guest",
     account: null,
-    async run({ page, capture }) {
+    async run({ page, captureScreen }) {
       await pressButton(page, "Not now");
       for (const title of ["Gibb", "Tanami"]) {
         await pressButton(page, "New trip");
@@ -76,21 +76,21 @@ export const scenarios: Scenario[] = [
       }
       await pressButton(page, "New trip");
       await page.getByText("Sign in to get Premium").waitFor();
-      await capture("paywall");
+      await captureScreen("paywall");
       await pressButton(page, "Close");
       await page.getByRole("tab", { name: "Profile" }).click();
-      await capture("profile");
+      await captureScreen("profile");
       await page.evaluate(() =>
         document.querySelector<HTMLElement>("[data-testid=dev-controls-tab]")?.click(),
       );
-      await capture("dev-controls");
+      await captureScreen("dev-controls");
     },
   },
   {
     name: "account-profile",
-    async run({ page, account, capture }) {
+    async run({ page, account, captureScreen }) {
       await openProfile(page);
-      await capture("new");
+      await captureScreen("new");
       await seedReferrals(account?.userId);
       await page.evaluate(() =>
         window.preview.services.billing.setPremium(true, Date.UTC(2030, 5, 7)),
@@ -98,71 +98,71 @@ export const scenarios: Scenario[] = [
       await page.getByRole("tab", { name: "Trips" }).click();
       await openProfile(page);
       await page.getByText("Founding Referrer", { exact: true }).waitFor();
-      await capture("referrer");
+      await captureScreen("referrer");
       await page.context().setOffline(true);
       await pressButton(page, "Edit name");
-      await capture("name");
+      await captureScreen("name");
       await pressButton(page, "Save");
       await page.getByText("Delete account").scrollIntoViewIfNeeded();
-      await capture("settings");
+      await captureScreen("settings");
       await page.getByText("Data credits").click();
-      await capture("credits");
+      await captureScreen("credits");
       await pressButton(page, "Close");
       await page.getByText("Sign out").click();
-      await capture("sign-out");
+      await captureScreen("sign-out");
       await pressButton(page, "Stay signed in");
       await page.getByText("Delete account").click();
       await page.getByRole("checkbox").click();
       await pressButton(page, "Delete for good");
       await page.getByText("Couldn't finish deleting").waitFor();
-      await capture("delete");
+      await captureScreen("delete");
     },
   },
   {
     name: "account-paywall",
-    async run({ page, account, capture }) {
+    async run({ page, account, captureScreen }) {
       if (!account) throw new Error("The scenario requires an account.");
       await page.getByRole("tab", { name: "Trips" }).waitFor();
       for (const title of ["Gibb", "Tanami"]) await storeTrip(account.userId, { title });
       await page.reload();
       await page.getByText("Tanami").waitFor();
       await pressButton(page, "New trip");
-      await capture("trip-limit");
+      await captureScreen("trip-limit");
       await page.context().setOffline(true);
-      await capture("offline");
+      await captureScreen("offline");
       await page.context().setOffline(false);
       await pressButton(page, "Close");
       await openProfile(page);
       await setBilling(page, { outcome: "unavailable", delayMs: 0 });
       await pressButton(page, "See Premium");
-      await capture("not-on-sale");
+      await captureScreen("not-on-sale");
       await pressButton(page, "Close");
       await setBilling(page, { outcome: "failed", delayMs: 0 });
       await pressButton(page, "See Premium");
-      await capture("plans");
+      await captureScreen("plans");
       await pressButton(page, /^Subscribe/);
-      await capture("failed");
+      await captureScreen("failed");
       for (const outcome of ["cancelled", "pending"] as const) {
         await setBilling(page, { outcome, delayMs: 0 });
         await pressButton(page, /^Subscribe/);
-        await capture(outcome);
+        await captureScreen(outcome);
       }
       await setBilling(page, { outcome: "purchased", delayMs: 3_000 });
       await pressButton(page, /^Subscribe/);
-      await capture("purchasing");
+      await captureScreen("purchasing");
       await page.getByText("Welcome to Premium").waitFor();
-      await capture("success");
+      await captureScreen("success");
     },
   },
   {
     name: "account-expired",
-    async run({ page, capture }) {
+    async run({ page, captureScreen }) {
       await page.getByText("No trips yet").waitFor();
       await page.evaluate(() => window.preview.services.firebase.auth.signOut());
       await page.getByText("Sign in again").waitFor();
-      await capture("trips");
+      await captureScreen("trips");
       await page.getByRole("tab", { name: "Profile" }).click();
-      await capture("profile");
+      await captureScreen("profile");
     },
   },
 ];

@@ -28,14 +28,14 @@ async function openDownloadsScreen(page: Page) {
 export const scenarios: Scenario[] = [
   {
     name: "downloads-empty",
-    async run({ page, capture }) {
+    async run({ page, captureScreen }) {
       await openDownloadsScreen(page);
-      await capture("screen");
+      await captureScreen("screen");
     },
   },
   {
     name: "downloads",
-    async run({ page, account, capture }) {
+    async run({ page, account, captureScreen }) {
       const userId = account?.userId ?? "";
       await storeTrip(userId, { title: "Across the Tanami", stops: CROSSING_STOPS });
       await storeTrip(userId, { stops: WINTER_STOPS, startDate: "2027-06-07" });
@@ -43,57 +43,57 @@ export const scenarios: Scenario[] = [
       await page.getByText(/^\d{3} km$/).waitFor();
       await page.getByText("Winter run north").click();
       await pressButton(page, "Download offline");
-      await capture("offer");
+      await captureScreen("offer");
 
       await configureMaps(page, { outcome: "map_service" });
       await pressButton(page, "Download");
       await waitForSheetText(page, "The download didn't finish");
-      await capture("failed");
+      await captureScreen("failed");
 
       await configureMaps(page, { outcome: "stall" });
       await pressButton(page, "Try again");
       await waitForSheetText(page, /Downloading [1-9]/);
-      await capture("progress");
+      await captureScreen("progress");
       await page.context().setOffline(true);
       await waitForSheetText(page, "Waiting for signal");
-      await capture("queued");
+      await captureScreen("queued");
 
       await configureMaps(page, { outcome: "complete", delayMs: 0 });
       await page.context().setOffline(false);
       await waitForSheetText(page, "Ready offline");
-      await capture("ready");
+      await captureScreen("ready");
       await pressButton(page, "Done");
-      await capture("editor-ready");
+      await captureScreen("editor-ready");
       await pressButton(page, "Follow");
       await page.getByTestId("follow-screen").waitFor();
-      await capture("follow");
+      await captureScreen("follow");
       await pressButton(page, "Back");
 
       await pressButton(page, "More for Winter run north");
       await pressButton(page, "Reverse the trip");
       await page.getByText("Trip changed. Download it again").waitFor();
-      await capture("editor-stale");
+      await captureScreen("editor-stale");
       await pressButton(page, /^Download offline/);
-      await capture("stale");
+      await captureScreen("stale");
       await pressButton(page, "Close");
       await pressButton(page, "Back");
-      await capture("trips");
+      await captureScreen("trips");
 
       await page.evaluate(() => {
         window.preview.services.fileStore.getFreeBytes = () => Promise.resolve(620_000_000);
       });
       await page.getByText("Across the Tanami").click();
       await pressButton(page, "Download offline");
-      await capture("free-limit");
+      await captureScreen("free-limit");
       await page.evaluate(() => window.preview.services.billing.setPremium(true));
       await page.getByRole("button", { name: "Download", exact: true }).waitFor();
-      await capture("low-space");
+      await captureScreen("low-space");
       await configureMaps(page, { outcome: "stall" });
       await pressButton(page, "Download");
       await pressButton(page, "Close");
       await pressButton(page, "Back");
       await openDownloadsScreen(page);
-      await capture("screen");
+      await captureScreen("screen");
     },
   },
 ];

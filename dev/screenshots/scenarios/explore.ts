@@ -37,35 +37,35 @@ function scrollToText(page: Page, text: string | RegExp) {
 export const scenarios: Scenario[] = [
   {
     name: "explore",
-    async run({ page, capture }) {
+    async run({ page, captureScreen }) {
       await openExplore(page);
       await page
         .getByRole("button", { name: /on the map$/ })
         .first()
         .waitFor();
       await waitForMap(page);
-      await capture("filled");
+      await captureScreen("filled");
       await page
         .getByRole("button", { name: /on the map$/ })
         .first()
         .click();
-      await capture("selected");
+      await captureScreen("selected");
       await pressButton(page, "Vehicle");
-      await capture("filter");
+      await captureScreen("filter");
       await pressButton(page, "4WD");
       await pressButton(page, "Show more or less of the map");
-      await capture("list");
+      await captureScreen("list");
       await pressButton(page, "Show more or less of the map");
       await page.context().setOffline(true);
-      await capture("offline");
+      await captureScreen("offline");
       await chooseFilter(page, "Region", "Tasmania");
       await chooseFilter(page, "Days", "Up to 3 days");
-      await capture("no-match");
+      await captureScreen("no-match");
     },
   },
   {
     name: "explore-uncached",
-    async run({ page, capture }) {
+    async run({ page, captureScreen }) {
       await page.getByRole("tab", { name: "Explore" }).waitFor();
       await page.route(ROUTE_QUERY_URL, () => {});
       await page.evaluate(() =>
@@ -73,44 +73,44 @@ export const scenarios: Scenario[] = [
       );
       await page.reload();
       await openExplore(page);
-      await capture("loading");
+      await captureScreen("loading");
       await page.route(ROUTE_QUERY_URL, (route) => route.abort());
       await page.reload();
       await openExplore(page);
       await page.getByText("Routes didn't load").waitFor();
-      await capture("error");
+      await captureScreen("error");
       await page.context().setOffline(true);
-      await capture("offline");
+      await captureScreen("offline");
     },
   },
   {
     name: "route",
-    async run({ page, capture }) {
+    async run({ page, captureScreen }) {
       await openRoute(page, "South Australia", "Oodnadatta Track");
-      await capture("overview");
+      await captureScreen("overview");
       await pressButton(page, "Show more or less of the map");
-      await capture("expanded");
+      await captureScreen("expanded");
       for (const heading of ["The road", "Stops", "Local tips", "Road reports"]) {
         await scrollToText(page, heading);
-        await capture(heading.toLowerCase().replace(" ", "-"));
+        await captureScreen(heading.toLowerCase().replace(" ", "-"));
       }
     },
   },
   {
     name: "route-locked",
-    async run({ page, capture }) {
+    async run({ page, captureScreen }) {
       await openRoute(page, "Queensland", "Cape York");
-      await capture("overview");
+      await captureScreen("overview");
       await pressButton(page, "Show more or less of the map");
-      await capture("expanded");
+      await captureScreen("expanded");
       await scrollToText(page, "River crossing");
-      await capture("guide");
+      await captureScreen("guide");
     },
   },
   {
     name: "route-premium",
     account: "premium",
-    async run({ page, capture }) {
+    async run({ page, captureScreen }) {
       await page.route(/:batchGet/, (route) =>
         route.request().postData()?.includes("curatedRouteDetails")
           ? route.abort()
@@ -119,17 +119,17 @@ export const scenarios: Scenario[] = [
       await openRoute(page, "Queensland", "Cape York");
       await page.getByText("Stops and tips didn't load").waitFor();
       await pressButton(page, "Show more or less of the map");
-      await capture("expanded");
+      await captureScreen("expanded");
       await scrollToText(page, "River crossing");
-      await capture("error");
+      await captureScreen("error");
       await page.context().setOffline(true);
       await page.getByText("Stops and tips need signal").waitFor();
-      await capture("offline");
+      await captureScreen("offline");
     },
   },
   {
     name: "route-unlisted",
-    async run({ page, capture }) {
+    async run({ page, captureScreen }) {
       await openRoute(page, "South Australia", "Oodnadatta Track");
       await page.route(ROUTE_QUERY_URL, (route) => route.abort());
       await page.reload();
@@ -138,11 +138,11 @@ export const scenarios: Scenario[] = [
       await page.route(ROUTE_QUERY_URL, (route) => route.fulfill({ json: EMPTY_QUERY_RESPONSE }));
       await page.context().setOffline(false);
       await page.getByText("This route is no longer listed").waitFor();
-      await capture("detail");
+      await captureScreen("detail");
       await page.reload();
       await openExplore(page);
       await page.getByText("No routes yet").waitFor();
-      await capture("explore");
+      await captureScreen("explore");
     },
   },
 ];

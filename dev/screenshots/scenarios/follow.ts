@@ -62,46 +62,46 @@ export const scenarios: Scenario[] = [
   {
     name: "follow-drive",
     async run(context) {
-      const { page, capture } = context;
+      const { page, captureScreen } = context;
       await openRoutedFollow(context);
-      await capture("before-start");
+      await captureScreen("before-start");
       await pressButton(page, /^Weather/);
-      await capture("weather");
+      await captureScreen("weather");
       await pressButton(page, /^Weather/);
       await pressButton(page, "Start");
-      await capture("no-fix");
+      await captureScreen("no-fix");
       await moveToKm(page, 274);
-      await capture("last-fuel");
+      await captureScreen("last-fuel");
       await moveToKm(page, 230);
       await moveToKm(page, 231);
       await page.getByTestId("next-stop-card").click();
-      await capture("expanded");
+      await captureScreen("expanded");
       await page.getByTestId("next-stop-card").click();
       await pressButton(page, "Skip stop");
-      await capture("skip");
+      await captureScreen("skip");
       await pressButton(page, "Cancel");
       await moveToKm(page, 400, true);
-      await capture("off-route");
+      await captureScreen("off-route");
       await moveToKm(page, 420);
       await pressButton(page, "More options");
-      await capture("options");
+      await captureScreen("options");
       await pressButton(page, "Close");
       await pressButton(page, "Pause");
-      await capture("paused");
+      await captureScreen("paused");
       await pressButton(page, "Finish");
-      await capture("finished");
+      await captureScreen("finished");
       await pressButton(page, "Done");
       await pressButton(page, "Follow");
-      await capture("next-day");
+      await captureScreen("next-day");
       await pressButton(page, "Start");
       await moveToKm(page, 2_000);
-      await capture("arrived");
+      await captureScreen("arrived");
     },
   },
   {
     name: "follow-landscape",
     async run(context) {
-      const { page, capture } = context;
+      const { page, captureScreen } = context;
       await openRoutedFollow(context);
       const { width = 0, height = 0 } = page.viewportSize() ?? {};
       await page.setViewportSize({ width: height, height: width });
@@ -109,27 +109,27 @@ export const scenarios: Scenario[] = [
       const insets = { top: 0, left: sideInset, right: sideInset, bottom: sideInset && 21 };
       const devTools = await page.context().newCDPSession(page);
       await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets });
-      await capture("before-start");
+      await captureScreen("before-start");
       await pressButton(page, /^Weather/);
-      await capture("weather");
+      await captureScreen("weather");
       await pressButton(page, "Start");
       await moveToKm(page, 274);
-      await capture("last-fuel");
+      await captureScreen("last-fuel");
     },
   },
   {
     name: "follow-degraded",
     async run(context) {
-      const { page, capture } = context;
+      const { page, captureScreen } = context;
       await openEditor(context, [TOWNS.marree, TOWNS.williamCreek], true);
       await page.evaluate(() => window.preview.services.location.setAccess("denied"));
       await pressButton(page, "Follow");
-      await capture("denied");
+      await captureScreen("denied");
       await pressButton(page, /^Weather/);
-      await capture("weather-offline");
+      await captureScreen("weather-offline");
       await pressButton(page, /^Weather/);
       await pressButton(page, "Start");
-      await capture("denied-under-way");
+      await captureScreen("denied-under-way");
       await page.evaluate(() => window.preview.services.location.setAccess("granted"));
       await page.evaluate(() =>
         window.preview.services.location.emitFix({
@@ -138,17 +138,17 @@ export const scenarios: Scenario[] = [
           timestamp: Date.now() - 600_000,
         }),
       );
-      await capture("old-position");
+      await captureScreen("old-position");
       await pressButton(page, "More options");
       await pressButton(page, "Leave the map");
       await pressButton(page, "Back");
-      await capture("resume-banner");
+      await captureScreen("resume-banner");
     },
   },
   {
     name: "follow-banners",
     async run(context) {
-      const { page, capture } = context;
+      const { page, captureScreen } = context;
       await openEditor(context, [HOME_VALLEY, TOWNS.kununurra]);
       await page
         .getByTestId("trip-totals")
@@ -169,11 +169,11 @@ export const scenarios: Scenario[] = [
       await page.getByText(/river warning/).waitFor();
       await pressButton(page, "Start");
       await page.getByText("Location didn't start").waitFor();
-      await capture("tracking-failure");
+      await captureScreen("tracking-failure");
       await pressButton(page, /Location didn't start/);
       await emitFix(page, HOME_VALLEY);
       await page.getByText("Notifications are off").waitFor();
-      await capture("notifications-off");
+      await captureScreen("notifications-off");
       await pressButton(page, /Notifications are off/);
       await emitFix(page, PENTECOST_APPROACH);
       await page
@@ -181,11 +181,11 @@ export const scenarios: Scenario[] = [
         .getByText(/^River crossing/)
         .first()
         .waitFor();
-      await capture("river");
+      await captureScreen("river");
       await moveToKm(page, 40);
       for (const km of [39, 38, 37]) await moveToKm(page, km);
       await page.getByText(/^Heading away from/).waitFor();
-      await capture("wrong-way");
+      await captureScreen("wrong-way");
     },
   },
 ];

@@ -24,16 +24,16 @@ async function addPhotos(page: Page, count: number) {
 export const scenarios: Scenario[] = [
   {
     name: "journal",
-    async run({ page, account, capture }) {
+    async run({ page, account, captureScreen }) {
       await page.getByText("No trips yet").waitFor();
       const userId = account?.userId ?? "";
       const trip = await storeTrip(userId);
       await openJournal(page);
-      await capture("empty");
+      await captureScreen("empty");
       await pressButton(page, "New entry");
       await page.getByLabel("Distance driven").fill("2 days");
       await pressButton(page, "Save entry");
-      await capture("invalid");
+      await captureScreen("invalid");
       await page.getByLabel("Distance driven").fill("205.5");
       await page.getByLabel("Note").fill(NOTE);
       await addPhotos(page, 8);
@@ -44,50 +44,50 @@ export const scenarios: Scenario[] = [
       await storeEntries(userId, [createJournalEntry({ itineraryId: trip.id, date, photoKeys })]);
       await openJournal(page);
       await page.getByText("Emus at the creek.").waitFor();
-      await capture("draft");
+      await captureScreen("draft");
       await pressButton(page, /Unfinished entry/);
-      await capture("entry");
+      await captureScreen("entry");
       await pressButton(page, "Photo 2");
-      await capture("viewer");
+      await captureScreen("viewer");
       await pressButton(page, "Close photo");
 
       await page.context().setOffline(true);
       await pressButton(page, "Save entry");
       await page.getByText(/will upload when/).waitFor();
-      await capture("offline");
+      await captureScreen("offline");
       await page.evaluate(() =>
         window.preview.services.mediaStore.settings.setState({ failureMode: "alternate" }),
       );
       await page.context().setOffline(false);
       await page.getByText(/not uploaded yet/).waitFor();
-      await capture("failed");
+      await captureScreen("failed");
       await pressButton(page, "Photo 1, not on this phone");
-      await capture("absent");
+      await captureScreen("absent");
       await pressButton(page, "Close photo");
       await pressButton(page, "Back");
       await pressButton(page, "More for Winter run north");
       await pressButton(page, "Delete");
-      await capture("delete-trip");
+      await captureScreen("delete-trip");
     },
   },
   {
     name: "journal-refusals",
-    async run({ page, account, capture }) {
+    async run({ page, account, captureScreen }) {
       await page.getByText("No trips yet").waitFor();
       const entry = createJournalEntry({ tripTitle: "The Kimberley" });
       await storeEntries(account?.userId ?? "", [entry]);
       await storeTrip(account?.userId ?? "");
       await page.reload();
       await page.getByText(/^Journal kept/).waitFor();
-      await capture("orphan-notice");
+      await captureScreen("orphan-notice");
       await pressButton(page, /Journal kept/);
-      await capture("orphan");
+      await captureScreen("orphan");
 
       await pressButton(page, "New entry");
       await addPhotos(page, 21);
       await page.getByText("An entry holds 20 photos").waitFor();
       await pressButton(page, "Camera");
-      await capture("limit");
+      await captureScreen("limit");
       await pressButton(page, "Save entry");
 
       await pressButton(page, "New entry");
@@ -96,13 +96,13 @@ export const scenarios: Scenario[] = [
         photoPicker.pickPhotos = () => Promise.resolve("denied");
       });
       await pressButton(page, "Camera");
-      await capture("denied");
+      await captureScreen("denied");
       await page.evaluate(() => {
         const { fileStore } = window.preview.services;
         fileStore.getFreeBytes = () => Promise.resolve(0);
       });
       await pressButton(page, "Camera");
-      await capture("disk-full");
+      await captureScreen("disk-full");
     },
   },
 ];

@@ -54,89 +54,89 @@ async function relaunchWithoutPlaces(page: Page, handle: (route: Route) => unkno
 export const scenarios: Scenario[] = [
   {
     name: "search-anywhere",
-    async run({ page, capture }) {
+    async run({ page, captureScreen }) {
       await openFromExplore(page);
       await page.getByText("Works without signal").waitFor();
-      await capture("idle");
+      await captureScreen("idle");
       await typeQuery(page, "kings c");
-      await capture("results");
+      await captureScreen("results");
       await pressButton(page, /^Add Kings Canyon$/);
-      await capture("no-trip");
+      await captureScreen("no-trip");
       await pressButton(page, "Close");
       await typeQuery(page, "29.2° S, 137.4° E");
-      await capture("coordinates");
+      await captureScreen("coordinates");
       await typeQuery(page, "zzzq");
-      await capture("no-match");
+      await captureScreen("no-match");
       await typeQuery(page, "katherine");
       await pressButton(page, "Free camp");
-      await capture("around-town");
+      await captureScreen("around-town");
       await pressButton(page, "Filters");
       await page.getByRole("radio", { name: "Caravan" }).click();
       await pressButton(page, "Toilets");
-      await capture("filters");
+      await captureScreen("filters");
       await pressButton(page, "Show stops");
       await typeQuery(page, "");
       await pressButton(page, "Near me");
-      await capture("location-prompt");
+      await captureScreen("location-prompt");
     },
   },
   {
     name: "search-trip",
     async run(context) {
-      const { page, capture } = context;
+      const { page, captureScreen } = context;
       await openEditor(context);
       await page
         .getByRole("button", { name: /^Along the way/ })
         .first()
         .scrollIntoViewIfNeeded();
-      await capture("editor");
+      await captureScreen("editor");
       await pressButton(page, /^Along the way/);
-      await capture("leg");
+      await captureScreen("leg");
       await pressButton(page, "Back");
       await pressButton(page, "Add a stop");
-      await capture("near-last-stop");
+      await captureScreen("near-last-stop");
       await pressButton(page, "Fuel");
       await page.getByRole("switch", { name: "Along my trip" }).first().click();
-      await capture("along");
+      await captureScreen("along");
       await pressButton(page, "Add Marree Roadhouse");
-      await capture("added");
+      await captureScreen("added");
       await pressButton(page, "Undo");
       await typeQuery(page, "uluru");
-      await capture("along-no-match");
+      await captureScreen("along-no-match");
       await openResult(page, "Pink Roadhouse");
-      await capture("detail");
+      await captureScreen("detail");
       await pressButton(page, "More ways to add");
-      await capture("detail-options");
+      await captureScreen("detail-options");
     },
   },
   {
     name: "search-detail",
-    async run({ page, capture }) {
+    async run({ page, captureScreen }) {
       await openFromExplore(page);
       await openResult(page, "Buley Rockhole");
-      await capture("swimming");
+      await captureScreen("swimming");
       await page.getByText("Source", { exact: true }).scrollIntoViewIfNeeded();
-      await capture("source");
+      await captureScreen("source");
       await pressButton(page, "Back");
       await openResult(page, "Hawker Memorial Hospital");
-      await capture("hospital");
+      await captureScreen("hospital");
       await pressButton(page, "Back");
       await openResult(page, "Birdsville");
-      await capture("town");
+      await captureScreen("town");
     },
   },
   {
     name: "search-uncached",
-    async run({ page, capture }) {
+    async run({ page, captureScreen }) {
       await openFromExplore(page);
       await page.getByText("Works without signal").waitFor();
       await relaunchWithoutPlaces(page, () => {});
-      await capture("loading");
+      await captureScreen("loading");
       await relaunchWithoutPlaces(page, (route) => route.abort());
       await page.getByText("Couldn't load places").waitFor();
-      await capture("error");
+      await captureScreen("error");
       await page.context().setOffline(true);
-      await capture("offline");
+      await captureScreen("offline");
     },
   },
 ];

@@ -33,15 +33,15 @@ async function shareNewTrip(page: Page) {
 export const scenarios: Scenario[] = [
   {
     name: "sharing-member",
-    async run({ page, capture }) {
+    async run({ page, captureScreen }) {
       const { trip, token } = await storeSharedTrip(ROUTED_TRIP_OPTIONS);
       await page.getByText("No trips yet").waitFor();
       await page.goto(`${PREVIEW_URL}/t/${token}`);
       await page.getByTestId("shared-trip").waitFor();
-      await capture("preview");
+      await captureScreen("preview");
       await pressButton(page, "Follow along");
       await page.getByTestId("trip-check-row").waitFor();
-      await capture("kept");
+      await captureScreen("kept");
 
       await editStoredTrip(trip.id, (current) => ({
         ...updateStop(current, current.stops[1].id, { nights: 1 }),
@@ -50,105 +50,105 @@ export const scenarios: Scenario[] = [
       }));
       await page.goto(PREVIEW_URL);
       await page.getByText("2 changes").waitFor();
-      await capture("trips");
+      await captureScreen("trips");
       await page.getByText(trip.title).click();
-      await capture("changes");
+      await captureScreen("changes");
       await pressButton(page, "Got it");
       await page.context().setOffline(true);
       await page.getByText("No signal", { exact: true }).waitFor();
-      await capture("offline");
+      await captureScreen("offline");
 
       await deleteShareToken(trip.id);
       await page.context().setOffline(false);
       await page.getByText(/^You can still follow/).waitFor();
-      await capture("revoked");
+      await captureScreen("revoked");
       await pressButton(page, `More for ${trip.title}`);
       await pressButton(page, "Leave this trip");
       await page.getByText("Keep it").waitFor();
-      await capture("leave");
+      await captureScreen("leave");
     },
   },
   {
     name: "sharing-link",
-    async run({ page, capture }) {
+    async run({ page, captureScreen }) {
       const { token } = await storeSharedTrip(TRIP_OPTIONS);
       await page.getByText("No trips yet").waitFor();
       await page.route("**/getSharedTrip", () => {});
       await page.goto(`${PREVIEW_URL}/t/${token}`);
       await page.getByLabel("Loading the shared trip").waitFor();
-      await capture("loading");
+      await captureScreen("loading");
       await page.context().setOffline(true);
       await page.getByText("No signal", { exact: true }).waitFor();
-      await capture("offline");
+      await captureScreen("offline");
       await page.context().setOffline(false);
       await page.route("**/getSharedTrip", (route) => route.abort());
       await page.goto(`${PREVIEW_URL}/t/${token}`);
       await page.getByText("The trip didn't load").waitFor();
-      await capture("failed");
+      await captureScreen("failed");
       await page.unrouteAll();
       await pressButton(page, "Try again");
       await page.getByTestId("shared-trip").waitFor();
-      await capture("estimates");
+      await captureScreen("estimates");
       await page.goto(`${PREVIEW_URL}/t/unknown`);
       await page.getByText("This link isn't working").waitFor();
-      await capture("ended");
+      await captureScreen("ended");
     },
   },
   {
     name: "sharing-owner",
-    async run({ page, account, capture }) {
+    async run({ page, account, captureScreen }) {
       const trip = await storeTrip(account?.userId ?? "", TRIP_OPTIONS);
       await page.getByRole("tab", { name: "Trips" }).waitFor();
       await page.reload();
       await page.getByText(trip.title).click();
       await Promise.all([page.waitForEvent("download"), pressButton(page, "Share")]);
-      await capture("editor");
+      await captureScreen("editor");
       await pressButton(page, `More for ${trip.title}`);
-      await capture("menu");
+      await captureScreen("menu");
       await pressButton(page, "Stop sharing");
       await page.getByText(/^The link stops working/).waitFor();
-      await capture("stop");
+      await captureScreen("stop");
       await page.context().setOffline(true);
       await pressButton(page, "Stop sharing");
       await page.getByText("Still shared").waitFor();
-      await capture("stop-failed");
+      await captureScreen("stop-failed");
       await pressButton(page, "Not now");
       await pressButton(page, "Share");
-      await capture("offline");
+      await captureScreen("offline");
     },
   },
   {
     name: "sharing-refused",
-    async run({ page, account, capture }) {
+    async run({ page, account, captureScreen }) {
       await page.getByText("No trips yet").waitFor();
       await storeTrip(account?.userId ?? "");
       await storeTrip(account?.userId ?? "");
       await shareNewTrip(page);
       await page.getByText("This trip isn't backed up").waitFor();
-      await capture("limit");
+      await captureScreen("limit");
     },
   },
   {
     name: "sharing-guest",
     account: null,
-    async run({ page, capture }) {
+    async run({ page, captureScreen }) {
       await pressButton(page, "Not now");
       await shareNewTrip(page);
       await page.getByText("Sign in to share").waitFor();
-      await capture("dialog");
+      await captureScreen("dialog");
     },
   },
   {
     name: "sharing-page",
     account: null,
-    async run({ page, capture }) {
+    async run({ page, captureScreen }) {
       const { token } = await storeSharedTrip(TRIP_OPTIONS);
       await page.goto(`${LINK_ORIGIN}/t/${token}`);
-      await capture("trip");
+      await captureScreen("trip");
       await page.getByText("Privacy").scrollIntoViewIfNeeded();
-      await capture("stops");
+      await captureScreen("stops");
       await page.goto(`${LINK_ORIGIN}/t/unknown`);
-      await capture("ended");
+      await captureScreen("ended");
     },
   },
 ];

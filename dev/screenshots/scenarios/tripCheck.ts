@@ -20,23 +20,23 @@ export const scenarios: Scenario[] = [
   {
     name: "check",
     async run(context) {
-      const { page, capture } = context;
+      const { page, captureScreen } = context;
       await openCheck(context, { ...TANAMI_TRIP, startDate: "2030-06-07" });
       await page.getByText(/km without fuel$/).waitFor();
-      await capture("no-vehicle");
+      await captureScreen("no-vehicle");
 
       await pressButton(page, "Set up your vehicle");
-      await capture("vehicle-empty");
+      await captureScreen("vehicle-empty");
       await pressButton(page, "Save vehicle");
-      await capture("vehicle-errors");
+      await captureScreen("vehicle-errors");
       await pressButton(page, "4WD wagon");
       await scrollToText(page, /safe range$/);
-      await capture("vehicle-preset");
+      await captureScreen("vehicle-preset");
       await page.getByLabel("Colour and model").fill("White Prado");
       await page.getByLabel("Rego").fill("CB 12 XY");
-      await capture("vehicle-end");
+      await captureScreen("vehicle-end");
       await pressButton(page, "Back");
-      await capture("vehicle-discard");
+      await captureScreen("vehicle-discard");
       await pressButton(page, "Keep editing");
       await pressButton(page, "Save vehicle");
 
@@ -44,41 +44,41 @@ export const scenarios: Scenario[] = [
         .getByTestId("trip-check-headline")
         .getByText(/^Carry/)
         .waitFor();
-      await capture("short");
+      await captureScreen("short");
       await pressButton(page, "Details");
-      await capture("details");
+      await captureScreen("details");
       await pressButton(page, "Close");
       await scrollToText(page, /is in season$/);
-      await capture("end");
+      await captureScreen("end");
       await pressButton(page, "Tell someone your plan");
-      await capture("plan");
+      await captureScreen("plan");
       await pressButton(page, "Close");
       await pressButton(page, "Back");
       await scrollToText(page, "Out of fuel range");
-      await capture("editor-tags");
+      await captureScreen("editor-tags");
     },
   },
   {
     name: "check-passing",
     async run(context) {
-      const { page, capture } = context;
+      const { page, captureScreen } = context;
       const stops = [TOWNS.hawker, TOWNS.marree, TOWNS.williamCreek];
       await openCheck(context, { title: "Winter run north", stops, departureTime: "13:00" });
       await pressButton(page, "Set up your vehicle");
       await pressButton(page, "Big tourer");
       await pressButton(page, "Save vehicle");
       await pressButton(page, "Tell someone your plan");
-      await capture("plan-undated");
+      await captureScreen("plan-undated");
       await pressButton(page, "Set the start date");
       await pressButton(page, /^Start date:/);
       await page.getByLabel("Start date", { exact: true }).fill("2030-06-07");
-      await capture("dates");
+      await captureScreen("dates");
       await pressButton(page, "Save");
       await page.getByText("Day 1 ends after sunset").waitFor();
-      await capture("dusk");
+      await captureScreen("dusk");
       await pressButton(page, /^Leave by/);
       await page.getByText("You arrive before sunset").waitFor();
-      await capture("fixed");
+      await captureScreen("fixed");
     },
   },
   {
@@ -86,7 +86,7 @@ export const scenarios: Scenario[] = [
     async run(context) {
       await openCheck(context, { ...TANAMI_TRIP, startDate: "2030-01-15" });
       await context.page.getByRole("button", { name: "Change the dates" }).waitFor();
-      await context.capture("season");
+      await context.captureScreen("season");
     },
   },
   {
@@ -95,13 +95,13 @@ export const scenarios: Scenario[] = [
       await context.page.route(/computeLegs/, (route) => route.abort());
       await openCheck(context, TANAMI_TRIP);
       await context.page.getByText("Can't check fuel").waitFor();
-      await context.capture("unchecked");
+      await context.captureScreen("unchecked");
     },
   },
   {
     name: "check-no-places",
     async run(context) {
-      const { page, capture } = context;
+      const { page, captureScreen } = context;
       await page.getByText("No trips yet").waitFor();
       await page.route(/documents/, (route) =>
         /catalog/i.test(route.request().url() + route.request().postData())
@@ -116,34 +116,34 @@ export const scenarios: Scenario[] = [
       });
       await openCheck(context, TANAMI_TRIP);
       await page.getByText("Can't check fuel").waitFor();
-      await capture("check");
+      await captureScreen("check");
       await pressButton(page, "Split into days");
       await scrollToText(page, "Camps aren't on this phone yet");
-      await capture("split");
+      await captureScreen("split");
     },
   },
   {
     name: "split",
     async run(context) {
-      const { page, capture } = context;
+      const { page, captureScreen } = context;
       const stops = [TOWNS.adelaide, { ...TOWNS.aliceSprings, nights: 2 }, TOWNS.hallsCreek];
       await openTrip(context, { title: "Up the middle", stops });
       await pressButton(page, "Plan days");
       await pressButton(page, "Split into days");
       await page.getByRole("button", { name: /^Add \d+ nights$/ }).waitFor();
-      await capture("proposal");
+      await captureScreen("proposal");
       await page.getByRole("radio", { name: "By km" }).click();
       await pressButton(page, "Free camps");
       await scrollToText(page, /^Drive 3 /);
-      await capture("free-camps");
+      await captureScreen("free-camps");
       await scrollToText(page, /^Nothing is booked/);
-      await capture("end");
+      await captureScreen("end");
     },
   },
   {
     name: "check-clear",
     async run(context) {
-      const { page, capture } = context;
+      const { page, captureScreen } = context;
       const stops = [TOWNS.adelaide, TOWNS.hawker];
       await openCheck(context, { title: "Flinders weekend", stops, startDate: "2030-06-07" });
       await pressButton(page, "Set up your vehicle");
@@ -155,7 +155,7 @@ export const scenarios: Scenario[] = [
       await pressButton(page, "Download");
       await pressButton(page, "Done");
       await page.getByText("Trip check: all clear").click();
-      await capture("passed");
+      await captureScreen("passed");
 
       await pressButton(page, "Back");
       // The check runs in zero-delay timers, so dropping those keeps it pending.
@@ -168,19 +168,19 @@ export const scenarios: Scenario[] = [
       });
       await page.getByTestId("trip-check-row").click();
       await page.getByLabel("Checking the trip").waitFor();
-      await capture("loading");
+      await captureScreen("loading");
     },
   },
   {
     name: "check-one-stop",
     async run(context) {
-      const { page, capture } = context;
+      const { page, captureScreen } = context;
       await openTrip(context, { stops: [TOWNS.hawker] });
-      await capture("editor");
+      await captureScreen("editor");
       await pressButton(page, "Plan days");
       await pressButton(page, "Split into days");
       await page.getByText("No route yet").waitFor();
-      await capture("no-route");
+      await captureScreen("no-route");
     },
   },
 ];

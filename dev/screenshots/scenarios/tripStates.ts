@@ -29,7 +29,7 @@ function listLapStops() {
 export const scenarios: Scenario[] = [
   {
     name: "trips-first-start",
-    async run({ page, capture }) {
+    async run({ page, captureScreen }) {
       await page.getByText("No trips yet").waitFor();
       await page.route(/:runQuery/, () => {});
       await page.addInitScript(() =>
@@ -39,15 +39,15 @@ export const scenarios: Scenario[] = [
       );
       await page.reload();
       await page.getByLabel("Loading your trips").waitFor();
-      await capture("loading");
+      await captureScreen("loading");
       await page.context().setOffline(true);
       await page.getByText(/^Trips saved on another phone/).waitFor();
-      await capture("offline");
+      await captureScreen("offline");
     },
   },
   {
     name: "trips-faults",
-    async run({ page, account, capture }) {
+    async run({ page, account, captureScreen }) {
       const userId = account?.userId ?? "";
       await page.getByText("No trips yet").waitFor();
       await page.evaluate(
@@ -56,7 +56,7 @@ export const scenarios: Scenario[] = [
       );
       await page.reload();
       await page.getByText(/couldn't be opened$/).waitFor();
-      await capture("unreadable");
+      await captureScreen("unreadable");
 
       await page.context().setOffline(true);
       for (const title of ["Gibb", "Tanami"]) await storeTrip(userId, { title });
@@ -66,7 +66,7 @@ export const scenarios: Scenario[] = [
       await page.getByText("Where are you starting?").waitFor();
       await page.context().setOffline(false);
       await page.getByTestId("itinerary-editor").getByText("Not backed up").waitFor();
-      await capture("not-backed-up");
+      await captureScreen("not-backed-up");
 
       await pressButton(page, "Back");
       await page.evaluate(() => {
@@ -76,41 +76,41 @@ export const scenarios: Scenario[] = [
       });
       await page.getByRole("tab", { name: "Explore" }).click();
       await page.getByText("Saltbush hit a washout").waitFor();
-      await capture("error-boundary");
+      await captureScreen("error-boundary");
     },
   },
   {
     name: "editor-at-sea",
     async run(context) {
-      const { page, capture } = context;
+      const { page, captureScreen } = context;
       const stops = [TOWNS.adelaide, { label: "Dropped pin", lat: -36, lng: 131 }];
       const trip = await openTrip(context, { title: "Across the Bight", stops });
       await page.getByText(/out at sea/).scrollIntoViewIfNeeded();
-      await capture("pin");
+      await captureScreen("pin");
 
       await page.context().setOffline(true);
       await deleteStoredTrip(trip.id);
       await page.context().setOffline(false);
       await page.getByText("This trip isn't here any more").waitFor();
-      await capture("deleted");
+      await captureScreen("deleted");
     },
   },
   {
     name: "editor-long",
     async run(context) {
-      const { page, capture } = context;
+      const { page, captureScreen } = context;
       const title = "The big lap, anticlockwise with the van";
       await openTrip(context, { title, stops: listLapStops(), startDate: "2030-04-01" });
       await page
         .getByTestId("trip-totals")
         .getByText(/^[\d,]+ km$/)
         .waitFor();
-      await capture("start");
+      await captureScreen("start");
       await pressButton(page, "Plan days");
-      await capture("days");
+      await captureScreen("days");
       await pressButton(page, /^Day 12 /);
       await page.getByRole("button", { name: /^Stop 13,/ }).waitFor();
-      await capture("day-12");
+      await captureScreen("day-12");
     },
   },
 ];
