@@ -32,8 +32,11 @@ describe("a full disk", () => {
   test("a downloaded trip opens and is followed after a relaunch", async () => {
     const device = await renderDownloadedTrip();
     fillDisk(device);
+    // The Auth SDK logs that it cannot rewrite its stored session.
+    const warn = jest.spyOn(console, "warn").mockImplementation();
 
     await device.relaunch({ isOnline: false });
+    warn.mockRestore();
     await openTrip();
     await openFollow();
     await startFollowing(device);
