@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { ErrorBoundary } from "./components/Common/ErrorBoundary";
 import { RuntimeProvider } from "./contexts/RuntimeProvider";
+import { ThemeProvider } from "./contexts/ThemeContext";
 import { AppNavigation } from "./navigation/AppNavigation";
 import type { AppServices } from "./services/AppServices";
 
@@ -20,11 +21,14 @@ export function App({ services }: AppProps) {
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <ErrorBoundary onError={handleError}>
-          <RuntimeProvider services={services}>
-            <AppNavigation onReady={SplashScreen.hide} />
-          </RuntimeProvider>
-        </ErrorBoundary>
+        {/* The error screen appears without the stored settings, so it follows the system. */}
+        <ThemeProvider appearance="system">
+          <ErrorBoundary onError={handleError}>
+            <RuntimeProvider services={services}>
+              <AppNavigation onReady={SplashScreen.hide} />
+            </RuntimeProvider>
+          </ErrorBoundary>
+        </ThemeProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -55,7 +55,7 @@ export function TripsScreen() {
       header={
         <Header
           title="Trips"
-          subtitle={isOnline ? "Your plans, on this phone" : "No signal. Your plans still work"}
+          subtitle={isOnline ? "Your plans, on this phone" : "No signal · saved plans"}
           right={<SafetyButton onPress={() => navigation.navigate("Safety")} />}
         />
       }
